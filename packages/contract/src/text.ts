@@ -1,0 +1,63 @@
+import * as z from 'zod';
+
+/** PostgreSQL cannot store NUL or an unpaired surrogate. */
+const UNSTORABLE_CHARACTER = /[\u0000\uD800-\uDFFF]/u;
+
+/** The canonical form in which text is measured and stored: trimmed, NFC, LF line breaks. */
+export function normalizeText(text: string): string {
+  return text.replace(/\r\n?/g, '\n').normalize('NFC').trim();
+}
+
+/** `normalizeText` for single-line fields: line breaks and tabs become one space. */
+export function normalizeLine(text: string): string {
+  return normalizeText(text).replace(/[\n\t]+/g, ' ');
+}
+
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Shortens `text` to at most `maxLength` code points, ending in an ellipsis when cut. */
+export function truncateText(text: string, maxLength: number): string {
+  const codePoints = Array.from(text);
+  if (codePoints.length <= maxLength) return text;
+  const keptText = codePoints.slice(0, maxLength - 1).join('');
+  return `${keptText.trimEnd()}…`;
+}
+
+export function formatCount(count: number): string {
+  return count.toLocaleString('en-US');
+}
+
+type TextRules = {
+  /** The field's name as users read it in error messages. */
+  label: string;
+  max: number;
+  min?: number;
+  multiline?: boolean;
+};
+
+export function createTextSchema({ label, max, min = 0, multiline }: TextRules): z.ZodString {
+  const requiredMessage = `${label} is required.`;
+  const tooShortMessage = min > 1 ? `${label} needs at least ${min} characters.` : requiredMessage;
+  const tooLongMessage = `${label} can be at most ${formatCount(max)} characters.`;
+
+  function findTextError(text: string): string | null {
+    const length = countCodePoints(text);
+    if (length < min) return tooShortMessage;
+    if (length > max) return tooLongMessage;
+    if (UNSTORABLE_CHARACTER.test(text)) return `${label} has a character that can’t be saved.`;
+    return null;
+  }
+
+  return z
+    .string({
+      error: (issue) => (issue.input === undefined ? requiredMessage : `${label} must be text.`),
+    })
+    .overwrite(multiline ? normalizeText : normalizeLine)
+    .superRefine((text, context) => {
+      const message = findTextError(text);
+      if (message !== null) context.addIssue({ code: 'custom', message });
+    })
+    .meta({ minLength: min, maxLength: max });
+}

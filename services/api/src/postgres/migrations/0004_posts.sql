@@ -1,0 +1,106 @@
+-- A deleted post keeps its row, emptied, so that a replayed create revives nothing.
+CREATE TABLE posts (
+  id uuid PRIMARY KEY,
+  author_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  type text NOT NULL CHECK (type IN ('tip', 'ask', 'guide')),
+  visibility text NOT NULL CHECK (visibility IN ('public', 'private')),
+  status text NOT NULL CHECK (status IN ('draft', 'published', 'deleted')),
+  title text,
+  body text NOT NULL,
+  place_name text,
+  city text NOT NULL,
+  city_key text COLLATE "C" NOT NULL,
+  country text,
+  lat double precision,
+  lng double precision,
+  category text NOT NULL,
+  budget_band smallint CHECK (budget_band BETWEEN 1 AND 4),
+  -- [{id, storageKey, width, height}] in display order, so that lists need no join.
+  photos jsonb NOT NULL DEFAULT '[]',
+  section_count smallint NOT NULL DEFAULT 0,
+  save_count integer NOT NULL DEFAULT 0,
+  revision_id uuid NOT NULL,
+  -- Orders the feeds. It is set again when a draft is first published.
+  created_at timestamptz(3) NOT NULL DEFAULT now(),
+  updated_at timestamptz(3) NOT NULL DEFAULT now(),
+  CHECK ((lat IS NULL) = (lng IS NULL))
+);
+CREATE INDEX posts_by_author ON posts (author_id, created_at, id);
+CREATE INDEX posts_public_by_author ON posts (author_id, created_at, id)
+  WHERE visibility = 'public' AND status = 'published';
+
+CREATE TABLE guide_sections (
+  guide_id uuid NOT NULL REFERENCES posts ON DELETE CASCADE,
+  position smallint NOT NULL,
+  id uuid NOT NULL,
+  heading text NOT NULL,
+  body text NOT NULL,
+  photos jsonb NOT NULL DEFAULT '[]',
+  tip_id uuid,
+  PRIMARY KEY (guide_id, position)
+);
+
+-- Which photos a post or its sections use.
+CREATE TABLE post_photos (
+  post_id uuid NOT NULL REFERENCES posts ON DELETE CASCADE,
+  photo_id uuid NOT NULL REFERENCES photos ON DELETE CASCADE,
+  PRIMARY KEY (post_id, photo_id)
+);
+CREATE INDEX post_photos_photo ON post_photos (photo_id);
+
+CREATE TABLE asks (
+  post_id uuid PRIMARY KEY REFERENCES posts ON DELETE CASCADE,
+  answer_token text NOT NULL UNIQUE,
+  travel_from date,
+  travel_to date,
+  categories text[] NOT NULL DEFAULT '{}',
+  closed boolean NOT NULL DEFAULT false
+);
+
+CREATE TABLE answers (
+  id uuid PRIMARY KEY,
+  ask_id uuid NOT NULL REFERENCES asks ON DELETE CASCADE,
+  author_id uuid REFERENCES users ON DELETE SET NULL,
+  guest_name text,
+  body text NOT NULL,
+  source text NOT NULL CHECK (source IN ('app', 'link')),
+  created_at timestamptz(3) NOT NULL DEFAULT now()
+);
+CREATE INDEX answers_by_ask ON answers (ask_id, created_at, id) INCLUDE (author_id);
+CREATE INDEX answers_author ON answers (author_id) WHERE author_id IS NOT NULL;
+
+CREATE TABLE answer_tips (
+  id uuid PRIMARY KEY,
+  answer_id uuid NOT NULL REFERENCES answers ON DELETE CASCADE,
+  ask_id uuid NOT NULL,
+  position smallint NOT NULL,
+  place_name text NOT NULL,
+  place_key text COLLATE "C" NOT NULL,
+  note text NOT NULL,
+  url text
+);
+CREATE INDEX answer_tips_answer ON answer_tips (answer_id, position);
+CREATE INDEX answer_tips_place ON answer_tips (ask_id, place_key);
+
+CREATE TABLE point_entries (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  reason text NOT NULL,
+  amount integer NOT NULL,
+  ref_id uuid NOT NULL,
+  -- The answerer, saver or follower, for reasons that pay once per actor.
+  actor_id uuid REFERENCES users ON DELETE SET NULL,
+  created_at timestamptz(3) NOT NULL DEFAULT clock_timestamp()
+);
+CREATE INDEX point_entries_history ON point_entries (user_id, created_at, id);
+CREATE UNIQUE INDEX point_entries_once ON point_entries (actor_id, user_id, reason, ref_id)
+  WHERE actor_id IS NOT NULL;
+
+-- Who has ever saved a post. It backs posts.save_count and Discover's preferences.
+CREATE TABLE post_saves (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  post_id uuid NOT NULL REFERENCES posts ON DELETE CASCADE,
+  created_at timestamptz(3) NOT NULL DEFAULT now(),
+  PRIMARY KEY (post_id, user_id)
+);
+CREATE INDEX post_saves_by_user ON post_saves (user_id, created_at);
