@@ -1,3 +1,5 @@
+CREATE INDEX users_suspended ON users (id) WHERE suspended_at IS NOT NULL;
+
 -- A deleted post keeps its row, emptied, so that a replayed create revives nothing.
 CREATE TABLE posts (
   id uuid PRIMARY KEY,
@@ -48,6 +50,23 @@ CREATE TABLE post_photos (
 );
 CREATE INDEX post_photos_photo ON post_photos (photo_id);
 
+-- Storage keys whose bytes must be deleted. A row stays until the media store has confirmed it.
+CREATE TABLE media_deletions (
+  storage_key text PRIMARY KEY,
+  due_at timestamptz NOT NULL DEFAULT now()
+);
+
+-- A trigger also covers the photos that are deleted by cascade with their owner.
+CREATE FUNCTION queue_media_deletions() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO media_deletions (storage_key) SELECT storage_key FROM deleted_photos;
+  RETURN NULL;
+END
+$$;
+CREATE TRIGGER photos_queue_media_deletions AFTER DELETE ON photos
+  REFERENCING OLD TABLE AS deleted_photos
+  FOR EACH STATEMENT EXECUTE FUNCTION queue_media_deletions();
+
 CREATE TABLE asks (
   post_id uuid PRIMARY KEY REFERENCES posts ON DELETE CASCADE,
   answer_token text NOT NULL UNIQUE,
@@ -95,6 +114,8 @@ CREATE TABLE point_entries (
 CREATE INDEX point_entries_history ON point_entries (user_id, created_at, id);
 CREATE UNIQUE INDEX point_entries_once ON point_entries (actor_id, user_id, reason, ref_id)
   WHERE actor_id IS NOT NULL;
+CREATE INDEX point_entries_publishing ON point_entries (ref_id)
+  WHERE reason IN ('tip_published', 'guide_published');
 
 -- Who has ever saved a post. It backs posts.save_count and Discover's preferences.
 CREATE TABLE post_saves (
