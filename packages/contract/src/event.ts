@@ -21,3 +21,11 @@ export const realtimeEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('trip.removed'), tripId: z.string() }),
 ]);
 export type RealtimeEvent = z.infer<typeof realtimeEventSchema>;
+
+/** The WebSocket status codes with which the server closes /events. */
+export const socketCloseCodes = {
+  /** The access token is missing or invalid, or its session has ended. */
+  unauthenticated: 4401,
+  limitExceeded: 4429,
+  unavailable: 1013,
+} as const;

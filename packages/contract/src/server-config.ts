@@ -19,3 +19,6 @@ export const serverConfigSchema = z
   })
   .meta({ id: 'ServerConfig' });
 export type ServerConfig = z.infer<typeof serverConfigSchema>;
+
+/** On health replies: the server's clock in epoch milliseconds. */
+export const SERVER_TIME_HEADER = 'x-wayword-time';

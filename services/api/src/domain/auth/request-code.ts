@@ -1,0 +1,40 @@
+import { buildSignInCodeMail } from '../../mail/sign-in-code-mail';
+import { decrementRateLimit } from '../../postgres/rate-limiter';
+import { replaceSignInCode } from '../../postgres/sign-in-codes';
+import type { Context } from '../context';
+import { createFieldError } from '../domain-error';
+import { consumeRateLimit } from '../rate-limit';
+import { generateSignInCode, hashSignInCode } from './sign-in-code';
+import { authRateLimits, CODE_LIFETIME_MINUTES } from './sign-in-rules';
+
+/**
+ * The outcome never depends on whether `email` has an account. A request that is refused by one
+ * limit, or meets a mail outage, counts toward no limit and leaves the previous code valid.
+ */
+export async function requestCode(
+  { database, mailer }: Context,
+  email: string,
+  clientNetwork: string,
+): Promise<void> {
+  const limits = [
+    [authRateLimits.codesPerNetwork, clientNetwork],
+    [authRateLimits.codesPerDay, email],
+    [authRateLimits.codesPerHour, email],
+  ] as const;
+  await database.transaction(async (transaction) => {
+    for (const [limit, key] of limits) {
+      await consumeRateLimit(transaction, limit, key, 'Too many codes were requested.');
+    }
+  });
+
+  const code = generateSignInCode();
+  const mail = buildSignInCodeMail(email, code, CODE_LIFETIME_MINUTES);
+  const delivery = await mailer.send(mail).catch(async (error: unknown) => {
+    for (const [limit, key] of limits) await decrementRateLimit(database, limit, key);
+    throw error;
+  });
+  if (delivery === 'rejected') {
+    throw createFieldError('email', 'We couldn’t send mail to this address. Check the spelling.');
+  }
+  await replaceSignInCode(database, email, hashSignInCode(email, code), CODE_LIFETIME_MINUTES);
+}

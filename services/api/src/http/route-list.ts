@@ -1,0 +1,16 @@
+import type { FastifyInstance } from 'fastify';
+
+import type { Context } from '../domain/context';
+import { addAccountRoutes } from './routes/account';
+import { addAuthRoutes } from './routes/auth';
+import { addSystemRoutes } from './routes/system';
+
+type AddRoutes = (app: FastifyInstance, context: Context) => void | Promise<void>;
+
+/** Each entry gets a Fastify scope of its own, so its plugins and hooks affect only its routes. */
+export const routeList: AddRoutes[] = [
+  // One area per line.
+  addSystemRoutes,
+  addAuthRoutes,
+  addAccountRoutes,
+];

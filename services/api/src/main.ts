@@ -1,0 +1,23 @@
+import { fileURLToPath } from 'node:url';
+
+import { createAdapters } from './create-adapters';
+import { loadEnvironment } from './environment';
+import { parseSettings } from './settings';
+import { waitForShutdownSignal } from './shutdown-signal';
+import { startServer } from './start-server';
+import { exitWithError } from './startup-error';
+
+const webAppDirectory = fileURLToPath(new URL('../../../apps/mobile/dist', import.meta.url));
+
+try {
+  const settings = parseSettings(loadEnvironment());
+  const adapters = createAdapters(settings);
+  const server = await startServer({ settings, adapters, webAppDirectory });
+
+  await waitForShutdownSignal();
+  server.context.logger.info('Shutting down');
+  await server.stop();
+  process.exit(0);
+} catch (error) {
+  exitWithError(error);
+}

@@ -1,0 +1,56 @@
+import { userInfo } from 'node:os';
+
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+import { StartupError } from '../startup-error';
+
+const CONNECT_TIMEOUT_MS = 5_000;
+
+/** Options for every connection. As in psql, the role defaults to the operating system user. */
+export function buildConnectionConfig(databaseUrl: string): pg.ClientConfig {
+  const url = new URL(databaseUrl);
+  if (!url.username && !url.searchParams.has('user') && !process.env.PGUSER) {
+    url.searchParams.set('user', userInfo().username);
+  }
+  return {
+    connectionString: url.href,
+    application_name: 'wayword',
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    // JIT compilation takes longer than any of our queries runs.
+    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+  };
+}
+
+/** Creates a pool that outlives lost connections: it discards them and reconnects on demand. */
+export function createPool(databaseUrl: string, logger: Logger, config: pg.PoolConfig): pg.Pool {
+  const pool = new pg.Pool({ ...buildConnectionConfig(databaseUrl), ...config });
+  pool.on('connect', (client) => {
+    client.on('error', (error) => logger.warn({ err: error }, 'PostgreSQL connection lost'));
+  });
+  // The pool re-emits the errors of idle clients, which the listener above has already logged.
+  pool.on('error', () => {});
+  return pool;
+}
+
+/** Runs start-up `work` on a dedicated connection. Throws `StartupError` if it cannot connect. */
+export async function withConnection<Result>(
+  databaseUrl: string,
+  work: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
+  const client = new pg.Client(buildConnectionConfig(databaseUrl));
+  await client.connect().catch((cause: NodeJS.ErrnoException) => {
+    throw new StartupError(
+      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${cause.message || cause.code}). ` +
+        'Start it, or set DATABASE_URL=postgres://user:password@host:port/database.',
+      { cause },
+    );
+  });
+  try {
+    return await work(client);
+  } finally {
+    await client.end();
+  }
+}

@@ -1,0 +1,135 @@
+import { hash } from 'node:crypto';
+
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+import { ServiceUnavailableError } from '../service-unavailable-error';
+import { createPool } from './connection';
+import { isDeadlock, translateDriverError } from './errors';
+
+const STATEMENT_TIMEOUT_MS = 30_000;
+const MAX_TRANSACTION_ATTEMPTS = 3;
+
+export interface PreparedStatement {
+  name: string;
+  text: string;
+}
+
+export type Statement = string | PreparedStatement;
+
+/** The pool or an open transaction. */
+export interface Queryable {
+  query<Row>(statement: Statement, values?: unknown[]): Promise<Row[]>;
+  /** Returns the first row, if any. */
+  queryOne<Row>(statement: Statement, values?: unknown[]): Promise<Row | undefined>;
+  /** Returns the first row of a statement that always yields one. */
+  queryRequired<Row>(statement: Statement, values?: unknown[]): Promise<Row>;
+  /** Returns the number of affected rows. */
+  execute(statement: Statement, values?: unknown[]): Promise<number>;
+  /** Calls `callback` after the commit and never after a rollback. The pool calls it immediately. */
+  afterCommit(callback: () => void): void;
+}
+
+export interface Database extends Queryable {
+  /**
+   * Commits if `work` resolves and rolls back if it throws. After a deadlock `work` runs again, so
+   * side effects belong in `afterCommit`. `work` must query through `transaction` only: waiting for
+   * a second connection while holding one can exhaust the pool.
+   */
+  transaction<Result>(work: (transaction: Queryable) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+/** Marks `text` to be parsed and planned once per connection. Call it at module level. */
+export function prepareStatement(text: string): PreparedStatement {
+  return { name: hash('sha1', text), text };
+}
+
+function createTypeParsers(): pg.CustomTypesConfig {
+  const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
+  const parsers = new pg.TypeOverrides();
+  parsers.setTypeParser(DATE, (text: string) => text);
+  parsers.setTypeParser(TIMESTAMPTZ, (text: string) => new Date(text).toISOString());
+  parsers.setTypeParser(INT8, Number);
+  return parsers;
+}
+
+function createQueryable(
+  client: pg.Pool | pg.PoolClient,
+  afterCommit: Queryable['afterCommit'],
+): Queryable {
+  async function runStatement(statement: Statement, values?: unknown[]): Promise<pg.QueryResult> {
+    try {
+      return await client.query(
+        typeof statement === 'string'
+          ? { text: statement, values }
+          : { name: statement.name, text: statement.text, values },
+      );
+    } catch (error) {
+      throw translateDriverError(error);
+    }
+  }
+
+  return {
+    query: async (statement, values) => (await runStatement(statement, values)).rows,
+    queryOne: async (statement, values) => (await runStatement(statement, values)).rows[0],
+    async queryRequired(statement, values) {
+      const [row] = (await runStatement(statement, values)).rows;
+      if (row === undefined) throw new Error('Expected the statement to return a row');
+      return row;
+    },
+    execute: async (statement, values) => (await runStatement(statement, values)).rowCount ?? 0,
+    afterCommit,
+  };
+}
+
+/** Rolls back and returns the connection to the pool, or destroys it if it is unusable. */
+async function abortTransaction(client: pg.PoolClient, error: unknown): Promise<void> {
+  if (error instanceof ServiceUnavailableError) return client.release(true);
+  await client.query('ROLLBACK').then(
+    () => client.release(),
+    () => client.release(true),
+  );
+}
+
+async function runTransaction<Result>(
+  pool: pg.Pool,
+  work: (transaction: Queryable) => Promise<Result>,
+  attempt = 1,
+): Promise<Result> {
+  const client = await pool.connect().catch((error: unknown) => {
+    throw new ServiceUnavailableError('database', error);
+  });
+  const callbacks: (() => void)[] = [];
+  const transaction = createQueryable(client, (callback) => callbacks.push(callback));
+  let result: Result;
+  try {
+    await transaction.execute('BEGIN');
+    result = await work(transaction);
+    await transaction.execute('COMMIT');
+  } catch (error) {
+    await abortTransaction(client, error);
+    if (!isDeadlock(error) || attempt === MAX_TRANSACTION_ATTEMPTS) throw error;
+    return runTransaction(pool, work, attempt + 1);
+  }
+  client.release();
+  for (const callback of callbacks) callback();
+  return result;
+}
+
+/** Rows carry `date` as `YYYY-MM-DD`, `timestamptz` as an ISO string and `bigint` as a number. */
+export function createDatabase(databaseUrl: string, poolSize: number, logger: Logger): Database {
+  const pool = createPool(databaseUrl, logger, {
+    max: poolSize,
+    types: createTypeParsers(),
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
+    // Detects a connection that stops responding without being closed.
+    query_timeout: STATEMENT_TIMEOUT_MS + 1_000,
+  });
+  return {
+    ...createQueryable(pool, (callback) => callback()),
+    transaction: (work) => runTransaction(pool, work),
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,34 @@
+import type { Queryable } from './database';
+
+export interface JobDefinition<Context, Payload> {
+  /** Stored with each queued job, so it must stay the same across releases. */
+  name: string;
+  /** Crontab pattern in UTC, for a job that also runs on a schedule. */
+  cron?: string;
+  /** Runs at least once, and again with backoff if it throws, so it must be idempotent. */
+  run(context: Context, payload: Payload): Promise<void>;
+}
+
+export interface EnqueueOptions {
+  delayMs?: number;
+  /** A pending job with the same key takes the new payload and keeps its original run time. */
+  key?: string;
+}
+
+/** Queues `job`. Inside a transaction, the job exists only if that transaction commits. */
+export async function enqueueJob<Context, Payload>(
+  database: Queryable,
+  job: JobDefinition<Context, Payload>,
+  payload: Payload,
+  { delayMs = 0, key }: EnqueueOptions = {},
+): Promise<void> {
+  await database.execute(
+    `SELECT FROM graphile_worker.add_job(
+       $1, $2::json,
+       run_at => now() + $3 * interval '1 millisecond',
+       job_key => $4,
+       job_key_mode => 'preserve_run_at'
+     )`,
+    [job.name, JSON.stringify(payload ?? {}), delayMs, key ?? null],
+  );
+}

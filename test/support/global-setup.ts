@@ -1,0 +1,3 @@
+import { createTemplateDatabase } from './database';
+
+export default createTemplateDatabase;
