@@ -824,6 +824,11 @@ components:
           anyOf:
             - $ref: "#/components/schemas/ItemSourceInput"
             - type: "null"
+        recommendedBy:
+          description: The friend whose chat message the item was pasted from.
+          type:
+            - string
+            - "null"
         url:
           type:
             - string
@@ -884,6 +889,7 @@ components:
         - sourceType
         - sourceId
         - source
+        - recommendedBy
         - url
         - imageUrl
         - title
@@ -1993,6 +1999,11 @@ components:
           anyOf:
             - $ref: "#/components/schemas/ItemSource"
             - type: "null"
+        recommendedBy:
+          description: The friend whose chat message the item was pasted from.
+          type:
+            - string
+            - "null"
         url:
           type:
             - string
@@ -2053,6 +2064,7 @@ components:
         - sourceType
         - sourceId
         - source
+        - recommendedBy
         - url
         - imageUrl
         - title
@@ -4542,6 +4554,12 @@ paths:
                   type: string
                   minLength: 0
                   maxLength: 120
+                recommendedBy:
+                  anyOf:
+                    - type: string
+                      minLength: 0
+                      maxLength: 60
+                    - type: "null"
                 photoId:
                   description: The photoId of a link preview.
                   anyOf:
@@ -4674,6 +4692,12 @@ paths:
                         type: string
                         minLength: 0
                         maxLength: 120
+                      recommendedBy:
+                        anyOf:
+                          - type: string
+                            minLength: 0
+                            maxLength: 60
+                          - type: "null"
                       photoId:
                         description: The photoId of a link preview.
                         anyOf:

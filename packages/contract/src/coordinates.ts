@@ -26,3 +26,13 @@ export function checkCoordinatePair(value: OptionalCoordinates, context: z.Refin
 export function getCoordinates({ lat, lng }: OptionalCoordinates): Coordinates | null {
   return typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null;
 }
+
+function parseDegrees(value: unknown, limit: number): number | null {
+  const degrees = typeof value === 'string' && value.trim() !== '' ? Number(value) : value;
+  return typeof degrees === 'number' && Math.abs(degrees) <= limit ? degrees : null;
+}
+
+/** Reads decimal degrees from numbers or their text. Null unless both are in range. */
+export function parseCoordinates(lat: unknown, lng: unknown): Coordinates | null {
+  return getCoordinates({ lat: parseDegrees(lat, 90), lng: parseDegrees(lng, 180) });
+}

@@ -1,5 +1,9 @@
 import * as z from 'zod';
 
+import { getCoordinates } from './coordinates';
+import { createNameKey } from './text-folding';
+import type { TripItem } from './trip-item';
+
 const importedPlaceSchema = z.object({
   title: z.string(),
   note: z.string().optional(),
@@ -17,3 +21,33 @@ export const importResultSchema = z
   })
   .meta({ id: 'ImportResult' });
 export type ImportResult = z.infer<typeof importResultSchema>;
+
+type ComparablePlace = Pick<TripItem, 'title'> & Partial<Pick<TripItem, 'url' | 'lat' | 'lng'>>;
+
+/** About one metre. */
+const PIN_DECIMALS = 5;
+
+/** The title paired with the link, and with the pin. */
+function listIdentityKeys(place: ComparablePlace): string[] {
+  const pin = getCoordinates(place);
+  const pinKey = pin && `${pin.lat.toFixed(PIN_DECIMALS)},${pin.lng.toFixed(PIN_DECIMALS)}`;
+  const titleKey = createNameKey(place.title);
+  return [place.url, pinKey].filter(Boolean).map((key) => `${titleKey} ${key}`);
+}
+
+/**
+ * Drops the places that `items` already has: those with the same title and the same link or pin.
+ * A place with neither a link nor a pin matches on its title alone.
+ */
+export function excludeSavedPlaces(
+  places: readonly ImportedPlace[],
+  items: readonly ComparablePlace[],
+): ImportedPlace[] {
+  const savedKeys = new Set(items.flatMap(listIdentityKeys));
+  const savedTitleKeys = new Set(items.map((item) => createNameKey(item.title)));
+  return places.filter((place) => {
+    const keys = listIdentityKeys(place);
+    if (keys.length === 0) return !savedTitleKeys.has(createNameKey(place.title));
+    return !keys.some((key) => savedKeys.has(key));
+  });
+}

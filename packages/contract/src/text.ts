@@ -25,6 +25,23 @@ export function truncateText(text: string, maxLength: number): string {
   return `${keptText.trimEnd()}…`;
 }
 
+/** Control characters other than tab and line breaks, noncharacters and unpaired surrogates. */
+const UNPRINTABLE_CHARACTERS = /[\u0000-\u0008\v\f\u000E-\u001F\uD800-\uDFFF\uFFFE\uFFFF]/gu;
+
+export function removeUnprintableCharacters(text: string): string {
+  return text.replace(UNPRINTABLE_CHARACTERS, '');
+}
+
+/** Makes text that nobody typed into a field, such as a file's, valid for a multiline field. */
+export function sanitizeText(text: string, maxLength: number): string {
+  return truncateText(normalizeText(removeUnprintableCharacters(text)), maxLength);
+}
+
+/** `sanitizeText` for single-line fields: each run of whitespace becomes one space. */
+export function sanitizeLine(text: string, maxLength: number): string {
+  return sanitizeText(text.replace(/\s+/g, ' '), maxLength);
+}
+
 export function formatCount(count: number): string {
   return count.toLocaleString('en-US');
 }

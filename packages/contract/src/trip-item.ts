@@ -47,6 +47,10 @@ export const tripItemSchema = z
     sourceType: sourceTypeSchema,
     sourceId: z.string().nullable(),
     source: itemSourceSchema.nullable(),
+    recommendedBy: z
+      .string()
+      .nullable()
+      .meta({ description: 'The friend whose chat message the item was pasted from.' }),
     url: z.string().nullable(),
     imageUrl: z.string().nullable(),
     title: z.string(),
@@ -63,6 +67,12 @@ export const tripItemSchema = z
   })
   .meta({ id: 'TripItem' });
 export type TripItem = z.infer<typeof tripItemSchema>;
+
+/** A reminder, as opposed to an imported or pasted place, which also has sourceType `note`. */
+export function isPlainNote(item: TripItem): boolean {
+  const isPlace = item.lat !== null || item.category !== null || item.recommendedBy !== null;
+  return item.sourceType === 'note' && !isPlace;
+}
 
 const DAY_MESSAGE = `Day must be between 1 and ${countLimits.tripDays}.`;
 
@@ -116,6 +126,7 @@ export const newItemSchema = editableFieldsSchema
     sourceId: idSchema.nullish(),
     url: optionalLinkSchema,
     fallbackTitle: createTextSchema({ label: 'Title', max: textLimits.title }).optional(),
+    recommendedBy: createTextSchema({ label: 'Name', max: textLimits.personName }).nullish(),
     photoId: idSchema.nullish().meta({ description: 'The photoId of a link preview.' }),
     restoresItemId: idSchema
       .optional()

@@ -40,6 +40,7 @@ CREATE TABLE trip_items (
   source_type text NOT NULL CHECK (source_type IN ('post', 'answerTip', 'web', 'note')),
   -- A post or an answer tip. It has no foreign key, because the item outlives its source.
   source_id uuid,
+  recommended_by text,
   url text,
   image_key text REFERENCES photos (storage_key) ON DELETE SET NULL,
   title text NOT NULL,
