@@ -9,6 +9,8 @@ export const lightColors = {
   note: '#FFEDB8',
   border: '#E6D9BE',
   borderStrong: '#CDBD9B',
+  /** Track of a switch that is off. */
+  inactive: '#958A73',
   textStrong: '#1F2A37',
   textBody: '#3F4A57',
   textMuted: '#5B6572',
@@ -43,6 +45,7 @@ export const darkColors: Colors = {
   note: '#3A3320',
   border: '#2E3745',
   borderStrong: '#4D596B',
+  inactive: '#6B778A',
   textStrong: '#F4EFE4',
   textBody: '#D5D2C9',
   textMuted: '#A3A9B2',

@@ -17,6 +17,7 @@ export const fontFamilies = {
 
 export const typeScale = {
   hero: { fontSize: 44, lineHeight: 56, weight: 700, letterSpacing: -1.6 },
+  wordmark: { fontSize: 21, lineHeight: 28, weight: 700, letterSpacing: -0.7 },
   display: { fontSize: 26, lineHeight: 33, weight: 700, letterSpacing: -0.5 },
   title: { fontSize: 22, lineHeight: 28, weight: 700, letterSpacing: -0.4 },
   heading: { fontSize: 18, lineHeight: 24, weight: 700, letterSpacing: -0.1 },

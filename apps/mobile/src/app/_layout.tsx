@@ -1,0 +1,15 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+
+import { RootNavigator } from '@/features/navigation/root-navigator';
+import { UiProvider } from '@/ui/ui-provider';
+
+void preventAutoHideAsync();
+
+export default function RootLayout(): ReactNode {
+  return (
+    <UiProvider appearance="system">
+      <RootNavigator />
+    </UiProvider>
+  );
+}

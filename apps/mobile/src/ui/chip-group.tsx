@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useStyles } from './chip-group.styles';
+
+type ChipGroupProps = {
+  /** The accessible name of the group. */
+  label: string;
+  role?: 'group' | 'radiogroup';
+  children: ReactNode;
+};
+
+/** Chips that wrap onto further lines, for forms. */
+export function ChipGroup({ label, role = 'group', children }: ChipGroupProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role={role} aria-label={label} style={styles.group}>
+      {children}
+    </View>
+  );
+}
+
+/** One line of chips that scrolls sideways. It includes the gutter, so give it the full width. */
+export function ChipRail({ label, role = 'group', children }: ChipGroupProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role={role} aria-label={label}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.rail}
+      >
+        {children}
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { Controller, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from './text-field';
+
+type FormTextFieldProps<Values extends FieldValues, Output> = Omit<
+  TextFieldProps,
+  'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'
+> & {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+};
+
+/** A `TextField` bound to the react-hook-form field `name`. */
+export function FormTextField<Values extends FieldValues, Output = Values>({
+  control,
+  name,
+  ...fieldProps
+}: FormTextFieldProps<Values, Output>): ReactNode {
+  return (
+    <Controller
+      control={control}
+      name={name}
+      render={({ field, fieldState }) => (
+        <TextField
+          {...fieldProps}
+          ref={field.ref}
+          value={field.value ?? ''}
+          onChangeText={field.onChange}
+          onBlur={field.onBlur}
+          error={fieldState.error?.message}
+        />
+      )}
+    />
+  );
+}

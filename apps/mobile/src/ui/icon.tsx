@@ -1,0 +1,36 @@
+import { sizes, type ColorName } from '@wayword/tokens';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useTheme } from './theme/theme';
+
+export type IconComponent = LucideIcon;
+
+type IconProps = {
+  /** Import each icon from `lucide-react-native/icons/<name>`; the package root bundles all. */
+  icon: IconComponent;
+  size?: keyof typeof sizes.icon;
+  color?: ColorName;
+  fill?: ColorName;
+};
+
+/** A decorative line icon. The surrounding control or text carries the accessible name. */
+export function Icon({
+  icon: Glyph,
+  size = 'md',
+  color = 'textStrong',
+  fill,
+}: IconProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Glyph
+        size={sizes.icon[size]}
+        color={colors[color]}
+        fill={fill ? colors[fill] : 'none'}
+        strokeWidth={sizes.iconStroke}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import { fontFamilies } from '@wayword/tokens';
+import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
+
+import type { Theme } from './theme';
+
+export function createPaperTheme({ scheme, colors }: Theme): MD3Theme {
+  const baseTheme = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+  const { card } = colors;
+  return {
+    ...baseTheme,
+    fonts: configureFonts({
+      config: { fontFamily: fontFamilies[600], fontWeight: 'normal', letterSpacing: 0 },
+    }),
+    colors: {
+      ...baseTheme.colors,
+      primary: colors.action,
+      onPrimary: colors.onAction,
+      primaryContainer: colors.actionTint,
+      onPrimaryContainer: colors.action,
+      secondaryContainer: colors.selected,
+      onSecondaryContainer: colors.onSelected,
+      background: colors.page,
+      onBackground: colors.textStrong,
+      surface: card,
+      onSurface: colors.textStrong,
+      surfaceVariant: colors.sunken,
+      onSurfaceVariant: colors.textMuted,
+      outline: colors.borderStrong,
+      outlineVariant: colors.border,
+      error: colors.danger,
+      onError: colors.onDanger,
+      inverseSurface: colors.inverse,
+      inverseOnSurface: colors.onInverse,
+      inversePrimary: colors.onInverseAction,
+      backdrop: colors.scrim,
+      elevation: {
+        level0: 'transparent',
+        level1: card,
+        level2: card,
+        level3: card,
+        level4: card,
+        level5: card,
+      },
+    },
+  };
+}

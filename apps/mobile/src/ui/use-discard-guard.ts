@@ -1,0 +1,32 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+
+import { useConfirm } from './confirm';
+
+/**
+ * While `hasChanges`, asks before the screen is closed by its header, a swipe or Android's back
+ * button. Call the returned function after a save, before navigating away.
+ */
+export function useDiscardGuard(hasChanges: boolean): () => void {
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirm();
+  const isDisabledRef = useRef(false);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    const canLeave =
+      isDisabledRef.current ||
+      (await requestConfirmation({
+        title: 'Discard your changes?',
+        message: 'What you typed here hasn’t been saved.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        destructive: true,
+      }));
+    if (canLeave) navigation.dispatch(data.action);
+  });
+
+  return function disableGuard() {
+    isDisabledRef.current = true;
+  };
+}
