@@ -31,6 +31,7 @@ export async function startMailInbox(onMail?: (mail: ReceivedMail) => void): Pro
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    greetingDelay: 0,
     onData(stream, session, callback) {
       simpleParser(stream).then((parsed) => {
         const mail: ReceivedMail = {

@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 
 import { createAdapters } from './create-adapters';
 import { loadEnvironment } from './environment';
+import { addWebApp } from './http/web-app';
 import { parseSettings } from './settings';
 import { waitForShutdownSignal } from './shutdown-signal';
 import { startServer } from './start-server';
@@ -11,8 +12,11 @@ const webAppDirectory = fileURLToPath(new URL('../../../apps/mobile/dist', impor
 
 try {
   const settings = parseSettings(loadEnvironment());
-  const adapters = createAdapters(settings);
-  const server = await startServer({ settings, adapters, webAppDirectory });
+  const server = await startServer({
+    settings,
+    adapters: createAdapters(settings),
+    addWebAppRoutes: (app) => addWebApp(app, webAppDirectory),
+  });
 
   await waitForShutdownSignal();
   server.context.logger.info('Shutting down');

@@ -18,8 +18,8 @@ const SHUTDOWN_TIMEOUT_MS = 10_000;
 export interface ServerOptions {
   settings: Settings;
   adapters: Adapters;
-  /** Absolute path of the exported web app. Without it, /app/ is not served. */
-  webAppDirectory?: string;
+  /** Adds the routes that lead to the web app: / and /app/. */
+  addWebAppRoutes?: (app: FastifyInstance) => void;
   logger?: Logger;
 }
 
@@ -50,11 +50,12 @@ async function closeApp(app: FastifyInstance): Promise<void> {
 
 /** Migrates the database, then starts the job worker and the HTTP server. */
 export async function startServer(options: ServerOptions): Promise<Server> {
-  const { settings, adapters, webAppDirectory, logger = createLogger(settings.logLevel) } = options;
+  const { settings, adapters, addWebAppRoutes, logger = createLogger(settings.logLevel) } = options;
   await migrateDatabase(settings.databaseUrl, logger);
 
   const context = createContext(settings, adapters, logger);
-  const app = buildApp(context, webAppDirectory);
+  const app = buildApp(context);
+  addWebAppRoutes?.(app);
   const worker = await startJobWorker(settings.databaseUrl, logger, jobList, context);
 
   async function stop(): Promise<void> {

@@ -10,7 +10,6 @@ import { sendError, sendNotFound } from './error-handler';
 import { addEventSocket } from './event-socket';
 import { RequestLogController } from './request-log';
 import { routeList } from './route-list';
-import { addWebApp } from './web-app';
 
 /** Long enough to upload the largest photo on a slow mobile connection. */
 const REQUEST_TIMEOUT_MS = 5 * 60_000;
@@ -32,7 +31,7 @@ function configureJson(app: FastifyInstance): void {
   app.setSerializerCompiler(() => (payload) => JSON.stringify(payload));
 }
 
-export function buildApp(context: Context, webAppDirectory?: string): FastifyInstance {
+export function buildApp(context: Context): FastifyInstance {
   const { trustedProxies } = context.settings;
   const loggerInstance: FastifyBaseLogger = context.logger;
   const app = fastify({
@@ -60,6 +59,5 @@ export function buildApp(context: Context, webAppDirectory?: string): FastifyIns
   });
   app.register(addEventSocket);
   for (const addRoutes of routeList) app.register(async (scope) => addRoutes(scope, context));
-  if (webAppDirectory) addWebApp(app, context.settings, webAppDirectory);
   return app;
 }

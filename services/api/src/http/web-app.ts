@@ -4,14 +4,14 @@ import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
-import type { Settings } from '../settings';
 import { sendNotFound } from './error-handler';
 
 /** Expo names the files in these directories by their content hash. */
 const hashedDirectories = ['_expo/static/', 'assets/'];
 
 /** Serves the exported web app in `directory` at /app/. Paths without a file open the app. */
-export function addWebApp(app: FastifyInstance, settings: Settings, directory: string): void {
+export function addWebApp(app: FastifyInstance, directory: string): void {
+  const { settings } = app.context;
   app.get('/', (_request, reply) => reply.redirect('/app/'));
   app.get('/app', (request, reply) => reply.redirect(request.url.replace('/app', '/app/')));
 

@@ -3,6 +3,7 @@ import type { Account, AccountChanges } from '@wayword/contract/user';
 import { lockOwnedPhotoKey, updateAccountRow } from '../../postgres/accounts';
 import type { Queryable } from '../../postgres/database';
 import { isUniqueViolation } from '../../postgres/errors';
+import { indexProfile } from '../../postgres/search/indexing';
 import type { Context } from '../context';
 import { createFieldError } from '../domain-error';
 import { getAccount } from './get-account';
@@ -31,6 +32,7 @@ export function updateAccount(
       if (!isUniqueViolation(error, 'users_handle_key')) throw error;
       throw createFieldError('handle', 'That handle is taken. Try another.', 'handle_taken');
     }
+    if (changes.handle || changes.displayName) await indexProfile(transaction, userId);
     return getAccount(context, userId, transaction);
   });
 }
