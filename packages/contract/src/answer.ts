@@ -39,7 +39,7 @@ export function getResponderName(answer: Pick<Answer, 'author' | 'guestName'>): 
   return answer.author?.displayName ?? answer.guestName ?? FORMER_TRAVELLER_NAME;
 }
 
-export const guestNameSchema = createTextSchema({
+const guestNameSchema = createTextSchema({
   label: 'Your name',
   min: 1,
   max: textLimits.personName,
@@ -54,6 +54,8 @@ export const newAnswerTipSchema = z.object({
   url: optionalLinkSchema,
 });
 
+const TOO_MANY_TIPS_MESSAGE = `An answer can have at most ${countLimits.answerTips} tips.`;
+
 export const newAnswerSchema = z
   .object({
     id: idSchema,
@@ -64,7 +66,7 @@ export const newAnswerSchema = z
     }).default(''),
     tips: z
       .array(newAnswerTipSchema)
-      .max(countLimits.answerTips, `An answer can have at most ${countLimits.answerTips} tips.`)
+      .max(countLimits.answerTips, TOO_MANY_TIPS_MESSAGE)
       .default([]),
   })
   .refine((answer) => answer.body !== '' || answer.tips.length > 0, {
@@ -72,3 +74,13 @@ export const newAnswerSchema = z
     error: 'Write an answer or add a tip.',
   });
 export type NewAnswer = z.infer<typeof newAnswerSchema>;
+
+/** An answer from the web page, by someone with no account. */
+export const guestAnswerSchema = z.object({
+  name: guestNameSchema,
+  tips: z
+    .array(newAnswerTipSchema.omit({ id: true }))
+    .min(1, 'Add at least one tip.')
+    .max(countLimits.answerTips, TOO_MANY_TIPS_MESSAGE),
+});
+export type GuestAnswer = z.infer<typeof guestAnswerSchema>;

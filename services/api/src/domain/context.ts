@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { EventPublisher } from '../events/event-publisher';
 import type { IdentityVerifier } from '../identity/identity-verifier';
 import type { Mailer } from '../mail/mailer';
+import type { MediaStore } from '../media/media-store';
 import type { Database } from '../postgres/database';
 import type { JobDefinition } from '../postgres/job-queue';
 import type { Settings } from '../settings';
@@ -10,6 +11,7 @@ import type { Settings } from '../settings';
 /** The external services that an entry point passes to the server. */
 export interface Adapters {
   mailer: Mailer;
+  mediaStore: MediaStore;
   identityVerifier: IdentityVerifier;
 }
 

@@ -21,3 +21,8 @@ export function createFieldError(
 ): DomainError {
   return new DomainError(code, message, { [path]: message });
 }
+
+/** Refuses a create whose client-made id belongs to something else. */
+export function createIdConflictError(): DomainError {
+  return createFieldError('id', 'That id is already in use.', 'id_conflict');
+}

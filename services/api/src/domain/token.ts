@@ -10,6 +10,15 @@ export function generateLinkToken(): string {
   ).join('');
 }
 
+export function isLinkToken(text: string): boolean {
+  return text.length === LINK_TOKEN_LENGTH && /^[A-Za-z0-9]+$/.test(text);
+}
+
+/** Returns the same version 8 UUID (RFC 9562) for the same `text`. */
+export function deriveUuid(text: string): string {
+  return hash('sha256', text).replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*$/, '$1-$2-8$3-8$4-$5');
+}
+
 /** Returns a 256-bit access or refresh token. */
 export function generateSessionToken(): string {
   return randomBytes(32).toString('base64url');

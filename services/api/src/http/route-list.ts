@@ -3,6 +3,8 @@ import type { FastifyInstance } from 'fastify';
 import type { Context } from '../domain/context';
 import { addAccountRoutes } from './routes/account';
 import { addAuthRoutes } from './routes/auth';
+import { addPhotoRoutes } from './routes/photos';
+import { addPostRoutes } from './routes/posts';
 import { addSystemRoutes } from './routes/system';
 
 type AddRoutes = (app: FastifyInstance, context: Context) => void | Promise<void>;
@@ -12,5 +14,7 @@ export const routeList: AddRoutes[] = [
   // One area per line.
   addSystemRoutes,
   addAuthRoutes,
+  addPostRoutes,
+  addPhotoRoutes,
   addAccountRoutes,
 ];

@@ -10,6 +10,10 @@ export function buildObjectName(storageKey: string, size: PhotoSize): string {
   return size === 'card' ? `${storageKey}-card.jpg` : `${storageKey}.jpg`;
 }
 
+export function isObjectName(name: string): boolean {
+  return /^[0-9a-f]{32}(-card)?\.jpg$/.test(name);
+}
+
 export function buildPhotoUrl(publicUrl: string, storageKey: string, size: PhotoSize): string {
   return `${publicUrl}/media/${buildObjectName(storageKey, size)}`;
 }

@@ -22,7 +22,9 @@ CREATE TABLE posts (
   section_count smallint NOT NULL DEFAULT 0,
   save_count integer NOT NULL DEFAULT 0,
   revision_id uuid NOT NULL,
-  -- Orders the feeds. It is set again when a draft is first published.
+  -- True if an earlier revision was public and published.
+  was_public boolean NOT NULL DEFAULT false,
+  -- Orders the feeds. It is set again the first time that an edit makes the post public.
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   updated_at timestamptz(3) NOT NULL DEFAULT now(),
   CHECK ((lat IS NULL) = (lng IS NULL))
@@ -73,7 +75,9 @@ CREATE TABLE asks (
   travel_from date,
   travel_to date,
   categories text[] NOT NULL DEFAULT '{}',
-  closed boolean NOT NULL DEFAULT false
+  closed boolean NOT NULL DEFAULT false,
+  -- When the latest answers by link were accepted, newest first: the hourly limit's sliding window.
+  link_answer_times timestamptz[] NOT NULL DEFAULT '{}'
 );
 
 CREATE TABLE answers (

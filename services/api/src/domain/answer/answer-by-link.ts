@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+
+import type { GuestAnswer } from '@wayword/contract/answer';
+import { countLimits } from '@wayword/contract/limits';
+
+import { isAnswerIdUsed } from '../../postgres/answers';
+import { getLinkAnswerDelay, recordLinkAnswerTime } from '../../postgres/asks';
+import type { Queryable } from '../../postgres/database';
+import { lockPost } from '../../postgres/posts';
+import type { Context } from '../context';
+import { RateLimitError } from '../rate-limit';
+import { deriveUuid } from '../token';
+import { checkAskOpen, deliverAnswer } from './deliver-answer';
+import { getAskByToken } from './get-ask';
+
+async function consumeHourlyLimit(transaction: Queryable, askId: string): Promise<void> {
+  const delaySeconds = await getLinkAnswerDelay(transaction, askId);
+  if (delaySeconds > 0) {
+    const reason = `Too many answers for now: this link takes ${countLimits.linkAnswersPerHour} an hour.`;
+    throw new RateLimitError(delaySeconds, reason);
+  }
+  await recordLinkAnswerTime(transaction, askId);
+}
+
+/**
+ * The answer's id is derived from its words, so sending them twice makes one answer. Only accepted
+ * answers count toward the hourly limit, which is exact because it is read under the ask's lock.
+ */
+export async function answerByLink(
+  context: Context,
+  answerToken: string,
+  { name, tips }: GuestAnswer,
+): Promise<void> {
+  const { id: askId } = await getAskByToken(context, answerToken);
+  const answerId = deriveUuid(JSON.stringify([answerToken, name, tips]));
+
+  await context.database.transaction(async (transaction) => {
+    await lockPost(transaction, null, askId);
+    const ask = await getAskByToken(context, answerToken, transaction);
+    if (await isAnswerIdUsed(transaction, answerId)) return;
+    checkAskOpen(ask);
+    await consumeHourlyLimit(transaction, askId);
+    await deliverAnswer(context, transaction, ask, {
+      id: answerId,
+      authorId: null,
+      guestName: name,
+      source: 'link',
+      body: '',
+      tips: tips.map((tip) => ({ ...tip, id: randomUUID() })),
+    });
+  });
+}

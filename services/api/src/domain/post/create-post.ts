@@ -1,0 +1,23 @@
+import type { PostDetail } from '@wayword/contract/post';
+import type { NewPost } from '@wayword/contract/post-input';
+
+import { lockPost, lockPostId } from '../../postgres/posts';
+import type { Context } from '../context';
+import { createIdConflictError } from '../domain-error';
+import { getPost } from './get-post';
+import { writePost } from './write-post';
+
+/** Repeating an id returns the existing post: it pays nothing twice and revives nothing. */
+export function createPost(
+  context: Context,
+  authorId: string,
+  content: NewPost,
+): Promise<PostDetail> {
+  return context.database.transaction(async (transaction) => {
+    await lockPostId(transaction, content.id);
+    const existingPost = await lockPost(transaction, authorId, content.id);
+    if (existingPost && existingPost.authorId !== authorId) throw createIdConflictError();
+    if (!existingPost) await writePost(transaction, authorId, content, content.id);
+    return getPost(context, authorId, content.id, transaction);
+  });
+}

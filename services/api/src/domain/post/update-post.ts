@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+
+import type { PostDetail } from '@wayword/contract/post';
+import { newPostSchema, type NewPost, type PostChanges } from '@wayword/contract/post-input';
+
+import { hasAnswers } from '../../postgres/answers';
+import { setAskClosed } from '../../postgres/asks';
+import type { Queryable } from '../../postgres/database';
+import type { Context } from '../context';
+import { createFieldError, DomainError } from '../domain-error';
+import { getPost } from './get-post';
+import { lockOwnPost } from './post-access';
+import { writePost } from './write-post';
+
+function applyChanges(post: PostDetail, changes: PostChanges): NewPost {
+  return newPostSchema.parse({
+    ...post,
+    photoIds: post.photos.map((photo) => photo.id),
+    sections: post.sections.map((section) => ({
+      ...section,
+      photoIds: section.photos.map((photo) => photo.id),
+    })),
+    ...changes,
+  });
+}
+
+function checkGuideRevision(guide: PostDetail, { baseRevisionId }: PostChanges): void {
+  if (baseRevisionId === undefined || baseRevisionId === guide.revisionId) return;
+  throw new DomainError('guide_conflict', 'This guide was changed on another device.');
+}
+
+/** Those who answered a private ask were told that other travellers would not see their words. */
+async function checkAskAudience(
+  transaction: Queryable,
+  ask: PostDetail,
+  { visibility }: PostChanges,
+): Promise<void> {
+  const becomesPublic = ask.visibility === 'private' && visibility === 'public';
+  if (becomesPublic && (await hasAnswers(transaction, ask.id))) {
+    throw createFieldError('visibility', 'This ask has answers, so it can’t be made public.');
+  }
+}
+
+/** An edited post meets the same rules as a new one. Repeating a `revisionId` changes nothing. */
+export function updatePost(
+  context: Context,
+  userId: string,
+  postId: string,
+  changes: PostChanges,
+): Promise<PostDetail> {
+  return context.database.transaction(async (transaction) => {
+    await lockOwnPost(transaction, userId, postId);
+    const post = await getPost(context, userId, postId, transaction);
+    if (changes.revisionId === post.revisionId) return post;
+    if (post.type === 'guide') checkGuideRevision(post, changes);
+    if (post.type === 'ask') await checkAskAudience(transaction, post, changes);
+
+    const revisionId = changes.revisionId ?? randomUUID();
+    await writePost(transaction, userId, applyChanges(post, changes), revisionId);
+    if (changes.closed !== undefined) await setAskClosed(transaction, postId, changes.closed);
+    return getPost(context, userId, postId, transaction);
+  });
+}
