@@ -2707,7 +2707,7 @@ paths:
       parameters:
         - schema:
             type: string
-            maxLength: 1000
+            maxLength: 2000
           in: query
           name: cursor
           required: false
@@ -2751,7 +2751,7 @@ paths:
       parameters:
         - schema:
             type: string
-            maxLength: 1000
+            maxLength: 2000
           in: query
           name: cursor
           required: false
@@ -2919,7 +2919,7 @@ paths:
       parameters:
         - schema:
             type: string
-            maxLength: 1000
+            maxLength: 2000
           in: query
           name: cursor
           required: false
@@ -2974,7 +2974,7 @@ paths:
       parameters:
         - schema:
             type: string
-            maxLength: 1000
+            maxLength: 2000
           in: query
           name: cursor
           required: false
@@ -3020,7 +3020,7 @@ paths:
       parameters:
         - schema:
             type: string
-            maxLength: 1000
+            maxLength: 2000
           in: query
           name: cursor
           required: false
@@ -3156,7 +3156,7 @@ paths:
       parameters:
         - schema:
             type: string
-            maxLength: 1000
+            maxLength: 2000
           in: query
           name: cursor
           required: false
@@ -3227,7 +3227,7 @@ paths:
       parameters:
         - schema:
             type: string
-            maxLength: 1000
+            maxLength: 2000
           in: query
           name: cursor
           required: false
@@ -3334,7 +3334,7 @@ paths:
       parameters:
         - schema:
             type: string
-            maxLength: 1000
+            maxLength: 2000
           in: query
           name: cursor
           required: false
@@ -3407,6 +3407,10 @@ paths:
                     type:
                       - string
                       - "null"
+                  correctedPlace:
+                    description: The place that was searched, when `place` was unfinished or
+                      misspelled.
+                    type: string
                 required:
                   - items
                   - nextCursor
@@ -4044,7 +4048,7 @@ paths:
       parameters:
         - schema:
             type: string
-            maxLength: 1000
+            maxLength: 2000
           in: query
           name: cursor
           required: false
@@ -4225,7 +4229,7 @@ paths:
       parameters:
         - schema:
             type: string
-            maxLength: 1000
+            maxLength: 2000
           in: query
           name: cursor
           required: false
@@ -4433,7 +4437,7 @@ paths:
       parameters:
         - schema:
             type: string
-            maxLength: 1000
+            maxLength: 2000
           in: query
           name: cursor
           required: false

@@ -38,12 +38,21 @@ export function getCountryName(code: string): string {
   return countriesByCode.get(code)?.name ?? code;
 }
 
+let countriesByNameKey: Map<string, Country> | undefined;
+
+/** Every name of every country, by `createNameKey`. It is built on first use, not at app start. */
+export function getCountriesByNameKey(): ReadonlyMap<string, Country> {
+  countriesByNameKey ??= new Map(
+    countries.flatMap((country) =>
+      [country.name, ...country.aliases].map((name) => [createNameKey(name), country] as const),
+    ),
+  );
+  return countriesByNameKey;
+}
+
 /** Finds a country by any of its names, ignoring case, accents and punctuation. */
 export function findCountryByName(name: string): Country | undefined {
-  const nameKey = createNameKey(name);
-  return countries.find((country) =>
-    [country.name, ...country.aliases].some((alias) => createNameKey(alias) === nameKey),
-  );
+  return getCountriesByNameKey().get(createNameKey(name));
 }
 
 export const countryCodeSchema = z

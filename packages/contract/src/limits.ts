@@ -20,7 +20,7 @@ export const textLimits = {
   chatMessage: 10_000,
   reportDetails: 1000,
   searchQuery: 200,
-  cursor: 1000,
+  cursor: 2000,
 } as const;
 
 export const minimumTextLengths = { handle: 3, question: 10 } as const;

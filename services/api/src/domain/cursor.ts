@@ -6,8 +6,7 @@ import * as z from 'zod';
 import type { Keyset } from '../postgres/keyset';
 import { createFieldError } from './domain-error';
 
-/** The `LIMIT` of a page query. The additional row shows that another page follows. */
-export const PAGE_QUERY_LIMIT = countLimits.pageItems + 1;
+export { PAGE_QUERY_LIMIT } from '../postgres/keyset';
 
 const firstPageKeyset: Keyset = {
   createdAt: 'infinity',
@@ -37,14 +36,23 @@ export function decodeKeyset(cursor: string | undefined): Keyset {
 }
 
 /** Builds a page from `rows`, which were read with `PAGE_QUERY_LIMIT`. */
-export function buildPage<Row extends Keyset, Item>(
+export function buildPageWithCursor<Row, Item>(
   rows: Row[],
   mapRow: (row: Row) => Item,
+  getCursorValue: (lastRow: Row) => unknown,
 ): Page<Item> {
   const pageRows = rows.slice(0, countLimits.pageItems);
   const lastRow = rows.length > pageRows.length ? pageRows.at(-1) : undefined;
   return {
     items: pageRows.map((row) => mapRow(row)),
-    nextCursor: lastRow ? encodeCursor([lastRow.createdAt, lastRow.id]) : null,
+    nextCursor: lastRow ? encodeCursor(getCursorValue(lastRow)) : null,
   };
+}
+
+/** `buildPageWithCursor` with the cursor that `decodeKeyset` reads. */
+export function buildPage<Row extends Keyset, Item>(
+  rows: Row[],
+  mapRow: (row: Row) => Item,
+): Page<Item> {
+  return buildPageWithCursor(rows, mapRow, (lastRow) => [lastRow.createdAt, lastRow.id]);
 }

@@ -3,6 +3,8 @@ import type { FastifyInstance } from 'fastify';
 import type { Context } from '../domain/context';
 import { addAccountRoutes } from './routes/account';
 import { addAuthRoutes } from './routes/auth';
+import { addDiscoveryRoutes } from './routes/discovery';
+import { addPeopleRoutes } from './routes/people';
 import { addPhotoRoutes } from './routes/photos';
 import { addPostRoutes } from './routes/posts';
 import { addSystemRoutes } from './routes/system';
@@ -14,6 +16,8 @@ export const routeList: AddRoutes[] = [
   // One area per line.
   addSystemRoutes,
   addAuthRoutes,
+  addPeopleRoutes,
+  addDiscoveryRoutes,
   addPostRoutes,
   addPhotoRoutes,
   addAccountRoutes,

@@ -1,13 +1,18 @@
 // SQL conditions on who sees what. Each argument is an SQL expression (`$1`, `post.author_id`) or
 // a table alias, never user input. A NULL `viewerId` is a signed-out reader. No condition is NULL.
 
-/** True if either user has blocked the other. The viewer's blocks are read once per statement. */
-export function buildBlockedSql(userId: string, viewerId: string): string {
-  return `((${userId} = ANY (ARRAY(
+/** The array of users in a block with the viewer, either way. It is read once per statement. */
+export function buildBlockedIdsSql(viewerId: string): string {
+  return `ARRAY(
     SELECT own_block.blocked_id FROM blocks own_block WHERE own_block.blocker_id = ${viewerId}
     UNION ALL
     SELECT other_block.blocker_id FROM blocks other_block WHERE other_block.blocked_id = ${viewerId}
-  ))) IS TRUE)`;
+  )`;
+}
+
+/** True if either user has blocked the other. */
+export function buildBlockedSql(userId: string, viewerId: string): string {
+  return `((${userId} = ANY (${buildBlockedIdsSql(viewerId)})) IS TRUE)`;
 }
 
 /** True if a block or a suspension hides the user from the viewer. False for a NULL `userId`. */

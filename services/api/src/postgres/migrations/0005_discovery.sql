@@ -30,6 +30,8 @@ CREATE TABLE listings (
   city text NOT NULL
 );
 CREATE INDEX listings_by_author ON listings (author_id, created_at, post_id) INCLUDE (category_mask);
+CREATE INDEX listings_tips_by_author ON listings (author_id, city_key)
+  INCLUDE (country, created_at, post_id) WHERE type = 'tip';
 CREATE INDEX listings_newest ON listings (spread_at, id);
 CREATE INDEX listings_hottest ON listings (score);
 CREATE INDEX listings_hottest_by_city ON listings (city_key, score);
@@ -106,7 +108,7 @@ CREATE TRIGGER count_inserted AFTER INSERT ON listings REFERENCING NEW TABLE AS 
 CREATE TRIGGER count_deleted AFTER DELETE ON listings REFERENCING OLD TABLE AS changed_rows
   EXECUTE FUNCTION count_cities('-1');
 
--- A listing's folded words, and its type, budget, categories and place as lexemes.
+-- A listing's folded words, and its type, budget, categories, place and month as lexemes.
 CREATE TABLE post_documents (
   listing_id bigint PRIMARY KEY REFERENCES listings ON DELETE CASCADE,
   post_id uuid NOT NULL,

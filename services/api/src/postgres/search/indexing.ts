@@ -5,7 +5,7 @@ import { buildPostDocument, type IndexedPost } from './post-document';
 
 const selectIndexedPost = prepareStatement(`
   SELECT post.type, post.city, post.city_key AS "cityKey", post.country,
-    post.budget_band AS "budgetBand",
+    post.budget_band AS "budgetBand", post.created_at AS "createdAt",
     coalesce(nullif(ask.categories, '{}'), ARRAY[post.category]) AS categories,
     concat_ws(' ', post.title, post.place_name, post.body, (
       SELECT string_agg(heading || ' ' || body, ' ' ORDER BY position)

@@ -16,9 +16,9 @@ const tokenPattern = new RegExp(
 );
 
 /** Documents and queries both cut longer words to this many code points. */
-const maxWordLength = 40;
+const MAX_WORD_LENGTH = 40;
 
-type FilterName = 'type' | 'budget' | 'category' | 'city' | 'country';
+type FilterName = 'type' | 'budget' | 'category' | 'city' | 'country' | 'month';
 
 /** No token contains "#", so text can never match a filter. */
 export function createFilterLexeme(name: FilterName, value: string | number): string {
@@ -26,12 +26,19 @@ export function createFilterLexeme(name: FilterName, value: string | number): st
   return `#${name}:${truncateWord(String(value))}`;
 }
 
+/** The UTC month of `instant`. These lexemes sort in time order. */
+export function createMonthLexeme(instant: string): string {
+  return createFilterLexeme('month', instant.slice(0, 'YYYY-MM'.length));
+}
+
 export function isUnspaced(token: string): boolean {
   return unspacedPattern.test(token);
 }
 
 function truncateWord(word: string): string {
-  return word.length <= maxWordLength ? word : Array.from(word).slice(0, maxWordLength).join('');
+  return word.length <= MAX_WORD_LENGTH
+    ? word
+    : Array.from(word).slice(0, MAX_WORD_LENGTH).join('');
 }
 
 function splitTokens(text: string): string[] {
@@ -82,4 +89,9 @@ export function formatTsquery(conditions: LexemeCondition[]): string {
       return `(${operands.join(' | ')})`;
     })
     .join(' & ');
+}
+
+/** True if `column`, which has the "C" collation, starts with `prefix`. It can use a B-tree. */
+export function buildPrefixSql(column: string, prefix: string): string {
+  return `(${column} >= ${prefix} AND ${column} < ${prefix} || chr(1114111))`;
 }

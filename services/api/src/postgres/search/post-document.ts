@@ -2,10 +2,10 @@ import { getCountryName } from '@wayword/contract/country';
 import type { BudgetBand, Category } from '@wayword/contract/fields';
 import type { PostType } from '@wayword/contract/post';
 
-import { createFilterLexeme, extractLexemes } from './lexemes';
+import { createFilterLexeme, createMonthLexeme, extractLexemes } from './lexemes';
 
 /** A tsvector holds at most 1 MB. This is enough for about 30,000 distinct words. */
-const maxDocumentBytes = 250_000;
+const MAX_DOCUMENT_BYTES = 250_000;
 
 export interface IndexedPost {
   type: PostType;
@@ -14,6 +14,7 @@ export interface IndexedPost {
   country: string;
   categories: Category[];
   budgetBand: BudgetBand | null;
+  createdAt: string;
   /** The title, the place name, the body and a guide's sections. */
   text: string;
 }
@@ -22,6 +23,7 @@ export interface IndexedPost {
 export function buildPostDocument(post: IndexedPost): string[] {
   const categoryNames = post.categories.filter((category) => category !== 'other');
   const lexemes = [
+    createMonthLexeme(post.createdAt),
     createFilterLexeme('type', post.type),
     createFilterLexeme('city', post.cityKey),
     createFilterLexeme('country', post.country),
@@ -34,6 +36,6 @@ export function buildPostDocument(post: IndexedPost): string[] {
   let byteCount = 0;
   return lexemes.filter((lexeme) => {
     byteCount += Buffer.byteLength(lexeme);
-    return byteCount <= maxDocumentBytes;
+    return byteCount <= MAX_DOCUMENT_BYTES;
   });
 }

@@ -1,0 +1,31 @@
+import { getCountryName } from '@wayword/contract/country';
+import { formatCount } from '@wayword/contract/text';
+import type { Person } from '@wayword/contract/user';
+
+import type { Queryable } from '../../postgres/database';
+import type { PersonRow, TipTally } from '../../postgres/people/person-row';
+import { isPersonVisible } from '../../postgres/people/profiles';
+import { mapUserSummary } from '../../postgres/user-summary';
+import { DomainError } from '../domain-error';
+
+/** The same refusal for an unknown, unfinished, suspended or blocked profile. */
+export function createPersonNotFoundError(): DomainError {
+  return new DomainError('not_found', 'We can’t find this traveller.');
+}
+
+export async function assertPersonVisible(
+  database: Queryable,
+  viewerId: string,
+  userId: string,
+): Promise<void> {
+  if (!(await isPersonVisible(database, viewerId, userId))) throw createPersonNotFoundError();
+}
+
+export function mapPerson(publicUrl: string, row: PersonRow, reason: string | null): Person {
+  return { ...mapUserSummary(publicUrl, row), isFollowing: row.isFollowing, reason };
+}
+
+export function describeTips({ tipCount, city, country }: TipTally): string {
+  const noun = tipCount === 1 ? 'tip' : 'tips';
+  return `${formatCount(tipCount)} ${noun} in ${city ?? getCountryName(country)}`;
+}

@@ -1,0 +1,37 @@
+import { buildUserSummaryColumnsSql, type UserSummaryRow } from '../user-summary';
+import { buildBlockedSql } from '../visibility';
+
+// These fragments read `users` under the alias `person`, for the viewer `$1`.
+
+export interface PersonRow extends UserSummaryRow {
+  isFollowing: boolean;
+}
+
+/** A number of public tips in one city, or in the whole country when `city` is null. */
+export interface TipTally {
+  tipCount: number;
+  city: string | null;
+  country: string;
+}
+
+export const isFollowingSql = `(
+  SELECT count(*) > 0 FROM follows own_follow
+  WHERE own_follow.follower_id = $1 AND own_follow.followee_id = person.id
+)`;
+
+export const personColumnsSql = `${buildUserSummaryColumnsSql('person')}, ${isFollowingSql} AS "isFollowing"`;
+
+export const personVisibleSql = `person.handle IS NOT NULL AND person.suspended_at IS NULL
+  AND NOT ${buildBlockedSql('person.id', '$1')}`;
+
+/** The `TipTally` of the city with most of the person's tips, among those that meet `condition`. */
+export function buildTopCitySql(condition = 'true'): string {
+  return `(
+    SELECT json_build_object(
+      'tipCount', sum(tip_count), 'country', country,
+      'city', (array_agg(city ORDER BY tip_count DESC))[1]
+    )
+    FROM author_cities WHERE author_id = person.id AND tip_count > 0 AND ${condition}
+    GROUP BY city_key, country ORDER BY sum(tip_count) DESC, city_key LIMIT 1
+  )`;
+}
