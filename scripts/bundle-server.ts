@@ -14,7 +14,10 @@ const resourceDirectoryNames = ['migrations', 'templates', 'assets'];
 export async function bundleServer(outputDirectory: string): Promise<Metafile> {
   await rm(outputDirectory, { recursive: true, force: true });
   const { metafile } = await build({
-    entryPoints: [`${SOURCE_DIRECTORY}/main.ts`],
+    entryPoints: {
+      main: `${SOURCE_DIRECTORY}/main.ts`,
+      operator: `${SOURCE_DIRECTORY}/operator/main.ts`,
+    },
     outdir: outputDirectory,
     bundle: true,
     platform: 'node',

@@ -31,6 +31,9 @@ export const notificationSchema = z
   .meta({ id: 'Notification' });
 export type Notification = z.infer<typeof notificationSchema>;
 
+/** `unreadCount` stops here, so that a long backlog does not slow the list. */
+export const MAX_UNREAD_COUNT = 100;
+
 export const notificationsPageSchema = createPageSchema(notificationSchema).extend({
   unreadCount: z.int(),
 });

@@ -2,9 +2,11 @@ import type { FastifyInstance } from 'fastify';
 
 import type { Context } from '../domain/context';
 import { addAccountRoutes } from './routes/account';
+import { addAppLinkRoutes } from './routes/app-links';
 import { addAuthRoutes } from './routes/auth';
 import { addDiscoveryRoutes } from './routes/discovery';
 import { addPeopleRoutes } from './routes/people';
+import { addNotificationRoutes } from './routes/notifications';
 import { addPhotoRoutes } from './routes/photos';
 import { addPostRoutes } from './routes/posts';
 import { addSystemRoutes } from './routes/system';
@@ -15,6 +17,8 @@ type AddRoutes = (app: FastifyInstance, context: Context) => void | Promise<void
 export const routeList: AddRoutes[] = [
   // One area per line.
   addSystemRoutes,
+  addAppLinkRoutes,
+  addNotificationRoutes,
   addAuthRoutes,
   addPeopleRoutes,
   addDiscoveryRoutes,

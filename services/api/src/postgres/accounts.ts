@@ -75,16 +75,3 @@ export async function updateAccountRow(
     ],
   );
 }
-
-/** Returns the storage key of a photo of `ownerId`, and locks the photo against deletion. */
-export async function lockOwnedPhotoKey(
-  transaction: Queryable,
-  ownerId: string,
-  photoId: string,
-): Promise<string | undefined> {
-  const photo = await transaction.queryOne<{ storageKey: string }>(
-    `SELECT storage_key AS "storageKey" FROM photos WHERE id = $1 AND owner_id = $2 FOR KEY SHARE`,
-    [photoId, ownerId],
-  );
-  return photo?.storageKey;
-}

@@ -1,11 +1,13 @@
 import type { Account, AccountChanges } from '@wayword/contract/user';
 
-import { lockOwnedPhotoKey, updateAccountRow } from '../../postgres/accounts';
+import { lockAccount, updateAccountRow } from '../../postgres/accounts';
 import type { Queryable } from '../../postgres/database';
 import { isUniqueViolation } from '../../postgres/errors';
+import { lockOwnPhotos } from '../../postgres/photos';
 import { indexProfile } from '../../postgres/search/indexing';
 import type { Context } from '../context';
 import { createFieldError } from '../domain-error';
+import { releasePhotos } from '../photo/release-photos';
 import { getAccount } from './get-account';
 
 async function resolveAvatarKey(
@@ -13,18 +15,19 @@ async function resolveAvatarKey(
   userId: string,
   photoId: string,
 ): Promise<string> {
-  const storageKey = await lockOwnedPhotoKey(transaction, userId, photoId);
-  if (!storageKey) throw createFieldError('avatarPhotoId', 'That photo isn’t one of yours.');
-  return storageKey;
+  const [photo] = await lockOwnPhotos(transaction, userId, [photoId]);
+  if (!photo) throw createFieldError('avatarPhotoId', 'That photo isn’t one of yours.');
+  return photo.storageKey;
 }
 
-/** A handle belongs to one user, and an avatar is one of the user's own photos. */
+/** A handle belongs to one user. An avatar is the user's own photo, and goes when it is replaced. */
 export function updateAccount(
   context: Context,
   userId: string,
   { avatarPhotoId, ...changes }: AccountChanges,
 ): Promise<Account> {
   return context.database.transaction(async (transaction) => {
+    const previous = await lockAccount(transaction, userId);
     const avatarKey = avatarPhotoId && (await resolveAvatarKey(transaction, userId, avatarPhotoId));
     try {
       await updateAccountRow(transaction, userId, { ...changes, avatarKey });
@@ -33,6 +36,9 @@ export function updateAccount(
       throw createFieldError('handle', 'That handle is taken. Try another.', 'handle_taken');
     }
     if (changes.handle || changes.displayName) await indexProfile(transaction, userId);
+    if (avatarKey !== undefined && previous?.avatarKey) {
+      await releasePhotos(transaction, [previous.avatarKey]);
+    }
     return getAccount(context, userId, transaction);
   });
 }

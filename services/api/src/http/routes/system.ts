@@ -17,7 +17,7 @@ export function addSystemRoutes(app: FastifyInstance, context: Context): void {
   addRoute(app, systemEndpoints.checkHealth, ({ reply }) => reportHealthy(reply));
 
   addRoute(app, systemEndpoints.checkReadiness, async ({ reply }) => {
-    await pingDatabase(context.database);
+    await Promise.all([pingDatabase(context.database), context.mediaStore.checkAvailability()]);
     return reportHealthy(reply);
   });
 

@@ -1,0 +1,22 @@
+import type { NewReport } from '@wayword/contract/report';
+
+import { insertReport, isOwnReport, isSubjectVisible } from '../../postgres/reports';
+import type { Context } from '../context';
+import { createIdConflictError, DomainError } from '../domain-error';
+import { consumeRateLimit } from '../rate-limit';
+
+const reportsPerUser = { name: 'reports', maxCount: 60, windowSeconds: 60 * 60 };
+
+/** A user can report only what they may see, so a report reveals nothing about hidden content. */
+export function createReport(context: Context, userId: string, report: NewReport): Promise<void> {
+  return context.database.transaction(async (transaction) => {
+    if (!(await insertReport(transaction, userId, report))) {
+      if (await isOwnReport(transaction, userId, report.id)) return;
+      throw createIdConflictError();
+    }
+    if (!(await isSubjectVisible(transaction, userId, report))) {
+      throw new DomainError('not_found', 'That’s no longer there, so there’s nothing to report.');
+    }
+    await consumeRateLimit(transaction, reportsPerUser, userId, 'You’ve sent a lot of reports.');
+  });
+}

@@ -1,0 +1,34 @@
+import { expect, test } from 'vitest';
+
+import { sweepSignInDataJob } from '../../services/api/src/domain/auth/sweep-sign-in-data';
+import { enqueueJob } from '../../services/api/src/postgres/job-queue';
+import { setUpTestServer } from '../support/test-server';
+
+const server = setUpTestServer();
+
+test('dates, instants and counts arrive in the form that replies use', async () => {
+  const row = await server.database.queryOne(
+    `SELECT date '2027-05-03' AS day, timestamptz '2027-05-03 01:30+05:30' AS instant, count(*)`,
+  );
+  expect(row).toEqual({ day: '2027-05-03', instant: '2027-05-02T20:00:00.000Z', count: 1 });
+});
+
+test('a job queued in a transaction that rolls back does not exist', async () => {
+  const failedWrite = server.database.transaction(async (transaction) => {
+    await enqueueJob(transaction, sweepSignInDataJob, undefined, { key: 'k', delayMs: 60_000 });
+    throw new Error('Refused');
+  });
+  await expect(failedWrite).rejects.toThrow('Refused');
+  expect(await server.database.execute(`SELECT FROM graphile_worker.jobs WHERE key = 'k'`)).toBe(0);
+});
+
+test('a deadlocked transaction runs again, and only its last callbacks are called', async () => {
+  const committedAttempts = [];
+  let attemptCount = 0;
+  await server.database.transaction(async (transaction) => {
+    const attempt = (attemptCount += 1);
+    transaction.afterCommit(() => committedAttempts.push(attempt));
+    if (attempt === 1) await transaction.execute('DO $$ BEGIN RAISE deadlock_detected; END $$');
+  });
+  expect(committedAttempts).toEqual([2]);
+});

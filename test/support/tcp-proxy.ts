@@ -1,0 +1,45 @@
+import { once } from 'node:events';
+import { connect, createServer, type Socket } from 'node:net';
+
+import { listen } from '../../dev/server/listen';
+
+/** Forwards a loopback port to the service at `targetUrl`, and can cut it off. */
+export async function startTcpProxy(targetUrl: string, defaultPort?: number) {
+  const target = new URL(targetUrl);
+  const sockets = new Set<Socket>();
+  let isCut = false;
+
+  function forward(source: Socket, destination: Socket) {
+    sockets.add(source);
+    source.setNoDelay().pipe(destination);
+    source.on('error', () => destination.destroy());
+    source.on('close', () => sockets.delete(source));
+  }
+
+  const server = createServer((client) => {
+    if (isCut) return void client.destroy();
+    const upstream = connect(Number(target.port || defaultPort), target.hostname);
+    forward(client, upstream);
+    forward(upstream, client);
+  });
+  const url = new URL(targetUrl);
+  url.host = `127.0.0.1:${await listen(server)}`;
+
+  function cut() {
+    isCut = true;
+    for (const socket of sockets) socket.destroy();
+  }
+
+  return {
+    /** `targetUrl` with the proxy's host and port. */
+    url: url.href,
+    cut,
+    restore() {
+      isCut = false;
+    },
+    async stop() {
+      cut();
+      await once(server.close(), 'close');
+    },
+  };
+}
