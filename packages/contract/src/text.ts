@@ -46,6 +46,11 @@ export function formatCount(count: number): string {
   return count.toLocaleString('en-US');
 }
 
+/** "1 tip" or "1,204 tips". `noun` must take a regular plural. */
+export function formatQuantity(count: number, noun: string): string {
+  return `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
 type TextRules = {
   /** The field's name as users read it in error messages. */
   label: string;

@@ -9,8 +9,10 @@ import {
 } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardAvoider } from './keyboard-avoider';
+import { useHasOpenOverlay } from './overlay/overlay-stack';
 import { useStyles } from './toast.styles';
 
 type ToastAction = { label: string; onPress: () => void };
@@ -21,6 +23,8 @@ const ToastContext = createContext<ShowToast | null>(null);
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const hasOpenOverlay = useHasOpenOverlay();
   const [toast, setToast] = useState<Toast | null>(null);
   const showToast = useCallback<ShowToast>((message, action) => {
     setToast((previous) => ({ key: (previous?.key ?? 0) + 1, message, action, visible: true }));
@@ -42,6 +46,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
               onDismiss={() =>
                 setToast((current) => (current === toast ? { ...toast, visible: false } : current))
               }
+              wrapperStyle={hasOpenOverlay && { top: insets.top }}
               style={styles.toast}
             >
               {toast.message}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ConfirmProvider } from './confirm';
 import { OverlayHost } from './overlay/overlay-host';
+import { OverlayStackProvider } from './overlay/overlay-stack';
 import type { AppearanceSetting } from './theme/theme';
 import { ThemeProvider } from './theme/theme-provider';
 import { ToastProvider } from './toast';
@@ -12,16 +13,18 @@ type UiProviderProps = { appearance: AppearanceSetting; children: ReactNode };
 export function UiProvider({ appearance, children }: UiProviderProps): ReactNode {
   return (
     <ThemeProvider appearance={appearance}>
-      <ToastProvider>
-        <ConfirmProvider>
-          {(confirmDialog) => (
-            <OverlayHost>
-              {children}
-              {confirmDialog}
-            </OverlayHost>
-          )}
-        </ConfirmProvider>
-      </ToastProvider>
+      <OverlayStackProvider>
+        <ToastProvider>
+          <ConfirmProvider>
+            {(confirmDialog) => (
+              <OverlayHost>
+                {children}
+                {confirmDialog}
+              </OverlayHost>
+            )}
+          </ConfirmProvider>
+        </ToastProvider>
+      </OverlayStackProvider>
     </ThemeProvider>
   );
 }

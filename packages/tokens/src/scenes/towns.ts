@@ -62,7 +62,7 @@ export function drawHillTown(random: Random, palette: Palette): string {
       );
     });
   return [
-    drawSky(random, palette, random.pick([96, 152])),
+    drawSky(random, palette, random.pick([74, 156])),
     drawWater(random, palette, 164),
     drawSailboat(slope > 0 ? 330 : 70, 180, 0.4),
     drawGroup(slope > 0 ? 96 : 304, 156, 1, [

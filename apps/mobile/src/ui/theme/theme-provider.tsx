@@ -21,6 +21,9 @@ const fontSources = {
   [fontFamilies[700]]: PlusJakartaSans_700Bold,
 };
 
+/** No icon font is bundled, so Paper's named icons render nothing instead of a placeholder. */
+const paperSettings = { icon: () => null };
+
 type ThemeProviderProps = { appearance: AppearanceSetting; children: ReactNode };
 
 /** Renders `children` once the fonts have loaded or failed to load. */
@@ -37,7 +40,7 @@ export function ThemeProvider({ appearance, children }: ThemeProviderProps): Rea
   return (
     <ThemeContext value={theme}>
       <NavigationThemeProvider value={navigationTheme}>
-        <PaperProvider theme={paperTheme}>
+        <PaperProvider theme={paperTheme} settings={paperSettings}>
           <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
           <ReducedMotionProvider>{children}</ReducedMotionProvider>
         </PaperProvider>

@@ -9,10 +9,6 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { Portal } from 'react-native-paper';
-
-import { InertView } from '../inert-view';
-import { useStyles } from './overlay.styles';
 
 type OverlayStack = {
   openIds: string[];
@@ -22,12 +18,7 @@ type OverlayStack = {
 
 const OverlayStackContext = createContext<OverlayStack | null>(null);
 
-/**
- * Draws overlays above `children` in the same native view tree. Native modals are avoided because
- * iOS refuses to present one, or a system picker, while another is being dismissed.
- */
-export function OverlayHost({ children }: PropsWithChildren): ReactNode {
-  const styles = useStyles();
+export function OverlayStackProvider({ children }: PropsWithChildren): ReactNode {
   const [openIds, setOpenIds] = useState<string[]>([]);
   const registerOverlay = useCallback((id: string) => {
     setOpenIds((ids) => [...ids, id]);
@@ -35,23 +26,23 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
   }, []);
   const stack = useMemo(() => ({ openIds, registerOverlay }), [openIds, registerOverlay]);
 
-  return (
-    <OverlayStackContext value={stack}>
-      <Portal.Host>
-        <InertView inert={openIds.length > 0} style={styles.fill}>
-          {children}
-        </InertView>
-      </Portal.Host>
-    </OverlayStackContext>
-  );
+  return <OverlayStackContext value={stack}>{children}</OverlayStackContext>;
+}
+
+function useOverlayStack(): OverlayStack {
+  const stack = useContext(OverlayStackContext);
+  if (!stack) throw new Error('useOverlayStack requires a UiProvider ancestor.');
+  return stack;
+}
+
+export function useHasOpenOverlay(): boolean {
+  return useOverlayStack().openIds.length > 0;
 }
 
 /** Keeps the calling overlay on the stack while `isOpen`, and returns whether it is the top one. */
 export function useIsTopOverlay(isOpen: boolean): boolean {
   const id = useId();
-  const stack = useContext(OverlayStackContext);
-  if (!stack) throw new Error('useIsTopOverlay requires an OverlayHost ancestor.');
-  const { openIds, registerOverlay } = stack;
+  const { openIds, registerOverlay } = useOverlayStack();
 
   useLayoutEffect(() => (isOpen ? registerOverlay(id) : undefined), [id, isOpen, registerOverlay]);
 

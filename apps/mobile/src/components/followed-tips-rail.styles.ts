@@ -1,0 +1,9 @@
+import { spacing } from '@wayword/tokens';
+
+import { createStyles } from '@/ui/theme/create-styles';
+
+export const useStyles = createStyles(() => ({
+  section: { gap: spacing.sm },
+  rail: { marginHorizontal: -spacing.gutter },
+  railContent: { gap: spacing.wallGap, paddingHorizontal: spacing.gutter },
+}));

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useFollowedCityTips } from '@/lib/posts/post-hooks';
+import { SectionLabel } from '@/ui/section-label';
+
+import { useStyles } from './followed-tips-rail.styles';
+import { CompactTipCard } from './post/compact-tip-card';
+import { useSearchText } from './use-search-text';
+
+type FollowedTipsRailProps = {
+  city: string;
+  country?: string | null;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** Renders nothing without tips. Place it inside the gutter: the rail extends to the edges. */
+export function FollowedTipsRail({ city, country, style }: FollowedTipsRailProps): ReactNode {
+  const styles = useStyles();
+  const { items: tips } = useFollowedCityTips({ city: useSearchText(city), country });
+  if (tips.length === 0) return null;
+
+  return (
+    <View style={[styles.section, style]}>
+      <SectionLabel>From people you follow</SectionLabel>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.rail}
+        contentContainerStyle={styles.railContent}
+      >
+        {tips.map((tip) => (
+          <CompactTipCard key={tip.id} tip={tip} />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import { getCountryName } from '@wayword/contract/country';
+import { formatQuantity } from '@wayword/contract/text';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { ListPlaceholder } from '@/components/list-placeholder';
+import { formatPlace } from '@/components/place/place-text';
+import { getWallColumnCount } from '@/components/post/wall-columns';
+import { useCities } from '@/lib/places/place-hooks';
+import { Card } from '@/ui/card';
+import { EmptyState } from '@/ui/empty-state';
+import { Poster } from '@/ui/poster';
+import { SectionLabel } from '@/ui/section-label';
+import { SkeletonRows } from '@/ui/skeleton';
+import { Text } from '@/ui/text';
+
+import { useStyles } from './popular-cities.styles';
+
+export function PopularCities({ onSelect }: { onSelect: (place: string) => void }): ReactNode {
+  const styles = useStyles();
+  const cities = useCities('');
+  const { width, fontScale } = useWindowDimensions();
+  const cellWidth = `${100 / getWallColumnCount(width, fontScale)}%` as const;
+
+  if (cities.items.length === 0) {
+    return (
+      <ListPlaceholder
+        list={cities}
+        skeleton={<SkeletonRows count={4} />}
+        emptyState={
+          <EmptyState
+            icon={Search}
+            title="Where to?"
+            message="Search for a dish, a view, a city or a friend."
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <View>
+      <SectionLabel>Popular cities</SectionLabel>
+      <View style={styles.grid}>
+        {cities.items.map((city) => (
+          <View key={formatPlace(city)} style={[styles.cell, { width: cellWidth }]}>
+            <Card padded={false} onPress={() => onSelect(formatPlace(city))}>
+              <Poster seed={city.city} country={city.country} style={styles.poster} />
+              <View style={styles.texts}>
+                <Text variant="subheading" numberOfLines={1}>
+                  {city.city}
+                </Text>
+                <Text variant="caption" numberOfLines={1}>
+                  {formatQuantity(city.postCount, 'post')} · {getCountryName(city.country)}
+                </Text>
+              </View>
+            </Card>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}

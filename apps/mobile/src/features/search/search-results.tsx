@@ -1,0 +1,70 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import { parsePlaceText } from '@/components/place/place-text';
+import { PostWall } from '@/components/post-wall';
+import { useSearch } from '@/lib/posts/post-hooks';
+import { EmptyState } from '@/ui/empty-state';
+import { Text } from '@/ui/text';
+
+import { PeopleResults } from './people-results';
+import { PlaceBanner } from './place-banner';
+import { openAskComposer } from './open-ask-composer';
+import { hasActiveFilter, type SearchFilters } from './search-criteria';
+import { useStyles } from './search-screen.styles';
+
+type SearchResultsProps = {
+  text: string;
+  place: string;
+  filters: SearchFilters;
+  onClearFilters: () => void;
+};
+
+export function SearchResults({
+  text,
+  place,
+  filters,
+  onClearFilters,
+}: SearchResultsProps): ReactNode {
+  const styles = useStyles();
+  const results = useSearch({ ...filters, q: text, place, budget: filters.budget.join(',') });
+  const isFiltered = hasActiveFilter(filters);
+  const [firstPost] = results.items;
+
+  return (
+    <PostWall
+      list={results}
+      onScrollBeginDrag={Keyboard.dismiss}
+      header={
+        <>
+          {results.correctedQuery && (
+            <Text variant="bodySmall" style={styles.section}>
+              Showing results for “{results.correctedQuery}”
+            </Text>
+          )}
+          {place !== '' && text === '' && firstPost && (
+            <PlaceBanner placeText={place} post={firstPost} />
+          )}
+          <PeopleResults people={results.people} />
+        </>
+      }
+      emptyState={
+        <EmptyState
+          icon={SearchX}
+          title="No posts found"
+          message={
+            isFiltered
+              ? 'Nothing matches these filters. Try with fewer.'
+              : 'Try other words, or ask the people who would know.'
+          }
+          action={
+            isFiltered
+              ? { label: 'Clear filters', onPress: onClearFilters }
+              : { label: 'Ask for tips', onPress: () => openAskComposer(parsePlaceText(place)) }
+          }
+        />
+      }
+    />
+  );
+}
