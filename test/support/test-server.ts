@@ -10,6 +10,7 @@ import { startBackingServices, type BackingServices } from './backing-services';
 import { openEventSocket } from './event-socket';
 import { withFreePort } from './free-port';
 import { runQueuedJobs } from './jobs';
+import { createLoopbackFetcher } from './loopback-fetcher';
 import { createUser, signIn, type UserOptions } from './users';
 
 export interface TestServerOptions {
@@ -32,7 +33,11 @@ export async function startTestServer(options: TestServerOptions = {}) {
       ...portEnvironment,
       ...options.environment,
     });
-    const adapters = { ...createAdapters(settings), ...options.adapters };
+    const adapters = {
+      ...createAdapters(settings),
+      webFetcher: createLoopbackFetcher(settings.unfurlAllowedNetworks),
+      ...options.adapters,
+    };
     return startServer({ settings, adapters, logger: options.logger });
   });
   const { app, context } = server;

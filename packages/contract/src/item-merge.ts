@@ -13,7 +13,7 @@ export type MergeableItem = Pick<
 
 export type MergeResult<Item> = { item: Item; applied: boolean; conflictingFields: ItemField[] };
 
-function getEarlierInstant(first: string, second: string): string {
+export function getEarlierInstant(first: string, second: string): string {
   return first < second ? first : second;
 }
 

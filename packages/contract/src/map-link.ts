@@ -7,6 +7,8 @@ export type MapPlace = { name: string | null; pin: Coordinates | null };
 
 const GOOGLE_HOST = /(^|\.)google(\.[a-z]{2,3}){1,2}$/;
 const APPLE_HOST = /^maps\.apple(\.com)?$/;
+const SHORT_LINK =
+  /^https?:\/\/(maps\.app\.goo\.gl|goo\.gl\/maps|maps\.apple(\.com)?\/p|osm\.org\/go)\//;
 const GOOGLE_PLACE_PATH = /^\/maps\/(?:place|search)\/(?!@|data=)([^/]+)/;
 const GOOGLE_DATA_PIN = /!3d(-?[\d.]+)!4d(-?[\d.]+)/g;
 /** "41.1,-8.6", "loc:41.1, -8.6" or "41.1,-8.6 (Casa Azul)". */
@@ -71,4 +73,9 @@ function parseMapUrl(url: URL): MapPlace | null {
 export function parseMapLink(link: string): MapPlace | null {
   const place = parseMapUrl(new URL(link));
   return place?.name || place?.pin ? place : null;
+}
+
+/** Whether `link` redirects to a map link, so that only a server can read its place. */
+export function isShortMapLink(link: string): boolean {
+  return SHORT_LINK.test(link);
 }

@@ -149,12 +149,14 @@ export const newItemSchema = editableFieldsSchema
   });
 export type NewItem = z.infer<typeof newItemSchema>;
 
+export const TRIP_FULL_MESSAGE = `A trip can hold at most ${formatCount(countLimits.tripItems)} items.`;
+
 export const newItemBatchSchema = z.object({
   items: z
     .array(newItemSchema)
     .min(1)
     .max(
       countLimits.tripItems,
-      `A trip can hold at most ${formatCount(countLimits.tripItems)} items.`,
+      TRIP_FULL_MESSAGE,
     ),
 });

@@ -4,6 +4,7 @@ import { createSmtpMailer } from './mail/smtp-mailer';
 import { createDirectoryStore } from './media/directory-store';
 import { createS3Store } from './media/s3-store';
 import type { Settings } from './settings';
+import { createGuardedFetcher } from './unfurl/guarded-fetcher';
 
 /** Builds the production adapters. None of them connects until it is first used. */
 export function createAdapters(settings: Settings): Adapters {
@@ -13,5 +14,6 @@ export function createAdapters(settings: Settings): Adapters {
       ? createS3Store(settings.s3)
       : createDirectoryStore(settings.mediaDirectory),
     identityVerifier: createOidcVerifier(),
+    webFetcher: createGuardedFetcher(settings.unfurlAllowedNetworks),
   };
 }

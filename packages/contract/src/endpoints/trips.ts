@@ -7,6 +7,7 @@ import { createPageSchema, pageQuerySchema } from '../page';
 import { importResultSchema } from '../place-import';
 import { postDetailSchema } from '../post';
 import { newTripSchema, tripChangesSchema, tripSchema, tripSummarySchema } from '../trip';
+import { exportFormatSchema, exportMediaTypes } from '../trip-export';
 import {
   itemEditResultSchema,
   itemEditSchema,
@@ -127,7 +128,7 @@ export const tripEndpoints = {
     summary: 'Download a trip for a map app or a calendar',
     access: 'account',
     params: idParamsSchema,
-    query: z.object({ format: z.enum(['gpx', 'kml', 'ics']) }),
-    downloadTypes: ['application/gpx+xml', 'application/vnd.google-earth.kml+xml', 'text/calendar'],
+    query: z.object({ format: exportFormatSchema }),
+    downloadTypes: Object.values(exportMediaTypes),
   },
 } as const satisfies Record<string, Endpoint>;

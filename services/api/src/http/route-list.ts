@@ -7,9 +7,13 @@ import { addAuthRoutes } from './routes/auth';
 import { addDiscoveryRoutes } from './routes/discovery';
 import { addPeopleRoutes } from './routes/people';
 import { addNotificationRoutes } from './routes/notifications';
+import { addLinkPreviewRoutes } from './routes/link-previews';
 import { addPhotoRoutes } from './routes/photos';
 import { addPostRoutes } from './routes/posts';
 import { addSystemRoutes } from './routes/system';
+import { addTripFileRoutes } from './routes/trip-files';
+import { addTripMemberRoutes } from './routes/trip-members';
+import { addTripRoutes } from './routes/trips';
 
 type AddRoutes = (app: FastifyInstance, context: Context) => void | Promise<void>;
 
@@ -24,5 +28,9 @@ export const routeList: AddRoutes[] = [
   addDiscoveryRoutes,
   addPostRoutes,
   addPhotoRoutes,
+  addTripRoutes,
+  addTripMemberRoutes,
+  addTripFileRoutes,
+  addLinkPreviewRoutes,
   addAccountRoutes,
 ];

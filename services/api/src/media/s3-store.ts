@@ -36,7 +36,7 @@ export function createS3Store({ endpoint, bucket, ...credentials }: S3Settings):
       sendBucketRequest(`${bucketUrl}/${name}`, {
         method: 'PUT',
         headers: { 'content-type': 'image/jpeg' },
-        body: bytes,
+        body: new Uint8Array(bytes),
       }),
     getObject: (name) => sendRequest(`${bucketUrl}/${name}`, { method: 'GET' }),
     async deleteObject(name) {

@@ -19,6 +19,8 @@ CREATE TABLE trip_members (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   role text NOT NULL CHECK (role IN ('owner', 'editor')),
   joined_at timestamptz(3) NOT NULL DEFAULT now(),
+  -- When the other members were last notified of this member's edits.
+  edits_notified_at timestamptz(3) NOT NULL DEFAULT '-infinity',
   PRIMARY KEY (trip_id, user_id)
 );
 CREATE INDEX trip_members_user ON trip_members (user_id);
@@ -32,7 +34,7 @@ CREATE TABLE trip_invitations (
 CREATE INDEX trip_invitations_user ON trip_invitations (user_id);
 CREATE INDEX trip_invitations_inviter ON trip_invitations (invited_by);
 
--- A removed item keeps its row, so that a replayed create revives nothing.
+-- A removed item keeps its row while Undo may need it. Then only its id is kept, in deleted_ids.
 CREATE TABLE trip_items (
   id uuid PRIMARY KEY,
   trip_id uuid NOT NULL REFERENCES trips ON DELETE CASCADE,
@@ -44,7 +46,7 @@ CREATE TABLE trip_items (
   url text,
   image_key text REFERENCES photos (storage_key) ON DELETE SET NULL,
   title text NOT NULL,
-  -- True while a link preview may still replace the title.
+  -- True until a link preview has given a title, if the item was created without one.
   title_provisional boolean NOT NULL DEFAULT false,
   note text NOT NULL DEFAULT '',
   category text,
@@ -67,3 +69,4 @@ CREATE INDEX trip_items_added_by ON trip_items (added_by);
 CREATE INDEX trip_items_title_editor ON trip_items (title_edited_by);
 CREATE INDEX trip_items_note_editor ON trip_items (note_edited_by);
 CREATE INDEX trip_items_image ON trip_items (image_key) WHERE image_key IS NOT NULL;
+CREATE INDEX trip_items_removed ON trip_items (removed_at) WHERE removed_at IS NOT NULL;

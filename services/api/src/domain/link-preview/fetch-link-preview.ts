@@ -1,0 +1,37 @@
+import type { Coordinates } from '@wayword/contract/coordinates';
+import type { Photo } from '@wayword/contract/photo';
+
+import type { RateLimit } from '../../postgres/rate-limiter';
+import { readLink } from '../../unfurl/read-link';
+import type { Context } from '../context';
+import { DomainError } from '../domain-error';
+import { storePhoto } from '../photo/store-photo';
+import { consumeRateLimit } from '../rate-limit';
+
+export interface FetchedPreview {
+  title: string | null;
+  pin: Coordinates | null;
+  photo: Photo | null;
+}
+
+export const previewRateLimit: RateLimit = { name: 'link_previews', maxCount: 120, windowSeconds: 10 * 60 };
+
+/** A picture that is refused as a photo is left out of the preview. */
+async function storePicture(context: Context, userId: string, bytes: Buffer): Promise<Photo | null> {
+  try {
+    return await storePhoto(context, userId, bytes);
+  } catch (error) {
+    if (error instanceof DomainError) return null;
+    throw error;
+  }
+}
+
+/**
+ * Every fetch counts against `userId`, and a site's picture is served only as our own re-encoded
+ * copy. Throws `UnfurlError` or `RateLimitError`.
+ */
+export async function fetchLinkPreview(context: Context, userId: string, url: string): Promise<FetchedPreview> {
+  await consumeRateLimit(context.database, previewRateLimit, userId, 'That’s a lot of links.');
+  const { title, pin, imageBytes } = await readLink(context.webFetcher, url);
+  return { title, pin, photo: imageBytes && (await storePicture(context, userId, imageBytes)) };
+}

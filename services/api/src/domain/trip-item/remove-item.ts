@@ -1,0 +1,24 @@
+import { listUsedItemIds, markItemRemoved } from '../../postgres/trip-items';
+import type { Context } from '../context';
+import { lockTripAsMember } from '../trip/trip-access';
+import { announceItemChange } from './announce-item-change';
+import { createItemNotFoundError } from './item-errors';
+
+/** Removal is final, whatever edits are stamped later. Repeating it succeeds and tells nobody. */
+export function removeItem(
+  context: Context,
+  userId: string,
+  tripId: string,
+  itemId: string,
+): Promise<void> {
+  return context.database.transaction(async (transaction) => {
+    const trip = await lockTripAsMember(transaction, userId, tripId);
+    if (await markItemRemoved(transaction, tripId, itemId)) {
+      await announceItemChange(context, transaction, trip, { actorId: userId, itemId });
+      return;
+    }
+    const [used] = await listUsedItemIds(transaction, [itemId]);
+    const wasRemovedEarlier = used?.tripId === tripId || used?.tripId === null;
+    if (!wasRemovedEarlier) throw createItemNotFoundError();
+  });
+}

@@ -1,0 +1,21 @@
+import type { ImportResult } from '@wayword/contract/place-import';
+
+import { PlaceFileError } from '../../place-files/place-file-error';
+import { readPlaceFile } from '../../place-files/read-place-file';
+import type { RateLimit } from '../../postgres/rate-limiter';
+import type { Context } from '../context';
+import { createFieldError } from '../domain-error';
+import { consumeRateLimit } from '../rate-limit';
+
+const importRateLimit: RateLimit = { name: 'imports', maxCount: 200, windowSeconds: 60 * 60 };
+
+/** Stores nothing. The app adds the places that the user ticks as one batch of items. */
+export async function previewImport({ database }: Context, userId: string, bytes: Buffer): Promise<ImportResult> {
+  await consumeRateLimit(database, importRateLimit, userId, 'That’s a lot of files.');
+  try {
+    return readPlaceFile(bytes);
+  } catch (error) {
+    if (!(error instanceof PlaceFileError)) throw error;
+    throw createFieldError('file', error.message, 'unreadable_file');
+  }
+}

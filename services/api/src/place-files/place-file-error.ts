@@ -1,0 +1,15 @@
+/** A file cannot be imported. `message` is shown to the user, and says what to bring instead. */
+export class PlaceFileError extends Error {
+  override name = 'PlaceFileError';
+}
+
+export function createUnknownFormatError(): PlaceFileError {
+  return new PlaceFileError(
+    'We can’t find places in this file. Bring a KML, GPX or GeoJSON file, Saved Places.json from ' +
+      'Google Takeout, or a CSV list with a Title or Name column.',
+  );
+}
+
+export function createDamagedFileError(): PlaceFileError {
+  return new PlaceFileError('This file is damaged or cut short. Export it again and bring that copy.');
+}
