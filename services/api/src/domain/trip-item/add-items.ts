@@ -12,7 +12,7 @@ import {
 } from '../../postgres/trip-items';
 import type { LockedTrip } from '../../postgres/trips';
 import type { Context } from '../context';
-import { createFieldError } from '../domain-error';
+import { createFieldError, createIdConflictError } from '../domain-error';
 import { requestItemPreview } from '../link-preview/fill-item-preview';
 import { recordSaves } from '../points/record-saves';
 import { lockTripAsMember } from '../trip/trip-access';
@@ -29,7 +29,7 @@ async function excludeReplays(
   const inputsById = new Map(inputs.map((input) => [input.id, input]));
   for (const used of await listUsedItemIds(transaction, [...inputsById.keys()])) {
     if (used.tripId !== null && used.tripId !== tripId) {
-      throw createFieldError('id', 'That id is already in use.', 'id_conflict');
+      throw createIdConflictError();
     }
     inputsById.delete(used.id);
   }

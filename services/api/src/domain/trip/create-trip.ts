@@ -3,7 +3,7 @@ import type { NewTrip, Trip } from '@wayword/contract/trip';
 import { isDeletedId } from '../../postgres/deleted-ids';
 import { insertTrip, lockTrip } from '../../postgres/trips';
 import type { Context } from '../context';
-import { createFieldError } from '../domain-error';
+import { createIdConflictError } from '../domain-error';
 import { generateLinkToken } from '../token';
 import { getTrip } from './get-trip';
 import { createTripNotFoundError } from './trip-access';
@@ -17,7 +17,7 @@ export async function createTrip(context: Context, ownerId: string, input: NewTr
     const trip = await lockTrip(transaction, input.id);
     if (!trip || (await isDeletedId(transaction, input.id))) throw createTripNotFoundError();
     if (trip.ownerId !== ownerId) {
-      throw createFieldError('id', 'That id is already in use.', 'id_conflict');
+      throw createIdConflictError();
     }
   });
   return getTrip(context, ownerId, input.id);
