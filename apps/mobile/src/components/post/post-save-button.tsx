@@ -5,10 +5,11 @@ import type { ReactNode } from 'react';
 import { useSavedTripIds } from '@/lib/trips/trip-hooks';
 import { IconButton } from '@/ui/icon-button';
 
+import { createPostSaveRequest } from '../save-to-trip/save-request';
 import { useSaveToTrip } from '../save-to-trip/use-save-to-trip';
 
 export function PostSaveButton({ post }: { post: Post }): ReactNode {
-  const { savePost } = useSaveToTrip();
+  const saveToTrip = useSaveToTrip();
   const isSaved = useSavedTripIds(post.id).length > 0;
   return (
     <IconButton
@@ -16,7 +17,7 @@ export function PostSaveButton({ post }: { post: Post }): ReactNode {
       label={`${isSaved ? 'Saved' : 'Save'}: ${getPostHeading(post)}`}
       color={isSaved ? 'selectedOutline' : 'textMuted'}
       fill={isSaved ? 'selected' : undefined}
-      onPress={() => savePost(post)}
+      onPress={() => saveToTrip(createPostSaveRequest(post))}
     />
   );
 }

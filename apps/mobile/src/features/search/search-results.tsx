@@ -30,6 +30,7 @@ export function SearchResults({
   const styles = useStyles();
   const results = useSearch({ ...filters, q: text, place, budget: filters.budget.join(',') });
   const isFiltered = hasActiveFilter(filters);
+  const correction = [results.correctedQuery, results.correctedPlace].filter(Boolean).join(', ');
   const [firstPost] = results.items;
 
   return (
@@ -38,13 +39,13 @@ export function SearchResults({
       onScrollBeginDrag={Keyboard.dismiss}
       header={
         <>
-          {results.correctedQuery && (
+          {correction !== '' && (
             <Text variant="bodySmall" style={styles.section}>
-              Showing results for “{results.correctedQuery}”
+              Showing results for “{correction}”
             </Text>
           )}
           {place !== '' && text === '' && firstPost && (
-            <PlaceBanner placeText={place} post={firstPost} />
+            <PlaceBanner placeText={results.correctedPlace ?? place} post={firstPost} />
           )}
           <PeopleResults people={results.people} />
         </>
