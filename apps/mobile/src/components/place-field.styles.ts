@@ -13,5 +13,4 @@ export const useStyles = createStyles(() => ({
     borderRadius: radius.control,
   },
   countryName: { flexShrink: 1 },
-  suggestions: { marginHorizontal: -spacing.gutter },
 }));

@@ -102,11 +102,7 @@ export function PlaceField({
           </Touchable>
         }
       />
-      {isEdited && !isKnownPlace && (
-        <View style={styles.suggestions}>
-          <CityRail cities={cities} onSelect={selectCity} />
-        </View>
-      )}
+      {isEdited && !isKnownPlace && <CityRail cities={cities} onSelect={selectCity} />}
       <Sheet
         tall
         title="Choose a country"

@@ -20,11 +20,16 @@ export function ChipGroup({ label, role = 'group', children }: ChipGroupProps): 
   );
 }
 
-/** One line of chips that scrolls sideways. It includes the gutter, so give it the full width. */
-export function ChipRail({ label, role = 'group', children }: ChipGroupProps): ReactNode {
+/** One line of chips that scrolls sideways. Set `insideGutter` when the parent is padded. */
+export function ChipRail({
+  label,
+  role = 'group',
+  insideGutter,
+  children,
+}: ChipGroupProps & { insideGutter?: boolean }): ReactNode {
   const styles = useStyles();
   return (
-    <View role={role} aria-label={label}>
+    <View role={role} aria-label={label} style={insideGutter && styles.fullBleed}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

@@ -12,7 +12,7 @@ type CityRailProps = { cities: City[]; onSelect: (city: City) => void };
 export function CityRail({ cities, onSelect }: CityRailProps): ReactNode {
   if (cities.length === 0) return null;
   return (
-    <ChipRail label="Suggestions">
+    <ChipRail insideGutter label="Suggestions">
       {cities.map((city) => {
         const label = formatPlace(city);
         return (

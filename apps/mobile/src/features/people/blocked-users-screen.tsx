@@ -1,0 +1,71 @@
+import type { UserSummary } from '@wayword/contract/user';
+import Ban from 'lucide-react-native/icons/ban';
+import { useState, type ReactNode } from 'react';
+
+import { OfflineBanner } from '@/components/offline-banner';
+import { PagedList } from '@/components/paged-list';
+import { UserRow } from '@/components/user-row';
+import { describeError } from '@/lib/api/api-error';
+import { useBlockedUsers } from '@/lib/people/people-hooks';
+import { useActions } from '@/lib/runtime/use-actions';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Header } from '@/ui/header';
+import { Screen } from '@/ui/screen';
+import { useToast } from '@/ui/toast';
+
+function UnblockButton({ user }: { user: UserSummary }): ReactNode {
+  const actions = useActions();
+  const showToast = useToast();
+  const [isPending, setIsPending] = useState(false);
+
+  async function unblockUser(): Promise<void> {
+    setIsPending(true);
+    try {
+      await actions.unblockUser(user.id);
+      showToast(`${user.displayName} is unblocked.`);
+    } catch (error) {
+      showToast(describeError(error));
+    }
+    setIsPending(false);
+  }
+
+  return (
+    <Button
+      label="Unblock"
+      accessibilityLabel={`Unblock ${user.displayName}`}
+      variant="outline"
+      size="small"
+      loading={isPending}
+      onPress={unblockUser}
+    />
+  );
+}
+
+export function BlockedUsersScreen(): ReactNode {
+  const blockedUsers = useBlockedUsers();
+  return (
+    <Screen
+      header={<Header title="Blocked people" fallbackHref="/settings" />}
+      banner={<OfflineBanner />}
+    >
+      <PagedList
+        list={blockedUsers}
+        renderItem={({ item }) => (
+          <UserRow
+            user={item}
+            opensProfile={false}
+            action={<UnblockButton key={item.id} user={item} />}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon={Ban}
+            title="Nobody is blocked"
+            message="To block someone, open the menu on their profile."
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import type { Profile } from '@wayword/contract/user';
+import Ban from 'lucide-react-native/icons/ban';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Flag from 'lucide-react-native/icons/flag';
+import { useState, type ReactNode } from 'react';
+
+import { ReportSheet } from '@/components/report-sheet';
+import { describeError } from '@/lib/api/api-error';
+import { useActions } from '@/lib/runtime/use-actions';
+import { ActionMenu } from '@/ui/action-menu';
+import { useConfirm } from '@/ui/confirm';
+import { IconButton } from '@/ui/icon-button';
+import { navigateBack } from '@/ui/navigate-back';
+import { useToast } from '@/ui/toast';
+
+export function ProfileMenu({ profile: { id, displayName } }: { profile: Profile }): ReactNode {
+  const actions = useActions();
+  const requestConfirmation = useConfirm();
+  const showToast = useToast();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'report' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  async function blockUser(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Block ${displayName}?`,
+      message:
+        'You won’t see each other’s posts or profiles, and you’ll stop following each other. You can unblock them in Settings.',
+      confirmLabel: 'Block',
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    try {
+      await actions.blockUser(id);
+      showToast(`${displayName} is blocked.`);
+      navigateBack();
+    } catch (error) {
+      showToast(describeError(error));
+    }
+  }
+
+  return (
+    <>
+      <IconButton icon={Ellipsis} label="More options" onPress={() => setOpenSheet('menu')} />
+      <ActionMenu
+        title={displayName}
+        visible={openSheet === 'menu'}
+        onClose={closeSheet}
+        actions={[
+          { label: 'Report', icon: Flag, onPress: () => setOpenSheet('report') },
+          { label: 'Block', icon: Ban, destructive: true, onPress: blockUser },
+        ]}
+      />
+      <ReportSheet
+        subject={openSheet === 'report' ? { type: 'user', id } : null}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}

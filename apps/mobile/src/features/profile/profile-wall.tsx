@@ -1,0 +1,39 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { postTypeLabels, postTypes, type Post, type PostType } from '@wayword/contract/post';
+import type { Profile } from '@wayword/contract/user';
+import { useScrollToTop } from 'expo-router';
+import { useRef, useState, type ReactNode } from 'react';
+
+import { PostWall } from '@/components/post-wall';
+import { useUserPosts } from '@/lib/posts/post-hooks';
+import { SegmentedTabs } from '@/ui/segmented-tabs';
+
+import { ProfileEmptyState } from './profile-empty-state';
+import { ProfileSummary } from './profile-summary';
+import { useStyles } from './profile-wall.styles';
+
+const tabOptions = postTypes.map((type) => ({ value: type, label: `${postTypeLabels[type]}s` }));
+
+type ProfileWallProps = { profile: Profile; isOwn: boolean };
+
+export function ProfileWall({ profile, isOwn }: ProfileWallProps): ReactNode {
+  const styles = useStyles();
+  const [type, setType] = useState<PostType>('tip');
+  const posts = useUserPosts(profile.id, { type });
+  const listRef = useRef<FlashListRef<Post>>(null);
+  useScrollToTop(listRef);
+
+  return (
+    <PostWall
+      ref={listRef}
+      list={posts}
+      emptyState={<ProfileEmptyState type={type} isOwn={isOwn} />}
+      header={
+        <>
+          <ProfileSummary profile={profile} isOwn={isOwn} />
+          <SegmentedTabs options={tabOptions} value={type} onChange={setType} style={styles.tabs} />
+        </>
+      }
+    />
+  );
+}
