@@ -81,6 +81,9 @@ const tripFieldsSchema = z.object({
   bucketList: z.boolean().optional(),
 });
 
+export const tripDetailsSchema = tripFieldsSchema.superRefine(checkTripDates);
+export type TripDetails = z.infer<typeof tripDetailsSchema>;
+
 export const newTripSchema = tripFieldsSchema.extend({ id: idSchema }).superRefine(checkTripDates);
 export type NewTrip = z.infer<typeof newTripSchema>;
 

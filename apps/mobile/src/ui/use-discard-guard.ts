@@ -4,6 +4,14 @@ import { useRef } from 'react';
 
 import { useConfirm } from './confirm';
 
+const discardConfirmation = {
+  title: 'Discard your changes?',
+  message: 'What you typed here hasn’t been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  destructive: true,
+};
+
 /**
  * While `hasChanges`, asks before the screen is closed by its header, a swipe or Android's back
  * button. Call the returned function after a save, before navigating away.
@@ -14,19 +22,19 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
   const isDisabledRef = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    const canLeave =
-      isDisabledRef.current ||
-      (await requestConfirmation({
-        title: 'Discard your changes?',
-        message: 'What you typed here hasn’t been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        destructive: true,
-      }));
+    const canLeave = isDisabledRef.current || (await requestConfirmation(discardConfirmation));
     if (canLeave) navigation.dispatch(data.action);
   });
 
   return function disableGuard() {
     isDisabledRef.current = true;
+  };
+}
+
+/** For a sheet with a form: returns a function that asks before `onClose` while `hasChanges`. */
+export function useGuardedClose(hasChanges: boolean, onClose: () => void): () => Promise<void> {
+  const requestConfirmation = useConfirm();
+  return async function requestClose() {
+    if (!hasChanges || (await requestConfirmation(discardConfirmation))) onClose();
   };
 }

@@ -1,0 +1,88 @@
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { describeError } from '@/lib/api/api-error';
+import { useActions } from '@/lib/runtime/use-actions';
+import { useTrips } from '@/lib/trips/trip-hooks';
+import { Icon } from '@/ui/icon';
+import { ListRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { SkeletonRows } from '@/ui/skeleton';
+
+import { TripCover } from '../trip/trip-cover';
+import { TripPickerRow } from '../trip/trip-picker-row';
+import { useStyles } from '../trip/trip-picker-row.styles';
+import { useRemoveItem } from '../trip/use-remove-item';
+import { useToday } from '../trip/use-today';
+import type { SaveRequest } from './save-request';
+import {
+  describeSaveTarget,
+  getDistinctSources,
+  listSaveTargets,
+  shouldOfferBucketListTrip,
+  type SaveTarget,
+} from './save-targets';
+import { useSaveSources } from './use-save-sources';
+
+type SaveTargetListProps = { request: SaveRequest; onDone: () => void };
+
+export function SaveTargetList({ request, onDone }: SaveTargetListProps): ReactNode {
+  const styles = useStyles();
+  const actions = useActions();
+  const saveSources = useSaveSources();
+  const removeItem = useRemoveItem();
+  const today = useToday();
+  const { data: trips = [], isLoading, error, refetch } = useTrips();
+  if (isLoading) return <SkeletonRows count={2} />;
+
+  const { city, country } = request;
+  const targets = listSaveTargets(trips, request, today);
+
+  /** A press unsaves only a single source, so that one slip cannot remove a whole plan. */
+  function toggleSaved({ trip, savedItems: [savedItem], unsavedSources }: SaveTarget): void {
+    onDone();
+    if (savedItem && request.sources.length === 1)
+      removeItem(savedItem, `Removed from ${trip.title}`);
+    else saveSources(trip, unsavedSources);
+  }
+
+  function saveToBucketList(): void {
+    onDone();
+    const id = actions.createTrip({ title: city, destination: city, country, bucketList: true });
+    saveSources({ id, title: city, items: [] }, getDistinctSources(request));
+  }
+
+  return (
+    <View>
+      {error && trips.length === 0 && (
+        <Notice
+          tone="error"
+          message={`Your trips didn’t load. ${describeError(error)}`}
+          action={{ label: 'Try again', onPress: refetch }}
+        />
+      )}
+      {shouldOfferBucketListTrip(targets, request) && (
+        <ListRow
+          title={city}
+          subtitle="Start a bucket-list trip"
+          leading={
+            <TripCover trip={{ destination: city, country, items: [] }} style={styles.cover} />
+          }
+          trailing={<Icon icon={BookmarkPlus} color="action" />}
+          onPress={saveToBucketList}
+        />
+      )}
+      {targets.map((target) => (
+        <TripPickerRow
+          key={target.trip.id}
+          trip={target.trip}
+          mark="bookmark"
+          isSelected={target.unsavedSources.length === 0}
+          note={describeSaveTarget(target)}
+          onPress={() => toggleSaved(target)}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import type { Trip } from '@wayword/contract/trip';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Poster } from '@/ui/poster';
+
+import { PhotoImage } from '../photo-image';
+import { useStyles } from './trip-cover.styles';
+
+type TripCoverProps = {
+  trip: Pick<Trip, 'destination' | 'country' | 'items'>;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** Decorative: the trip's first saved photo, or else a poster chosen by its destination. */
+export function TripCover({ trip, style }: TripCoverProps): ReactNode {
+  const styles = useStyles();
+  const imageUrl = trip.items.find((item) => item.imageUrl !== null)?.imageUrl;
+  return (
+    <View aria-hidden style={[styles.frame, style]}>
+      {imageUrl ? (
+        <PhotoImage url={imageUrl} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+      ) : (
+        <Poster seed={trip.destination} country={trip.country} style={StyleSheet.absoluteFill} />
+      )}
+    </View>
+  );
+}

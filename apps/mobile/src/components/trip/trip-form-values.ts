@@ -1,0 +1,30 @@
+import { normalizeLine } from '@wayword/contract/text';
+import { tripDetailsSchema, type TripSummary } from '@wayword/contract/trip';
+import * as z from 'zod';
+
+import type { Place } from '../place/place-text';
+
+export type TripFormValues = Pick<
+  TripSummary,
+  'title' | 'destination' | 'country' | 'startDate' | 'endDate' | 'bucketList'
+>;
+
+/** An empty title means the destination's name. */
+export const tripFormSchema = z.preprocess(
+  (values: TripFormValues) => ({
+    ...values,
+    title: normalizeLine(values.title) || values.destination,
+  }),
+  tripDetailsSchema,
+);
+
+export function createTripFormValues(place?: Place): TripFormValues {
+  return {
+    title: '',
+    destination: place?.city ?? '',
+    country: place?.country ?? null,
+    startDate: null,
+    endDate: null,
+    bucketList: false,
+  };
+}

@@ -1,0 +1,36 @@
+import { compareItemPositions } from '@wayword/contract/item-position';
+import { countTripDays, type Trip } from '@wayword/contract/trip';
+import { isPlainNote, type TripItem } from '@wayword/contract/trip-item';
+
+import type { Day } from './trip-days';
+
+/** `number` is the same in every view and on the map. A plain note has none. */
+export type ItineraryEntry = { item: TripItem; day: Day; number: number | null };
+
+function getDayOrder(day: Day): number {
+  return day ?? Number.MAX_SAFE_INTEGER;
+}
+
+/** Orders the items by day and position, unscheduled ones last, and numbers the places. */
+export function buildItinerary(
+  trip: Pick<Trip, 'startDate' | 'endDate' | 'items'>,
+): ItineraryEntry[] {
+  const lastDay = countTripDays(trip) ?? Infinity;
+  const entries = trip.items
+    .map((item): ItineraryEntry => ({
+      item,
+      day: getDayOrder(item.day) <= lastDay ? item.day : null,
+      number: null,
+    }))
+    .sort(
+      (first, second) =>
+        getDayOrder(first.day) - getDayOrder(second.day) ||
+        compareItemPositions(first.item, second.item),
+    );
+
+  let placeCount = 0;
+  for (const entry of entries) {
+    if (!isPlainNote(entry.item)) entry.number = ++placeCount;
+  }
+  return entries;
+}

@@ -1,0 +1,110 @@
+import { categories, categoryLabels } from '@wayword/contract/fields';
+import { formatCount } from '@wayword/contract/text';
+import { isPlainNote, type TripItem } from '@wayword/contract/trip-item';
+
+import type { ItineraryEntry } from './itinerary';
+import type { Day } from './trip-days';
+
+/** A field that the row offers to fill in. */
+export type MissingField = 'category' | 'pin';
+
+export type ItemRowData = ItineraryEntry & { kind: 'item'; missingField?: MissingField };
+/** `emptyDays` stands for the empty days from `day` to `lastDay`. */
+export type HeadingRowData =
+  | { kind: 'day'; day: Day; isEmpty: boolean }
+  | { kind: 'emptyDays'; day: number; lastDay: number }
+  | { kind: 'section'; label: string };
+export type PlanRowData = ItemRowData | HeadingRowData;
+
+/** A longer run of empty days takes one row, so that it does not hide the tips below it. */
+const MAX_LISTED_EMPTY_DAYS = 7;
+
+type DayRowOptions = { dayCount: number; currentDay: Day; showsAllDays: boolean };
+
+function createItemRow(
+  { item, day, number }: ItineraryEntry,
+  missingField?: MissingField,
+): ItemRowData {
+  return { kind: 'item', item, day, number, missingField };
+}
+
+export function buildDayRows(
+  itinerary: readonly ItineraryEntry[],
+  { dayCount, currentDay, showsAllDays }: DayRowOptions,
+): PlanRowData[] {
+  const itemRowsByDay = new Map<Day, ItemRowData[]>();
+  for (const entry of itinerary) {
+    const itemRows = itemRowsByDay.get(entry.day) ?? [];
+    itemRows.push(createItemRow(entry));
+    itemRowsByDay.set(entry.day, itemRows);
+  }
+
+  const rows: PlanRowData[] = [];
+  function addDay(day: Day): void {
+    const itemRows = itemRowsByDay.get(day) ?? [];
+    rows.push({ kind: 'day', day, isEmpty: itemRows.length === 0 }, ...itemRows);
+  }
+  function isCollapsible(day: number): boolean {
+    return !showsAllDays && day <= dayCount && day !== currentDay && !itemRowsByDay.has(day);
+  }
+
+  let day = 1;
+  while (day <= dayCount) {
+    addDay(day);
+    let emptyDayCount = 0;
+    while (isCollapsible(day + emptyDayCount)) emptyDayCount += 1;
+    const isCollapsed = emptyDayCount > MAX_LISTED_EMPTY_DAYS;
+    if (isCollapsed)
+      rows.push({ kind: 'emptyDays', day: day + 1, lastDay: day + emptyDayCount - 1 });
+    day += isCollapsed ? emptyDayCount : 1;
+  }
+  addDay(null);
+  return rows;
+}
+
+type Section = {
+  label: string;
+  includes: (item: TripItem) => boolean;
+  missingField?: MissingField;
+};
+
+function buildSectionRows(
+  itinerary: readonly ItineraryEntry[],
+  sections: Section[],
+): PlanRowData[] {
+  return sections.flatMap(({ label, includes, missingField }): PlanRowData[] => {
+    const entries = itinerary.filter(({ item }) => includes(item));
+    if (entries.length === 0) return [];
+    return [
+      { kind: 'section', label: `${label} · ${formatCount(entries.length)}` },
+      ...entries.map((entry) => createItemRow(entry, missingField)),
+    ];
+  });
+}
+
+export function buildCategoryRows(itinerary: readonly ItineraryEntry[]): PlanRowData[] {
+  return buildSectionRows(itinerary, [
+    ...categories.map((category): Section => ({
+      label: categoryLabels[category],
+      includes: (item) => item.category === category,
+    })),
+    {
+      label: 'No category yet',
+      includes: (item) => item.category === null && !isPlainNote(item),
+      missingField: 'category',
+    },
+    { label: 'Notes', includes: isPlainNote },
+  ]);
+}
+
+export function buildMapRows(itinerary: readonly ItineraryEntry[]): PlanRowData[] {
+  return buildSectionRows(itinerary, [
+    {
+      label: 'No pin yet',
+      includes: (item) => item.lat === null && !isPlainNote(item),
+      missingField: 'pin',
+    },
+    { label: 'On the map', includes: (item) => item.lat !== null },
+    { label: 'Notes', includes: isPlainNote, missingField: 'pin' },
+  ]);
+}

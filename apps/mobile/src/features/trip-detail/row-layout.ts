@@ -1,0 +1,31 @@
+import { sizes, spacing, typeScale } from '@wayword/tokens';
+
+import type { PlanRowData } from './plan-rows';
+
+export type RowLayout = { index: number; offset: number; length: number };
+
+/** The space between two cards, half of it in each row. */
+export const ROW_GAP = spacing.sm + spacing.xxs;
+const CARD_PADDING = spacing.sm + spacing.xxs;
+
+/** Rows have fixed heights, so that a list can open at any day without measuring those above. */
+export function getRowHeight(kind: PlanRowData['kind'], fontScale: number): number {
+  if (kind === 'item') {
+    const textHeight = typeScale.subheading.lineHeight + typeScale.caption.lineHeight;
+    return (
+      Math.ceil(textHeight * Math.max(fontScale, 1)) + 2 * (CARD_PADDING + sizes.border) + ROW_GAP
+    );
+  }
+  const headingHeight =
+    Math.ceil(typeScale.caption.lineHeight * fontScale) + spacing.lg + spacing.xs;
+  return kind === 'emptyDays' ? Math.max(headingHeight, sizes.touchTarget) : headingHeight;
+}
+
+export function layOutRows(rows: readonly PlanRowData[], fontScale: number): RowLayout[] {
+  let nextOffset = 0;
+  return rows.map((row, index) => {
+    const layout = { index, offset: nextOffset, length: getRowHeight(row.kind, fontScale) };
+    nextOffset += layout.length;
+    return layout;
+  });
+}
