@@ -28,6 +28,8 @@ export const sizes = {
   postmark: 38,
   thumbnail: 48,
   railCard: 300,
+  photoTile: 82,
+  mapPreview: 170,
   iconStroke: 2,
   icon: { xs: 14, sm: 18, md: 22, lg: 28 },
   avatar: { xs: 22, sm: 30, md: 42, lg: 56, xl: 84 },

@@ -1,0 +1,44 @@
+import type { Photo } from '@wayword/contract/photo';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PhotoImage } from '@/components/photo-image';
+import { Avatar } from '@/ui/avatar';
+import { Text } from '@/ui/text';
+import { Touchable } from '@/ui/touchable';
+
+import { useStyles } from './avatar-picker.styles';
+import { PhotoSourceMenu } from './photo-source-menu';
+
+type AvatarPickerProps = {
+  name: string;
+  imageUrl: string | null;
+  onChange: (photo: Photo | null) => void;
+};
+
+export function AvatarPicker({ name, imageUrl, onChange }: AvatarPickerProps): ReactNode {
+  const styles = useStyles();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const label = imageUrl ? 'Change photo' : 'Add a photo';
+  return (
+    <>
+      <Touchable aria-label={label} onPress={() => setIsMenuOpen(true)} style={styles.picker}>
+        <View style={styles.circle}>
+          <Avatar name={name} size="xl" />
+          {imageUrl ? <PhotoImage url={imageUrl} style={StyleSheet.absoluteFill} /> : null}
+        </View>
+        <Text variant="label" color="action">
+          {label}
+        </Text>
+      </Touchable>
+      <PhotoSourceMenu
+        visible={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title="Profile photo"
+        maxCount={1}
+        onAdd={([photo = null]) => onChange(photo)}
+        onRemove={imageUrl ? () => onChange(null) : undefined}
+      />
+    </>
+  );
+}

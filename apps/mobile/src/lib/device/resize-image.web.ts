@@ -1,0 +1,21 @@
+import { limitImageSize, UPLOAD_QUALITY, type ImageFile } from './image-size';
+import type { PickedImage } from './pick-images';
+
+/** Uses the browser's scaler, because expo-image-manipulator resamples in JavaScript here. */
+export async function resizeImage(image: PickedImage): Promise<ImageFile> {
+  const element = new Image();
+  element.src = image.uri;
+  await element.decode();
+  const { width, height } = limitImageSize(element);
+
+  const canvas = new OffscreenCanvas(width, height);
+  const context = canvas.getContext('2d');
+  if (!context) throw new Error(`No 2D canvas context for ${width}×${height} pixels.`);
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, width, height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(element, 0, 0, width, height);
+
+  const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: UPLOAD_QUALITY });
+  return { uri: URL.createObjectURL(jpeg), width, height };
+}
