@@ -1,8 +1,17 @@
 import { ExpoRoot } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+
+import type { Adapters } from './lib/adapters';
+import { createRuntime } from './lib/runtime/create-runtime';
+import { RuntimeProvider } from './lib/runtime/runtime-provider';
 
 const routeContext = require.context('./app');
 
-export function App(): ReactNode {
-  return <ExpoRoot context={routeContext} />;
+export function App({ adapters }: { adapters: Adapters }): ReactNode {
+  const [runtime] = useState(() => createRuntime(adapters));
+  return (
+    <RuntimeProvider runtime={runtime}>
+      <ExpoRoot context={routeContext} />
+    </RuntimeProvider>
+  );
 }

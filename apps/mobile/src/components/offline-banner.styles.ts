@@ -1,0 +1,16 @@
+import { sizes, spacing } from '@wayword/tokens';
+
+import { createStyles } from '@/ui/theme/create-styles';
+
+export const useStyles = createStyles(({ colors }) => ({
+  banner: { backgroundColor: colors.inverse },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  message: { flex: 1 },
+}));

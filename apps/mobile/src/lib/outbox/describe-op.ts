@@ -1,0 +1,81 @@
+import { categoryLabels } from '@wayword/contract/fields';
+import { getPostHeading } from '@wayword/contract/post';
+import { formatCount } from '@wayword/contract/text';
+import type { ItemChanges } from '@wayword/contract/trip-item';
+
+import type { Write } from './pending-op';
+
+/** `title` says what the user did. `detail` holds what they wrote, so that they can copy it. */
+export type OpDescription = { title: string; detail: string };
+
+function joinLines(lines: (string | false | null | undefined)[]): string {
+  return lines.filter(Boolean).join('\n');
+}
+
+function describeItemChanges(changes: ItemChanges): string {
+  const { title, note, category, lat, day, position, visited } = changes;
+  return joinLines([
+    title !== undefined && `Name: ${title}`,
+    note !== undefined && (note ? `Note: ${note}` : 'Note removed'),
+    category !== undefined && (category ? `Category: ${categoryLabels[category]}` : 'Category removed'),
+    lat !== undefined && (lat === null ? 'Pin removed' : 'Pin placed on the map'),
+    day !== undefined && (day === null ? 'Taken off its day' : `Moved to day ${day}`),
+    day === undefined && position !== undefined && 'Moved in the list',
+    visited !== undefined && (visited ? 'Marked as visited' : 'Marked as not visited'),
+  ]);
+}
+
+export function describeOp({ kind, payload }: Write): OpDescription {
+  switch (kind) {
+    case 'createTrip':
+      return { title: `New trip “${payload.tripTitle}”`, detail: '' };
+    case 'editTrip': {
+      const { title, destination, startDate } = payload.changes;
+      const detail = joinLines([
+        title && `Name: ${title}`,
+        destination && `Destination: ${destination}`,
+        startDate !== undefined && 'New dates',
+      ]);
+      return { title: `Edit the trip “${payload.tripTitle}”`, detail };
+    }
+    case 'deleteTrip':
+      return { title: `Delete the trip “${payload.tripTitle}”`, detail: '' };
+    case 'leaveTrip':
+      return { title: `Leave the trip “${payload.tripTitle}”`, detail: '' };
+    case 'addItems': {
+      const { previews, tripTitle } = payload;
+      const [item] = previews;
+      if (item && previews.length === 1) {
+        return { title: `Add “${item.title}” to ${tripTitle}`, detail: joinLines([item.note, item.url]) };
+      }
+      return { title: `Add ${formatCount(previews.length)} places to ${tripTitle}`, detail: '' };
+    }
+    case 'editItem':
+      return {
+        title: `Edit “${payload.item.title}” in ${payload.tripTitle}`,
+        detail: describeItemChanges(payload.changes),
+      };
+    case 'removeItem':
+      return { title: `Remove “${payload.item.title}” from ${payload.tripTitle}`, detail: '' };
+    case 'createPost':
+    case 'editPost': {
+      const { type, body } = payload.preview;
+      const action = kind === 'createPost' ? `New ${type}` : `Edit the ${type}`;
+      const heading = getPostHeading(payload.preview) || 'Untitled';
+      return { title: `${action} “${heading}”`, detail: heading === body ? '' : body };
+    }
+    case 'deletePost':
+      return { title: `Delete “${payload.heading || 'Untitled'}”`, detail: '' };
+    case 'createAnswer': {
+      const { body, tips } = payload.input;
+      const tipLines = tips.map(({ placeName, note }) => (note ? `${placeName}: ${note}` : placeName));
+      return { title: 'Answer an ask', detail: joinLines([body, ...tipLines]) };
+    }
+    case 'setFollowing': {
+      const action = payload.isFollowing ? 'Follow' : 'Unfollow';
+      return { title: `${action} ${payload.user.displayName}`, detail: '' };
+    }
+    case 'uploadPhoto':
+      return { title: 'Upload a photo', detail: '' };
+  }
+}

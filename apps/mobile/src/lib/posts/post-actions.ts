@@ -1,0 +1,97 @@
+import { getPostHeading, type PostDetail } from '@wayword/contract/post';
+import { newPostSchema, postChangesSchema, type NewPost, type PostChanges } from '@wayword/contract/post-input';
+
+import { createRefusal, parseInput } from '../api/api-error';
+import { filterFields } from '../outbox/changed-fields';
+import { discardOp, removeOrphanedUploads } from '../outbox/discard-op';
+import { enqueueWrite, readOp, saveOp } from '../outbox/op-storage';
+import { isPostSave, type PendingOp } from '../outbox/pending-op';
+import { openLocalPhotos } from '../photos/local-photos';
+import type { Services } from '../runtime/services';
+import { findCachedPost, toPostDetail } from './cached-posts';
+import { listPostPhotos } from './post-photos';
+import { buildEditedPost, buildNewPost, toPostFields } from './post-preview';
+
+type WithOptionalId<Input> = Input extends unknown ? Omit<Input, 'id'> & { id?: string } : never;
+type PostSave = PendingOp<'createPost' | 'editPost'>;
+
+export type PostInput = WithOptionalId<NewPost>;
+
+/** Refusals after which the server is known not to have applied the op. */
+const UNAPPLIED_CODES = ['invalid_request', 'guide_conflict'];
+
+function listQueuedSaves({ store }: Services, postId: string): PostSave[] {
+  const saves = store.getState().outbox.filter(isPostSave);
+  return saves.filter((op) => op.payload.postId === postId);
+}
+
+/** Queues the post's local photos, except those that an earlier queued save of it holds. */
+function enqueuePhotoUploads(services: Services, post: PostDetail): void {
+  const localPhotos = openLocalPhotos(services);
+  const queuedPhotos = listQueuedSaves(services, post.id).flatMap((op) => listPostPhotos(op.payload.preview));
+  for (const { id } of listPostPhotos(post)) {
+    if (!localPhotos.read(id)?.hasFile || queuedPhotos.some((photo) => photo.id === id)) continue;
+    enqueueWrite(services, { kind: 'uploadPhoto', payload: { postId: post.id, photoId: id } });
+  }
+}
+
+/** The post's last queued save, ready to be sent afresh, if the server cannot have applied it. */
+function findUnappliedSave(services: Services, postId: string): PostSave | undefined {
+  const lastSave = listQueuedSaves(services, postId).pop();
+  const op = lastSave && readOp(services, lastSave.id);
+  if (!op || !isPostSave(op)) return undefined;
+  if (op.wasSent && !UNAPPLIED_CODES.includes(op.failure?.code ?? '')) return undefined;
+  // Further edits may fix an invalid post, but they do not resolve a conflict.
+  const failure = op.failure?.code === 'guide_conflict' ? op.failure : undefined;
+  return { ...op, failure, attempts: 0, wasSent: false };
+}
+
+export function createPost(services: Services, fields: PostInput): string {
+  const postId = fields.id ?? services.adapters.createId();
+  const input = parseInput(newPostSchema, { ...fields, id: postId });
+  const preview = buildNewPost(services, input);
+  enqueuePhotoUploads(services, preview);
+  enqueueWrite(services, { kind: 'createPost', payload: { postId, input, preview } });
+  return postId;
+}
+
+/**
+ * Merges the edit into the post's unsent save if there is one, so autosave queues one request.
+ * Returns the post's new `revisionId`. An editor passes the revision that its form is based on as
+ * `baseRevisionId`, so that it cannot overwrite a version that was fetched after it opened.
+ */
+export function editPost(services: Services, postId: string, fields: PostChanges): string {
+  const cachedPost = findCachedPost(services.store.getState(), postId);
+  const post = cachedPost && toPostDetail(cachedPost);
+  if (!post) throw createRefusal('not_found', 'This post isn’t available any more.');
+
+  const { baseRevisionId = post.revisionId, ...values } = parseInput(postChangesSchema, fields);
+  const op = findUnappliedSave(services, postId);
+  // A create cannot close an ask.
+  const isMergedIntoCreate = op?.kind === 'createPost' && values.closed === undefined;
+  const revisionId = isMergedIntoCreate ? postId : services.adapters.createId();
+  const edit = { ...filterFields(values), revisionId };
+  const preview = buildEditedPost(services, post, edit);
+  const input = parseInput(newPostSchema, toPostFields(preview));
+
+  enqueuePhotoUploads(services, preview);
+  if (isMergedIntoCreate) {
+    saveOp(services, { ...op, payload: { postId, input, preview } });
+  } else if (op?.kind === 'editPost') {
+    const changes = { ...op.payload.changes, ...edit };
+    saveOp(services, { ...op, payload: { postId, changes, preview } });
+  } else {
+    const changes = { ...edit, baseRevisionId };
+    enqueueWrite(services, { kind: 'editPost', payload: { postId, changes, preview } });
+  }
+  removeOrphanedUploads(services);
+  return revisionId;
+}
+
+/** Drops the queued saves and photos too, so a post that is deleted offline is never published. */
+export function deletePost(services: Services, postId: string): void {
+  const post = findCachedPost(services.store.getState(), postId);
+  for (const op of listQueuedSaves(services, postId)) discardOp(services, op.id);
+  const heading = post ? getPostHeading(post) : '';
+  enqueueWrite(services, { kind: 'deletePost', payload: { postId, heading } });
+}

@@ -1,0 +1,32 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export type Preferences = {
+  appearance: 'system' | 'light' | 'dark';
+  recentSearches: string[];
+  /** The route to open once the user has signed in. */
+  resumeLink: string | null;
+  /** Identifies the incoming shares that were already saved. */
+  handledShares: string[];
+};
+
+export type PreferenceName = keyof Preferences;
+
+export const defaultPreferences: Preferences = {
+  appearance: 'system',
+  recentSearches: [],
+  resumeLink: null,
+  handledShares: [],
+};
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState: defaultPreferences,
+  reducers: {
+    preferencesChanged: (state, action: PayloadAction<Partial<Preferences>>) => ({
+      ...state,
+      ...action.payload,
+    }),
+  },
+});
+
+export const { preferencesChanged } = preferencesSlice.actions;

@@ -1,0 +1,80 @@
+import type { RealtimeEvent } from '@wayword/contract/event';
+
+import type { PendingOp } from '../outbox/pending-op';
+import { queriesInvalidated, type QueryTopic } from '../queries/staleness-slice';
+import type { Services } from '../runtime/services';
+import type { TaskScheduler } from '../runtime/task-scheduler';
+import { refreshAccount } from '../session/current-account';
+import { selectAccountId } from '../session/session-slice';
+import { refreshAllTrips, refreshTrip } from '../trips/refresh-trips';
+
+/** The user's own edit is usually on this device already, so its event waits for a pause. */
+const OWN_EVENT_DELAY_MS = 3000;
+
+/** Decides what to fetch again after an event, a reconnection or a write. */
+export interface RefetchRules {
+  handleEvent(event: RealtimeEvent): void;
+  handleMissedEvents(): void;
+  handleOpEnd(op: PendingOp): void;
+}
+
+export function createRefetchRules(services: Services, scheduler: TaskScheduler): RefetchRules {
+  const { store } = services;
+
+  function invalidateQueries(...topics: QueryTopic[]): void {
+    store.dispatch(queriesInvalidated(topics));
+  }
+
+  function refetchTrip(tripId: string, delayMs?: number): void {
+    const task = (): Promise<void> => refreshTrip(services, tripId);
+    if (delayMs === undefined) scheduler.run(`trips/${tripId}`, task);
+    else scheduler.debounce(`trips/${tripId}`, delayMs, task);
+  }
+
+  function refetchCounts(): void {
+    invalidateQueries('points', 'profiles');
+    scheduler.run('account', () => refreshAccount(services));
+  }
+
+  /** The feeds are left alone, so that they do not move while being read. */
+  function handleMissedEvents(): void {
+    invalidateQueries('answers', 'notifications', 'people', 'points', 'posts', 'profiles');
+    scheduler.run('trips', () => refreshAllTrips(services));
+  }
+
+  function handleEvent(event: RealtimeEvent): void {
+    switch (event.type) {
+      case 'ready':
+        return handleMissedEvents();
+      case 'answer.created':
+        return invalidateQueries('answers', 'notifications', 'posts');
+      case 'follower.added':
+        refetchCounts();
+        return invalidateQueries('notifications', 'people');
+      case 'trip.invited':
+        return invalidateQueries('notifications');
+      case 'trip.item.changed':
+        if (event.actorId === selectAccountId(store.getState())) {
+          return refetchTrip(event.tripId, OWN_EVENT_DELAY_MS);
+        }
+        refetchTrip(event.tripId);
+        return invalidateQueries('notifications');
+      case 'trip.changed':
+      case 'trip.removed':
+        refetchTrip(event.tripId);
+        return invalidateQueries('notifications');
+    }
+  }
+
+  function handleOpEnd(op: PendingOp): void {
+    if ('tripId' in op.payload) {
+      // A refusal suggests that the stored trip is out of date.
+      if (op.failure) refetchTrip(op.payload.tripId);
+    } else if (op.kind !== 'uploadPhoto') {
+      refetchCounts();
+      invalidateQueries(op.kind === 'setFollowing' ? 'followingFeed' : 'posts');
+    }
+  }
+
+  return { handleEvent, handleMissedEvents, handleOpEnd };
+}

@@ -1,0 +1,42 @@
+import { createMigrate, createTransform, type PersistConfig } from 'redux-persist';
+
+import type { AsyncStorage } from '../adapters';
+import { limitQueryCache } from '../queries/limit-query-cache';
+import { queryApi } from '../queries/query-api';
+import type { RootState } from './root-reducer';
+
+/** Increment when a cached shape changes, and add a migration under the new number. */
+const CACHE_VERSION = 1;
+const migrateCache = createMigrate({});
+
+/** Keeps serialization away from the tap that caused it, and batches a burst of changes. */
+const WRITE_THROTTLE_MS = 300;
+
+export function createCacheConfig(
+  storage: AsyncStorage,
+  accountId: string | null,
+): PersistConfig<RootState> & { deserialize: boolean } {
+  return {
+    key: 'cache',
+    version: CACHE_VERSION,
+    whitelist: ['replica', 'offlineCopies', queryApi.reducerPath],
+    throttle: WRITE_THROTTLE_MS,
+    // With a timeout, a slow load would be overwritten by the empty initial state.
+    timeout: 0,
+    // The default serializes each slice and then the whole again.
+    serialize: false,
+    deserialize: false,
+    storage: {
+      getItem: async (key: string) => JSON.parse((await storage.get(key)) ?? 'null') as unknown,
+      setItem: (key: string, state: unknown) => storage.set(key, JSON.stringify(state)),
+      removeItem: (key: string) => storage.remove(key),
+    },
+    transforms: [createTransform(limitQueryCache, null, { whitelist: [queryApi.reducerPath] })],
+    async migrate(storedState, version) {
+      if (!storedState || storedState._persist.version > version) return undefined;
+      const state = await migrateCache(storedState, version);
+      const { replica } = state as Partial<RootState>;
+      return replica?.accountId === accountId ? state : undefined;
+    },
+  };
+}

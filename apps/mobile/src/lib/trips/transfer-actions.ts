@@ -1,0 +1,23 @@
+import type { LinkPreview } from '@wayword/contract/link-preview';
+import type { ImportResult } from '@wayword/contract/place-import';
+
+import type { OperationRequest } from '../api/operation-types';
+import type { Services } from '../runtime/services';
+
+export type ExportFormat = OperationRequest<'exportTrip'>['query']['format'];
+
+export function unfurlLink({ callApi }: Services, url: string): Promise<LinkPreview> {
+  return callApi('unfurlLink', { body: { url } });
+}
+
+/** `file` is a browser `File` or an expo-file-system `File`. */
+export function importPlaces({ callApi }: Services, file: Blob): Promise<ImportResult> {
+  const body = new FormData();
+  body.append('file', file);
+  return callApi('importPlaces', { body });
+}
+
+/** Returns the file's text. */
+export function exportTrip({ callApi }: Services, tripId: string, format: ExportFormat): Promise<string> {
+  return callApi('exportTrip', { path: { id: tripId }, query: { format } });
+}

@@ -1,0 +1,63 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { Trip } from '@wayword/contract/trip';
+import { shallowEqual } from 'react-redux';
+
+import { createRefusal } from '../api/api-error';
+import { isOverlaid, type PendingOp } from '../outbox/pending-op';
+import type { RootState } from '../store/root-reducer';
+import { overlayTrip } from './trip-overlay';
+
+/** Keyed by the server's trip, or by its first op's payload while the server lacks the trip. */
+const overlayResults = new WeakMap<object, { payloads: object[]; trip: Trip | undefined }>();
+
+/** A trip keeps its identity until its server state or the payload of one of its ops changes. */
+function getOverlaidTrip(serverTrip: Trip | undefined, ops: PendingOp[]): Trip | undefined {
+  const payloads = ops.map((op) => op.payload);
+  const key = serverTrip ?? payloads[0];
+  if (!key) return undefined;
+  const result = overlayResults.get(key);
+  if (result && shallowEqual(result.payloads, payloads)) return result.trip;
+  const trip = overlayTrip(serverTrip, ops);
+  overlayResults.set(key, { payloads, trip });
+  return trip;
+}
+
+/** Every trip with its pending ops applied, newest first. */
+export const selectTrips = createSelector(
+  [(state: RootState) => state.replica.trips, (state: RootState) => state.outbox],
+  (serverTrips, ops): Trip[] => {
+    const opsByTripId = new Map(Object.keys(serverTrips).map((id) => [id, [] as PendingOp[]]));
+    for (const op of ops) {
+      if (!('tripId' in op.payload) || !isOverlaid(op)) continue;
+      const tripOps = opsByTripId.get(op.payload.tripId) ?? [];
+      tripOps.push(op);
+      opsByTripId.set(op.payload.tripId, tripOps);
+    }
+    return [...opsByTripId]
+      .flatMap(([tripId, tripOps]) => getOverlaidTrip(serverTrips[tripId], tripOps) ?? [])
+      .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+  },
+);
+
+export function selectTrip(state: RootState, tripId: string | undefined): Trip | undefined {
+  return selectTrips(state).find((trip) => trip.id === tripId);
+}
+
+export function requireTrip(state: RootState, tripId: string): Trip {
+  const trip = selectTrip(state, tripId);
+  if (!trip) throw createRefusal('not_found', 'This trip isn’t available any more.');
+  return trip;
+}
+
+/** For each saved post or answer tip, the ids of the trips that hold it. */
+export const selectTripIdsBySourceId = createSelector([selectTrips], (trips) => {
+  const tripIdsBySourceId = new Map<string, string[]>();
+  for (const trip of trips) {
+    for (const { sourceId } of trip.items) {
+      if (sourceId === null) continue;
+      const tripIds = tripIdsBySourceId.get(sourceId) ?? [];
+      if (!tripIds.includes(trip.id)) tripIdsBySourceId.set(sourceId, [...tripIds, trip.id]);
+    }
+  }
+  return tripIdsBySourceId;
+});
