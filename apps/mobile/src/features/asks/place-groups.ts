@@ -7,7 +7,8 @@ export interface Mention {
 }
 
 export interface PlaceGroup {
-  key: string;
+  /** The `createNameKey` of the place's name. */
+  id: string;
   /** The earliest tip on the place. It names the group, and is the one saved to a trip. */
   firstTip: AnswerTip;
   /** Newest first. */
@@ -32,7 +33,7 @@ export function groupTipsByPlace(answers: readonly Answer[]): PlaceGroup[] {
       const key = createNameKey(tip.placeName);
       const mentions = groupsByKey.get(key)?.mentions ?? [];
       mentions.push({ answer, tip });
-      groupsByKey.set(key, { key, firstTip: tip, mentions });
+      groupsByKey.set(key, { id: key, firstTip: tip, mentions });
     }
   }
   return [...groupsByKey.values()]

@@ -4,14 +4,31 @@ import { useEffect, type ReactNode } from 'react';
 
 import { useIsMotionReduced } from '@/ui/theme/reduced-motion';
 
+import { RouteGuard } from './route-guard';
+import { SessionRedirect } from './session-redirect';
+
+/** Forms whose header has Close instead of Back. */
+const FORM_ROUTE_NAME = /(^|\/)(new|edit|edit-profile|answer|save|paste-message|import)$/;
+
 /** Screens must not use a modal `presentation`: on iOS it would cover sheets and toasts. */
 export function RootNavigator(): ReactNode {
   const isMotionReduced = useIsMotionReduced();
   useEffect(() => hideSplashScreen(), []);
 
+  function getAnimation(routeName: string): 'fade' | 'slide_from_bottom' | 'default' {
+    if (isMotionReduced) return 'fade';
+    return FORM_ROUTE_NAME.test(routeName) ? 'slide_from_bottom' : 'default';
+  }
+
   return (
-    <Stack
-      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
-    />
+    <>
+      <Stack
+        screenOptions={({ route }) => ({ headerShown: false, animation: getAnimation(route.name) })}
+        screenLayout={({ route, children }) => (
+          <RouteGuard routeName={route.name}>{children}</RouteGuard>
+        )}
+      />
+      <SessionRedirect />
+    </>
   );
 }

@@ -1,0 +1,1 @@
+export { AnswerComposerScreen as default } from '@/features/answers/answer-composer-screen';

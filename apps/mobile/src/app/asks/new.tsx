@@ -1,0 +1,1 @@
+export { AskComposerScreen as default } from '@/features/asks/ask-composer-screen';

@@ -1,0 +1,20 @@
+import { radius, sizes, spacing } from '@wayword/tokens';
+
+import { createStyles } from '@/ui/theme/create-styles';
+
+export const useStyles = createStyles(({ colors }) => ({
+  linkBox: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.field,
+    padding: spacing.md,
+    borderWidth: sizes.border,
+    borderStyle: 'dashed',
+    borderColor: colors.borderStrong,
+    borderRadius: radius.control,
+    backgroundColor: colors.page,
+  },
+  buttons: { flexDirection: 'row', gap: spacing.md },
+  fill: { flex: 1 },
+}));

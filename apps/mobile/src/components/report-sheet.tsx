@@ -1,0 +1,112 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { textLimits } from '@wayword/contract/limits';
+import { newReportSchema, reportReasons, type NewReport } from '@wayword/contract/report';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { describeError } from '@/lib/api/api-error';
+import { useActions } from '@/lib/runtime/use-actions';
+import { Button } from '@/ui/button';
+import { Field } from '@/ui/field';
+import { FormTextField } from '@/ui/form-text-field';
+import { ListRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+import { useToast } from '@/ui/toast';
+
+const reportFormSchema = newReportSchema.pick({ reason: true, details: true });
+
+const reasonLabels: Record<NewReport['reason'], string> = {
+  spam: 'Spam or advertising',
+  abuse: 'Harassment or hate',
+  misleading: 'False or misleading',
+  illegal: 'Illegal or dangerous',
+  other: 'Something else',
+};
+
+export type ReportSubject = { type: NewReport['subjectType']; id: string };
+
+const titles: Record<ReportSubject['type'], string> = {
+  post: 'Report this post',
+  answer: 'Report this answer',
+  user: 'Report this person',
+};
+
+type ReportSheetProps = {
+  /** The sheet is visible while this is not null. */
+  subject: ReportSubject | null;
+  onClose: () => void;
+};
+
+export function ReportSheet({ subject, onClose }: ReportSheetProps): ReactNode {
+  const actions = useActions();
+  const showToast = useToast();
+  const { control, handleSubmit, reset, setError, formState } = useForm({
+    resolver: zodResolver(reportFormSchema),
+    defaultValues: { details: '' },
+  });
+
+  function closeSheet(): void {
+    reset();
+    onClose();
+  }
+
+  const sendReport = handleSubmit(async (values) => {
+    if (!subject) return;
+    try {
+      await actions.reportContent({ ...values, subjectType: subject.type, subjectId: subject.id });
+      closeSheet();
+      showToast('Report sent. Thank you.');
+    } catch (error) {
+      setError('root', { message: describeError(error) });
+    }
+  });
+
+  const submitError = formState.errors.root?.message;
+  return (
+    <Sheet
+      visible={subject !== null}
+      onClose={closeSheet}
+      title={subject ? titles[subject.type] : 'Report'}
+      footer={
+        <>
+          {submitError ? <Notice tone="error" message={submitError} /> : null}
+          <Button
+            label="Send report"
+            loading={formState.isSubmitting}
+            onPress={() => sendReport()}
+          />
+        </>
+      }
+    >
+      <Controller
+        control={control}
+        name="reason"
+        render={({ field, fieldState }) => (
+          <Field error={fieldState.error?.message}>
+            <View role="radiogroup" aria-label="Reason">
+              {reportReasons.map((reason) => (
+                <ListRow
+                  key={reason}
+                  role="radio"
+                  title={reasonLabels[reason]}
+                  checked={field.value === reason}
+                  onPress={() => field.onChange(reason)}
+                />
+              ))}
+            </View>
+          </Field>
+        )}
+      />
+      <FormTextField
+        control={control}
+        name="details"
+        label="Details (optional)"
+        hint="They won’t be told who reported them."
+        multiline
+        limit={textLimits.reportDetails}
+      />
+    </Sheet>
+  );
+}

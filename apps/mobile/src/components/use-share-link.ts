@@ -1,0 +1,28 @@
+import { setStringAsync } from 'expo-clipboard';
+
+import { openShareSheet } from '@/lib/device/share-sheet';
+import { useToast } from '@/ui/toast';
+
+export type SharedLink = { url: string; message: string };
+
+export function formatSharedLink({ url, message }: SharedLink): string {
+  return `${message} ${url}`;
+}
+
+/** Returns a function that copies `url` to the clipboard and shows the outcome in a toast. */
+export function useCopyLink(): (url: string) => Promise<void> {
+  const showToast = useToast();
+  return async function copyLink(url) {
+    const isCopied = await setStringAsync(url);
+    showToast(isCopied ? 'Link copied' : 'The link couldn’t be copied.');
+  };
+}
+
+/** Returns a function that opens the share sheet, or copies the link where there is none. */
+export function useShareLink(): (link: SharedLink) => Promise<void> {
+  const copyLink = useCopyLink();
+  return async function shareLink(link) {
+    const isOpened = await openShareSheet(formatSharedLink(link));
+    if (!isOpened) await copyLink(link.url);
+  };
+}

@@ -1,0 +1,16 @@
+import { formatDateRange, formatMonth } from '@wayword/contract/date-format';
+import { budgetLabels } from '@wayword/contract/fields';
+import type { Post } from '@wayword/contract/post';
+
+/** "Lisbon · 3–7 May · Moderate". Only the author receives the days; others read the month. */
+export function formatAskSummary(ask: Post): string {
+  const dateRange = formatDateRange(ask.travelFrom ?? null, ask.travelTo ?? null);
+  const month = ask.travelMonth && formatMonth(ask.travelMonth);
+  const budget = ask.budgetBand && budgetLabels[ask.budgetBand];
+  return [ask.city, dateRange ?? month, budget].filter(Boolean).join(' · ');
+}
+
+/** The text that is sent before the answer link. */
+export function formatAskMessage(ask: Pick<Post, 'city'>): string {
+  return `I’m going to ${ask.city}. Any tips? Add them here, no account needed:`;
+}

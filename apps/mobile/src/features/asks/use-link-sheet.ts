@@ -1,0 +1,38 @@
+import type { Post } from '@wayword/contract/post';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import { formatSharedLink } from '@/components/use-share-link';
+import { openShareSheet } from '@/lib/device/share-sheet';
+
+import { formatAskMessage } from './ask-text';
+
+type LinkSheetState = { isVisible: boolean; open: () => void; close: () => void };
+
+/**
+ * The composer opens an ask with the `share` parameter. The link sheet then starts open, and the
+ * system share sheet opens over it once the server has created the link.
+ */
+export function useLinkSheet(ask: Post, isAuthor: boolean): LinkSheetState {
+  const isShareRequested = useLocalSearchParams().share === 'true' && isAuthor;
+  const [status, setStatus] = useState<'closed' | 'open' | 'sharing'>(
+    isShareRequested ? 'sharing' : 'closed',
+  );
+  const { answerUrl } = ask;
+  const message = formatAskMessage(ask);
+
+  useEffect(() => {
+    if (status === 'sharing' && answerUrl)
+      void openShareSheet(formatSharedLink({ url: answerUrl, message }));
+  }, [status, answerUrl, message]);
+
+  return {
+    isVisible: status !== 'closed',
+    open: () => setStatus('open'),
+    close() {
+      setStatus('closed');
+      // Otherwise reloading the web app would open the sheet again.
+      if (isShareRequested) router.setParams({ share: undefined });
+    },
+  };
+}

@@ -1,0 +1,21 @@
+import { sizes, spacing } from '@wayword/tokens';
+
+import { createStyles } from '@/ui/theme/create-styles';
+
+const MIN_POSTER_HEIGHT = 180;
+const MAX_SUMMARY_WIDTH = 310;
+
+export const useStyles = createStyles(() => ({
+  poster: { flexGrow: 1, minHeight: MIN_POSTER_HEIGHT },
+  content: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.column,
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.md,
+  },
+  introduction: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.md },
+  summary: { maxWidth: MAX_SUMMARY_WIDTH },
+}));

@@ -1,0 +1,46 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, View, type ScrollView } from 'react-native';
+
+import { AirmailStripe } from '@/ui/airmail-stripe';
+import { Poster } from '@/ui/poster';
+import { Screen } from '@/ui/screen';
+import { Tagline } from '@/ui/tagline';
+import { Text } from '@/ui/text';
+import { Wordmark } from '@/ui/wordmark';
+
+import { EmailForm } from './email-form';
+import { LegalLinks } from './legal-links';
+import { ProviderButtons } from './provider-buttons';
+import { useStyles } from './welcome-screen.styles';
+
+export function WelcomeScreen(): ReactNode {
+  const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+
+  // The form is at the end of the page, where the keyboard would cover its button.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <Screen scroll padded={false} insetTop={false} width="wide" scrollRef={scrollRef}>
+      <Poster seed="Lisbon" scene="hillTown" palette="noon" style={styles.poster} />
+      <AirmailStripe />
+      <View style={styles.content}>
+        <View style={styles.introduction}>
+          <Wordmark size="large" />
+          <Tagline />
+          <Text align="center" style={styles.summary}>
+            Ask anyone for tips, keep the good ones, and take them with you offline.
+          </Text>
+        </View>
+        <EmailForm />
+        <ProviderButtons />
+        <LegalLinks />
+      </View>
+    </Screen>
+  );
+}

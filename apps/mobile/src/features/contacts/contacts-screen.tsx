@@ -1,0 +1,122 @@
+import type { Post } from '@wayword/contract/post';
+import { Redirect } from 'expo-router';
+import BookUser from 'lucide-react-native/icons/book-user';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactNode } from 'react';
+import { Linking } from 'react-native';
+
+import { useShareLink } from '@/components/use-share-link';
+import { AskLoader } from '@/features/asks/ask-loader';
+import { formatAskMessage } from '@/features/asks/ask-text';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { ErrorState } from '@/ui/error-state';
+import { Header } from '@/ui/header';
+import { navigateBack } from '@/ui/navigate-back';
+import { Screen } from '@/ui/screen';
+import { SkeletonRows } from '@/ui/skeleton';
+
+import { ContactList } from './contact-list';
+import type { Recipient } from './deliveries';
+import { SendSheet } from './send-sheet';
+import { useContacts } from './use-contacts';
+
+const TITLE = 'Ask anyone';
+
+/** Only the author of a synced ask has its link, so anyone else is sent to the ask. */
+export function ContactsScreen(): ReactNode {
+  return (
+    <AskLoader title={TITLE}>
+      {(ask) =>
+        ask.answerUrl ? (
+          <ContactPicker ask={ask} url={ask.answerUrl} />
+        ) : (
+          <Redirect href={`/posts/${ask.id}`} />
+        )
+      }
+    </AskLoader>
+  );
+}
+
+function ContactPicker({ ask, url }: { ask: Post; url: string }): ReactNode {
+  const shareLink = useShareLink();
+  const { status, contacts, retry, extendAccess } = useContacts();
+  const [recipients, setRecipients] = useState<Recipient[]>([]);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const askPath = `/posts/${ask.id}`;
+  const link = { url, message: formatAskMessage(ask) };
+
+  function renderContent(): ReactNode {
+    switch (status) {
+      case 'loading':
+        return <SkeletonRows />;
+      case 'failed':
+        return <ErrorState message="Your contacts couldn’t be read." onRetry={retry} />;
+      case 'unsupported':
+        return (
+          <EmptyState
+            icon={BookUser}
+            title="This browser has no contacts"
+            message="Share the link in any chat or e-mail instead."
+          />
+        );
+      case 'denied':
+        return (
+          <EmptyState
+            icon={BookUser}
+            title="Wayword can’t see your contacts"
+            message="That’s fine. Share the link in any chat or e-mail instead."
+          >
+            <Button label="Open settings" variant="text" onPress={() => Linking.openSettings()} />
+          </EmptyState>
+        );
+      default:
+        return (
+          <ContactList
+            contacts={contacts}
+            recipients={recipients}
+            onChange={setRecipients}
+            onExtendAccess={status === 'limited' ? extendAccess : undefined}
+          />
+        );
+    }
+  }
+
+  return (
+    <Screen
+      padded={status === 'loading'}
+      header={
+        <Header
+          title={TITLE}
+          subtitle="Your contacts never leave this device"
+          fallbackHref={askPath}
+        />
+      }
+      footer={
+        recipients.length > 0 ? (
+          <Button
+            label={recipients.length === 1 ? 'Ask 1 person' : `Ask ${recipients.length} people`}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        ) : (
+          <Button
+            label="Share the link"
+            icon={Share}
+            variant={status === 'denied' || status === 'unsupported' ? 'primary' : 'outline'}
+            onPress={() => shareLink(link)}
+          />
+        )
+      }
+    >
+      {renderContent()}
+      <SendSheet
+        visible={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        onDone={() => navigateBack(askPath)}
+        recipients={recipients}
+        link={link}
+        subject={`Any tips for ${ask.city}?`}
+      />
+    </Screen>
+  );
+}

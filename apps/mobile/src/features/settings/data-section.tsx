@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
+import Download from 'lucide-react-native/icons/download';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState, type ReactNode } from 'react';
+
+import { describeError } from '@/lib/api/api-error';
+import { saveTextFile } from '@/lib/device/save-file';
+import { usePendingChanges } from '@/lib/outbox/outbox-hooks';
+import { useActions } from '@/lib/runtime/use-actions';
+import { ListRow } from '@/ui/list-row';
+import { Spinner } from '@/ui/spinner';
+import { useToast } from '@/ui/toast';
+
+import { SettingsSection } from './settings-section';
+
+export function DataSection(): ReactNode {
+  const actions = useActions();
+  const showToast = useToast();
+  const pendingCount = usePendingChanges().length;
+  const [isExporting, setIsExporting] = useState(false);
+
+  async function downloadData(): Promise<void> {
+    setIsExporting(true);
+    try {
+      const text = await actions.exportAccount();
+      await saveTextFile({ fileName: 'wayword-data.json', mimeType: 'application/json', text });
+    } catch (error) {
+      showToast(describeError(error));
+    } finally {
+      setIsExporting(false);
+    }
+  }
+
+  return (
+    <SettingsSection title="Your data">
+      <ListRow
+        title="Pending changes"
+        subtitle={pendingCount === 0 ? 'Everything is synced' : `${pendingCount} not sent yet`}
+        icon={RefreshCw}
+        chevron
+        onPress={() => router.push('/pending-changes')}
+      />
+      <ListRow
+        title="Blocked people"
+        icon={Ban}
+        chevron
+        onPress={() => router.push('/settings/blocked')}
+      />
+      <ListRow
+        title="Download my data"
+        subtitle="Your profile, posts, answers and trips in one file"
+        icon={Download}
+        trailing={isExporting && <Spinner />}
+        disabled={isExporting}
+        onPress={downloadData}
+      />
+    </SettingsSection>
+  );
+}
