@@ -6,10 +6,14 @@ import { App } from '@/app-root';
 import { createDeviceAdapters } from '@/lib/device/create-device-adapters';
 
 import { addLocalPushGateway } from './local-push-gateway';
+import { sampleAddressBook } from './sample-address-book';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL is not set: start the app with `npm run dev`.');
 
-const adapters = addLocalPushGateway(createDeviceAdapters(apiUrl));
+const adapters = addLocalPushGateway({
+  ...createDeviceAdapters(apiUrl),
+  addressBook: sampleAddressBook,
+});
 
 registerRootComponent(() => <App adapters={adapters} />);

@@ -2,6 +2,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import type { ReactNode } from 'react';
 
+import { PushBanners } from '@/components/push-banners';
 import { SaveToTripProvider } from '@/components/save-to-trip/save-to-trip-provider';
 import { RootNavigator } from '@/features/navigation/root-navigator';
 import { usePreference } from '@/lib/preferences/use-preference';
@@ -21,6 +22,7 @@ export default function RootLayout(): ReactNode {
       <SaveToTripProvider>
         <RootNavigator />
       </SaveToTripProvider>
+      <PushBanners />
     </UiProvider>
   );
 }

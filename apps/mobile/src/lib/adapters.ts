@@ -1,3 +1,5 @@
+import type { AddressBook } from './address-book';
+
 export type Unsubscribe = () => void;
 
 /** Small values. A write is durable when `set` returns. */
@@ -84,5 +86,7 @@ export interface Adapters {
   clock: Clock;
   createId(): string;
   locks: Locks;
+  /** Absent in a browser that has no contacts. */
+  addressBook?: AddressBook;
   pushGateway?: PushGateway;
 }

@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 
 import type { Adapters, Clock, Socket, SocketHandlers, Unsubscribe } from '../adapters';
+import { createAddressBook } from './device-address-book';
 import { createImageStore } from './image-store';
 import { createLocks } from './locks';
 import { createNetworkListener } from './network';
@@ -47,5 +48,6 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     clock: systemClock,
     createId: createRandomId,
     locks: createLocks(),
+    addressBook: createAddressBook(),
   };
 }
