@@ -17,7 +17,7 @@ export function FollowButton({ user, size = 'small', style }: FollowButtonProps)
   const me = useMe();
   const actions = useActions();
   const showToast = useToast();
-  if (user.id === me?.id) return null;
+  if (user.id === me.id) return null;
 
   function toggleFollowing(): void {
     try {

@@ -42,7 +42,8 @@ export function PlaceField({
   const [isEdited, setIsEdited] = useState(false);
   const [isCountryPicked, setIsCountryPicked] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { items: cities } = useCities(useSearchText(value.city));
+  const cityPrefix = useSearchText(value.city);
+  const { items: cities } = useCities(isEdited ? cityPrefix : undefined);
 
   const cityKey = createNameKey(value.city);
   const exactMatches = cities.filter(({ city }) => createNameKey(city) === cityKey);

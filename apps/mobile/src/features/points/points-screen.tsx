@@ -22,7 +22,7 @@ export function PointsScreen(): ReactNode {
         renderItem={({ item }) => <PointEntryRow entry={item} />}
         header={
           <>
-            {points.balance !== undefined && <BalanceCard balance={points.balance} />}
+            <BalanceCard balance={points.balance} />
             {points.items.length > 0 && <SectionLabel>History</SectionLabel>}
           </>
         }

@@ -3,6 +3,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 
 import { OfflineBanner } from '@/components/offline-banner';
+import { useUser } from '@/lib/people/people-hooks';
 import { useMe } from '@/lib/session/session-hooks';
 import { Header } from '@/ui/header';
 import { IconButton } from '@/ui/icon-button';
@@ -12,7 +13,7 @@ import { Wordmark } from '@/ui/wordmark';
 import { ProfileWall } from './profile-wall';
 
 export function OwnProfileScreen(): ReactNode {
-  const me = useMe();
+  const { data: profile } = useUser(useMe().id);
   return (
     <Screen
       width="wide"
@@ -28,12 +29,7 @@ export function OwnProfileScreen(): ReactNode {
         </Header>
       }
     >
-      {me?.handle && me.displayName ? (
-        <ProfileWall
-          isOwn
-          profile={{ ...me, handle: me.handle, displayName: me.displayName, isFollowing: false }}
-        />
-      ) : null}
+      {profile && <ProfileWall isOwn profile={profile} />}
     </Screen>
   );
 }

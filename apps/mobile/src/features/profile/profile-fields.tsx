@@ -16,7 +16,7 @@ export function ProfileFields({
   form: { control, setValue },
   hasBio,
 }: ProfileFieldsProps): ReactNode {
-  const [avatarUrl, setAvatarUrl] = useState(useMe()?.avatarUrl ?? null);
+  const [avatarUrl, setAvatarUrl] = useState(useMe().avatarUrl);
   const displayName = useWatch({ control, name: 'displayName' });
   const saveError = useFormState({ control }).errors.root?.message;
 

@@ -24,10 +24,10 @@ export function useProfileForm(): ProfileFormResult {
   const form: ProfileForm = useForm({
     resolver: zodResolver(profileFormSchema),
     defaultValues: {
-      displayName: me?.displayName ?? '',
-      handle: me?.handle ?? '',
-      homeCity: me?.homeCity ?? '',
-      bio: me?.bio ?? '',
+      displayName: me.displayName ?? '',
+      handle: me.handle ?? '',
+      homeCity: me.homeCity ?? '',
+      bio: me.bio ?? '',
     },
   });
 

@@ -22,7 +22,7 @@ export function UserProfileScreen(): ReactNode {
   const styles = useStyles();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data: profile, error, refetch } = useUser(id);
-  const isOwn = useMe()?.id === id;
+  const isOwn = useMe().id === id;
 
   function renderContent(): ReactNode {
     if (profile) return <ProfileWall profile={profile} isOwn={isOwn} />;

@@ -38,7 +38,7 @@ export function SearchScreen(): ReactNode {
 
   return (
     <Screen width="wide" banner={<OfflineBanner />}>
-      <View role="search" style={styles.fields}>
+      <View style={styles.fields}>
         <SearchField
           label="Search posts and people"
           placeholder="Tips, guides or people"

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InertView } from '../inert-view';
 import { KeyboardAvoider } from '../keyboard-avoider';
 import { useTransitionProgress } from '../use-transition-progress';
-import { useIsTopOverlay } from './overlay-host';
+import { useIsTopOverlay } from './overlay-stack';
 import { useStyles } from './overlay.styles';
 import { useModalBehavior } from './use-modal-behavior';
 
