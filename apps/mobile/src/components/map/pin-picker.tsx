@@ -30,7 +30,8 @@ export function PinPicker({ initialPin, nearbyPins, onConfirm }: PinPickerProps)
   const mapStyles = useMapStyles();
   const [pin, setPin] = useState(initialPin);
   const [text, setText] = useState(initialPin ? formatCoordinates(initialPin) : '');
-  const [region, setRegion] = useState(() => fitRegion(initialPin ? [initialPin] : nearbyPins));
+  // A tap moves the pin but not the map, so the map's center is separate state.
+  const [center, setCenter] = useState(initialPin);
   const [positionStatus, setPositionStatus] = useState<PositionStatus>('idle');
   const [isSubmitted, setIsSubmitted] = useState(false);
 
@@ -43,7 +44,7 @@ export function PinPicker({ initialPin, nearbyPins, onConfirm }: PinPickerProps)
     const typedPin = parseCoordinateText(nextText);
     setText(nextText);
     setPin(typedPin);
-    if (typedPin) setRegion(fitRegion([typedPin]));
+    if (typedPin) setCenter(typedPin);
   }
 
   async function selectCurrentPosition(): Promise<void> {
@@ -55,7 +56,7 @@ export function PinPicker({ initialPin, nearbyPins, onConfirm }: PinPickerProps)
     }
     setPositionStatus('idle');
     selectPin(position);
-    setRegion(fitRegion([position]));
+    setCenter(position);
   }
 
   return (
@@ -74,7 +75,7 @@ export function PinPicker({ initialPin, nearbyPins, onConfirm }: PinPickerProps)
           <MapCanvas
             interactive
             pins={pin ? [{ ...pin, id: 'selected', label: 'Your pin' }] : []}
-            region={region}
+            region={fitRegion(center ? [center] : nearbyPins)}
             onPressMap={selectPin}
           />
         </View>

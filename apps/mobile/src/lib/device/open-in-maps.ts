@@ -1,7 +1,7 @@
 import type { Coordinates } from '@wayword/contract/coordinates';
 import { Linking, Platform } from 'react-native';
 
-type MapDestination = { name: string; coordinates: Coordinates | null };
+export type MapDestination = { name: string; coordinates: Coordinates | null };
 
 function buildMapsUrl({ name, coordinates }: MapDestination): string {
   // Android reads the label from between brackets, so brackets in `name` must be encoded.

@@ -1,0 +1,1 @@
+export { DraftGuideEditor as default } from '@/features/guides/draft-guide-editor';

@@ -1,0 +1,1 @@
+export { TipComposerScreen as default } from '@/features/tips/tip-composer-screen';

@@ -1,0 +1,109 @@
+import { textLimits } from '@wayword/contract/limits';
+import { useState, type ReactNode } from 'react';
+import { Controller, useFormState } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { BudgetChips } from '@/components/budget-chips';
+import { FormPlaceField } from '@/components/form-place-field';
+import { OfflineBanner } from '@/components/offline-banner';
+import { VisibilitySwitch } from '@/components/post/visibility-switch';
+import { Button } from '@/ui/button';
+import { FormScreen } from '@/ui/form-screen';
+import { FormTextField } from '@/ui/form-text-field';
+import { Notice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+
+import { CoverField } from './cover-field';
+import { GuideArticle } from './guide-article';
+import { useStyles } from './guide-form-screen.styles';
+import type { GuideForm } from './guide-form-values';
+import { SectionListField } from './section-list-field';
+
+type GuideFormScreenProps = {
+  form: GuideForm;
+  title: string;
+  headerStatus: ReactNode;
+  errorMessage?: string;
+  submitLabel: string;
+  onSubmit: () => void;
+};
+
+export function GuideFormScreen({
+  form,
+  title,
+  headerStatus,
+  errorMessage,
+  submitLabel,
+  onSubmit,
+}: GuideFormScreenProps): ReactNode {
+  const styles = useStyles();
+  const { control } = form;
+  const { errors, isSubmitting, isSubmitSuccessful } = useFormState({ control });
+  const [isPreviewOpen, setIsPreviewOpen] = useState(false);
+  const shownError = errors.root?.message ?? errorMessage;
+
+  return (
+    <FormScreen
+      title={title}
+      fallbackHref="/profile"
+      actions={<View style={styles.headerStatus}>{headerStatus}</View>}
+      banner={<OfflineBanner />}
+      footer={
+        <>
+          {shownError ? <Notice tone="error" message={shownError} /> : null}
+          <View style={styles.buttons}>
+            <Button
+              label="Preview"
+              variant="outline"
+              onPress={() => setIsPreviewOpen(true)}
+              style={styles.button}
+            />
+            <Button
+              label={submitLabel}
+              loading={isSubmitting || isSubmitSuccessful}
+              onPress={onSubmit}
+              style={styles.button}
+            />
+          </View>
+        </>
+      }
+    >
+      <Controller
+        control={control}
+        name="cover"
+        render={({ field }) => <CoverField cover={field.value} onChange={field.onChange} />}
+      />
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="Three slow days by the sea"
+      />
+      <FormPlaceField control={control} name="place" label="Destination" />
+      <FormTextField
+        control={control}
+        name="body"
+        label="Introduction (optional)"
+        placeholder="Who is this guide for?"
+        multiline
+        limit={textLimits.postBody}
+      />
+      <SectionListField form={form} />
+      <Controller
+        control={control}
+        name="budgetBand"
+        render={({ field }) => (
+          <BudgetChips label="Budget (optional)" value={field.value} onChange={field.onChange} />
+        )}
+      />
+      <Controller
+        control={control}
+        name="visibility"
+        render={({ field }) => <VisibilitySwitch value={field.value} onChange={field.onChange} />}
+      />
+      <Sheet tall visible={isPreviewOpen} title="Preview" onClose={() => setIsPreviewOpen(false)}>
+        <GuideArticle guide={form.getValues()} isPreview />
+      </Sheet>
+    </FormScreen>
+  );
+}
