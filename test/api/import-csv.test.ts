@@ -20,6 +20,7 @@ describe('a Google Takeout list', () => {
     ['a description above it', ['Porto, in May', '', 'Title,Note,URL,Tags,Comment', ',,,,', ROW]],
     ['an open quote in the description', ['"Best of', '', 'Title,Note,URL,Tags,Comment', ROW]],
     ['a description that starts like XML', ['<3 Porto', 'Title,Note,URL', ROW]],
+    ['a code fence around it', ['```csv', 'Title,Note,URL', ROW, '```']],
     ['a German header', ['Titel,Notiz,URL', ROW]],
     ['a Japanese header', ['タイトル,メモ,URL,タグ,コメント', ROW]],
     ['a repeated header', ['Title,Note,URL', ROW, '', 'Title,Note,URL', '']],
@@ -61,13 +62,18 @@ describe('a Google Takeout list', () => {
   });
 });
 
-test.each(['41.15;-8.61', '41,15;-8,61', '41.15;−8.61', '41.15° N;8.61° W'])(
-  'reads the coordinates %s',
-  (cells) => {
-    const { items } = readLines(['Name;Latitude;Longitude', `Casa;${cells}`]);
-    expect(items).toEqual([{ title: 'Casa', lat: 41.15, lng: -8.61 }]);
-  },
-);
+test.each([
+  '41.15;-8.61',
+  '41,15;-8,61',
+  '41.15;−8.61',
+  '41.15° N;8.61° W',
+  '4.115E+01;-8.61E+00',
+  '４１.１５;(8.61)',
+  '41.15;8.61-',
+])('reads the coordinates %s', (cells) => {
+  const { items } = readLines(['Name;Latitude;Longitude', `Casa;${cells}`]);
+  expect(items).toEqual([{ title: 'Casa', lat: 41.15, lng: -8.61 }]);
+});
 
 test('says how many rows it skipped and why', () => {
   const result = readLines([

@@ -1,4 +1,4 @@
-import { scanHtml } from '../unfurl/scan-html';
+import { scanMarkup } from '../unfurl/scan-markup';
 
 const BLOCK_TAGS = new Set(['p', 'div', 'li', 'tr', 'h1', 'h2', 'h3', 'h4', 'h5', 'h6']);
 const CELL_TAGS = new Set(['td', 'th']);
@@ -16,7 +16,7 @@ export function convertHtmlToText(html: string): { text: string; link: string | 
     line = '';
   }
 
-  scanHtml(html, {
+  scanMarkup(html, {
     onOpenTag(name, attributes) {
       if (name === 'br' || (BLOCK_TAGS.has(name) && line !== '')) endLine();
       if (name === 'a') link ??= attributes.href;
@@ -37,5 +37,9 @@ export function convertHtmlToText(html: string): { text: string; link: string | 
 
 /** The inverse of `convertHtmlToText`: map apps render a KML description as HTML. */
 export function convertTextToHtml(text: string): string {
-  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;').replaceAll('\n', '<br>');
+  return text
+    .replaceAll('&', '&amp;')
+    .replaceAll('<', '&lt;')
+    .replaceAll('>', '&gt;')
+    .replaceAll('\n', '<br>');
 }

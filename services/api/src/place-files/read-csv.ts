@@ -3,22 +3,30 @@ import { CsvError, parse } from 'csv-parse/sync';
 
 import { findCsvHeader, type CsvColumns, type CsvHeader } from './csv-header';
 import { skipReasons, type PlaceEntry, type SkipReason } from './place-entry';
-import { createUnknownFormatError, PlaceFileError } from './place-file-error';
+import {
+  assertEntryCount,
+  createUnknownFormatError,
+  MAX_ENTRIES,
+  PlaceFileError,
+} from './place-file-error';
 
-/** "-8.61", "−8,61" or "8.61° W". Degrees stay below 1,000, so a comma is a decimal comma. */
-const DEGREES = /^([+−-]?)(\d*[.,]?\d+)°? ?([NESW]?)$/i;
-const MAX_DEGREES_LENGTH = 40;
+/** Unsigned decimal degrees, among marks for their sign: "−8,61", "(8.61)" or "8.61° W". */
+const DEGREES = /^[(+−NESW -]{0,2}(\d{0,3}[.,]?\d+(?:e[+-]?\d+)?)[)°NESW -]{0,3}$/i;
+const NEGATIVE_MARK = /^[(−-]|[SW]|-$/i;
+/** A spreadsheet can save a million of these, which must not count toward the limit. */
+const EMPTY_ROWS = /^[ ,;|\t]+$/gm;
 
+/** Degrees stay below 1,000, so a comma can only be a decimal comma. */
 function parseDegrees(text: string): number | null {
-  const [, sign = '', digits, hemisphere = ''] = DEGREES.exec(text.slice(0, MAX_DEGREES_LENGTH)) ?? [];
+  const digits = DEGREES.exec(text)?.[1];
   if (digits === undefined) return null;
   const degrees = Number(digits.replace(',', '.'));
-  return /[−SW-]/i.test(sign + hemisphere) ? -degrees : degrees;
+  return NEGATIVE_MARK.test(text) ? -degrees : degrees;
 }
 
 function readRow(cells: string[], columns: CsvColumns): PlaceEntry | SkipReason {
-  const lat = cells[columns.lat]?.trim() ?? '';
-  const lng = cells[columns.lng]?.trim() ?? '';
+  const lat = cells[columns.lat]?.normalize('NFKC').trim() ?? '';
+  const lng = cells[columns.lng]?.normalize('NFKC').trim() ?? '';
   const pin = parseCoordinates(parseDegrees(lat), parseDegrees(lng));
   // A cell without digits, such as "n/a", only says that there is no pin.
   if (pin === null && /\d/.test(lat + lng)) return skipReasons.badPin;
@@ -28,7 +36,7 @@ function readRow(cells: string[], columns: CsvColumns): PlaceEntry | SkipReason 
 
 function parseRows(text: string, { lineIndex, delimiter }: CsvHeader): string[][] {
   // The lines above the header are free text, in which a quote need not be closed.
-  const table = text.split('\n').slice(lineIndex).join('\n');
+  const table = text.split('\n').slice(lineIndex).join('\n').replace(EMPTY_ROWS, '');
   try {
     return parse(table, {
       delimiter,
@@ -37,7 +45,7 @@ function parseRows(text: string, { lineIndex, delimiter }: CsvHeader): string[][
       relax_column_count: true,
       relax_quotes: true,
       skip_empty_lines: true,
-      skip_records_with_empty_values: true,
+      to: MAX_ENTRIES + 1,
     });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
@@ -51,8 +59,12 @@ export function readCsv(fileText: string): (PlaceEntry | SkipReason)[] {
   const text = fileText.replace(/\r\n?/g, '\n');
   const header = findCsvHeader(text);
   if (!header) throw createUnknownFormatError();
-  const [headerCells = [], ...rows] = parseRows(text, header);
+  const records = parseRows(text, header);
+  assertEntryCount(records.length);
+  const [headerCells = [], ...rows] = records;
   // Lists that were pasted together repeat the header.
-  const placeRows = rows.filter((cells) => cells.some((cell, index) => cell !== headerCells[index]));
+  const placeRows = rows.filter((cells) =>
+    cells.some((cell, index) => cell !== '' && cell !== headerCells[index]),
+  );
   return placeRows.map((cells) => readRow(cells, header.columns));
 }

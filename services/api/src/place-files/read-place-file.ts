@@ -1,20 +1,20 @@
 import { countLimits } from '@wayword/contract/limits';
 import type { ImportedPlace, ImportResult } from '@wayword/contract/place-import';
-import { formatCount } from '@wayword/contract/text';
 
 import { convertEntry, skipReasons, type PlaceEntry, type SkipReason } from './place-entry';
-import { PlaceFileError } from './place-file-error';
+import { createTooManyPlacesError, PlaceFileError } from './place-file-error';
 import { readCsv } from './read-csv';
 import { readGeoJson } from './read-geojson';
 import { readXml } from './read-xml';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
+/** These come along when a list is copied from a chat. */
+const CODE_FENCES = /^```\w*$/gm;
 const ZIP_MESSAGE =
   'This is a zip file. Unzip it and bring the CSV, JSON, KML or GPX file inside. For a KMZ or a ' +
   'spreadsheet, export it again as KML or CSV.';
 const NOT_TEXT_MESSAGE =
   'This isn’t a UTF-8 text file. Bring a KML, GPX or GeoJSON file, or save your list as “CSV UTF-8”.';
-const TOO_MANY_MESSAGE = `A file can have at most ${formatCount(countLimits.tripItems)} places. Split it into smaller lists.`;
 
 function decodeText(bytes: Buffer): string {
   try {
@@ -26,10 +26,11 @@ function decodeText(bytes: Buffer): string {
 
 /** The content decides the format, because phones often drop or change a file's extension. */
 function readEntries(bytes: Buffer): (PlaceEntry | SkipReason)[] {
-  if (bytes.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE) throw new PlaceFileError(ZIP_MESSAGE);
-  const text = decodeText(bytes);
+  if (bytes.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE)
+    throw new PlaceFileError(ZIP_MESSAGE);
+  const text = decodeText(bytes).replace(CODE_FENCES, '');
   if (/^\s*(\[\s*)?\{\s*"/.test(text)) return readGeoJson(text);
-  if (/^\s*<(\?xml|!--|kml|gpx)/.test(text)) return readXml(text.trimStart());
+  if (/^\s*<(\?xml|!--|kml|gpx)/.test(text)) return readXml(text);
   return readCsv(text);
 }
 
@@ -48,7 +49,7 @@ export function readPlaceFile(bytes: Buffer): ImportResult {
     if (typeof place === 'string') countSkip(place);
     else if (placesByContent.has(content)) countSkip(skipReasons.repeated);
     else placesByContent.set(content, place);
-    if (placesByContent.size > countLimits.tripItems) throw new PlaceFileError(TOO_MANY_MESSAGE);
+    if (placesByContent.size > countLimits.tripItems) throw createTooManyPlacesError();
   }
   return {
     items: [...placesByContent.values()],

@@ -1,43 +1,59 @@
-import { gpx, kml } from '@tmcw/togeojson';
-import { DOMParser } from '@xmldom/xmldom';
+import { parseCoordinates } from '@wayword/contract/coordinates';
 
 import { convertHtmlToText } from './html-text';
 import { skipReasons, type PlaceEntry, type SkipReason } from './place-entry';
-import { createDamagedFileError, createUnknownFormatError, PlaceFileError } from './place-file-error';
-import { readFeature } from './read-features';
+import { createUnknownFormatError, PlaceFileError } from './place-file-error';
+import { collectXmlRecords, type XmlRecord } from './xml-records';
 
-function throwDamagedFileError(): never {
-  throw createDamagedFileError();
+const RECORD_NAMES = ['Placemark', 'GroundOverlay', 'wpt', 'rte', 'trk'];
+const KML_SHAPE_KEYS = ['LineString/coordinates', 'LinearRing/coordinates', 'Track/coord'];
+
+function readPlacemark({ descendants }: XmlRecord): PlaceEntry | SkipReason {
+  const readText = (key: string): string | undefined => descendants.get(key)?.text;
+  const readCustomField = (name: string): string | undefined =>
+    readText(`Data:${name}/value`) ?? readText(`SchemaData/Data:${name}`);
+
+  const coordinates = readText('Point/coordinates')?.trim();
+  if (!coordinates && KML_SHAPE_KEYS.some((key) => descendants.has(key))) return skipReasons.shape;
+  // A fourth value means decimal commas, with which the first two are not the pair.
+  const [lng, lat, , extraValue] = coordinates?.split(',', 4) ?? [];
+  const pin = parseCoordinates(lat, lng);
+  if (coordinates && (!pin || extraValue)) return skipReasons.badPin;
+
+  const description = convertHtmlToText(readText('Placemark/description') ?? '');
+  return {
+    title: readText('Placemark/name') || readText('Placemark/address'),
+    // My Maps repeats every custom field in the description, so the field of that name is cleaner.
+    notes: [readCustomField('description') ?? description.text],
+    link: readCustomField('url') ?? description.link,
+    pin,
+  };
 }
 
-function readKml(document: Document): (PlaceEntry | SkipReason)[] {
-  const hasPlacemarks = document.getElementsByTagName('Placemark').length > 0;
-  if (!hasPlacemarks && document.getElementsByTagName('NetworkLink').length > 0) {
+function readWaypoint({ attributes, descendants }: XmlRecord): PlaceEntry | SkipReason {
+  const pin = parseCoordinates(attributes.lat, attributes.lon);
+  if (!pin) return skipReasons.badPin;
+  return {
+    title: descendants.get('wpt/name')?.text,
+    notes: [descendants.get('wpt/desc')?.text, descendants.get('wpt/cmt')?.text],
+    link: descendants.get('wpt/link')?.attributes.href ?? descendants.get('wpt/url')?.text,
+    pin,
+  };
+}
+
+function readRecord(record: XmlRecord): PlaceEntry | SkipReason {
+  if (record.name === 'Placemark') return readPlacemark(record);
+  return record.name === 'wpt' ? readWaypoint(record) : skipReasons.shape;
+}
+
+/** Reads KML or GPX. */
+export function readXml(text: string): (PlaceEntry | SkipReason)[] {
+  const { rootName, records } = collectXmlRecords(text, RECORD_NAMES);
+  if (rootName !== 'kml' && rootName !== 'gpx') throw createUnknownFormatError();
+  if (records.length === 0 && text.includes('<NetworkLink')) {
     throw new PlaceFileError(
       'This file only links to an online map. Export the map again without “Keep data up to date”.',
     );
   }
-  return kml(document).features.map(({ geometry, properties }) => {
-    // A description in a CDATA section comes as `{ value }`, and any other as a string.
-    const html = String(properties?.description?.value ?? properties?.description ?? '');
-    const { text, link } = convertHtmlToText(html);
-    return readFeature({ geometry, properties: { link, ...properties, description: text } });
-  });
-}
-
-function readGpx(document: Document): (PlaceEntry | SkipReason)[] {
-  const { features } = gpx(document);
-  // The converter silently drops a waypoint whose coordinates are not numbers.
-  const pointCount = features.filter(({ geometry }) => geometry.type === 'Point').length;
-  const droppedCount = document.getElementsByTagName('wpt').length - pointCount;
-  return [...features.map(readFeature), ...Array.from({ length: droppedCount }, () => skipReasons.badPin)];
-}
-
-export function readXml(text: string): (PlaceEntry | SkipReason)[] {
-  const parser = new DOMParser({ errorHandler: throwDamagedFileError });
-  const document = parser.parseFromString(text, 'text/xml');
-  const rootName = document.documentElement?.localName;
-  if (rootName === 'kml') return readKml(document);
-  if (rootName === 'gpx') return readGpx(document);
-  throw createUnknownFormatError();
+  return records.map(readRecord);
 }

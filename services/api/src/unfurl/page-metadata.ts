@@ -2,7 +2,7 @@ import { textLimits } from '@wayword/contract/limits';
 import { sanitizeLine } from '@wayword/contract/text';
 import { decodeBuffer } from 'encoding-sniffer';
 
-import { scanHtml } from './scan-html';
+import { scanMarkup } from './scan-markup';
 
 export interface PageMetadata {
   title: string | null;
@@ -36,9 +36,10 @@ function collectValues(html: string): Map<string, string> {
     if (key && value?.trim() && !values.has(key)) values.set(key, value.trim());
   }
 
-  scanHtml(html, {
+  scanMarkup(html, {
     onOpenTag(name, attributes) {
-      if (name === 'meta') addValue((attributes.property ?? attributes.name)?.toLowerCase(), attributes.content);
+      if (name === 'meta')
+        addValue((attributes.property ?? attributes.name)?.toLowerCase(), attributes.content);
       if (name === 'svg') isInsideSvg = true;
       if (name === 'title' && !isInsideSvg) titleText = '';
     },
@@ -57,7 +58,8 @@ function collectValues(html: string): Map<string, string> {
 
 export function parsePageMetadata(bytes: Buffer, contentType: string): PageMetadata {
   const values = collectValues(decodePage(bytes, contentType));
-  const findValue = (keys: string[]): string => keys.map((key) => values.get(key)).find(Boolean) ?? '';
+  const findValue = (keys: string[]): string =>
+    keys.map((key) => values.get(key)).find(Boolean) ?? '';
   const title = sanitizeLine(findValue(TITLE_KEYS), textLimits.title);
   return {
     title: title === '' || BOT_CHECK_TITLE.test(title) ? null : title,
