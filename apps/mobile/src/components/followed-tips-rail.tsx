@@ -31,7 +31,7 @@ export function FollowedTipsRail({ city, country, style }: FollowedTipsRailProps
         contentContainerStyle={styles.railContent}
       >
         {tips.map((tip) => (
-          <CompactTipCard key={tip.id} tip={tip} />
+          <CompactTipCard key={tip.id} tip={tip} style={styles.card} />
         ))}
       </ScrollView>
     </View>

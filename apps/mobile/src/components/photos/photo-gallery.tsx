@@ -7,7 +7,7 @@ import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 're
 import { PhotoImage } from '@/components/photo-image';
 import { IconButton } from '@/ui/icon-button';
 import { Tag } from '@/ui/tag';
-import { useReducedMotion } from '@/ui/theme/reduced-motion';
+import { useIsMotionReduced } from '@/ui/theme/reduced-motion';
 
 import { useStyles } from './photo-gallery.styles';
 
@@ -26,7 +26,7 @@ type PhotoGalleryProps = {
 /** Photos to swipe through, in a frame shaped like the first one. */
 export function PhotoGallery({ photos, subject, style }: PhotoGalleryProps): ReactNode {
   const styles = useStyles();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const scrollRef = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
   const [shownIndex, setShownIndex] = useState(0);

@@ -3,7 +3,7 @@ import { radius, sizes, spacing } from '@wayword/tokens';
 import { createStyles } from '@/ui/theme/create-styles';
 
 export const useStyles = createStyles(() => ({
-  card: { flexDirection: 'row', width: sizes.railCard },
+  card: { flexDirection: 'row' },
   body: {
     flex: 1,
     flexDirection: 'row',

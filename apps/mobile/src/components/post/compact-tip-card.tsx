@@ -3,7 +3,7 @@ import { normalizeLine } from '@wayword/contract/text';
 import { categoryHueNames } from '@wayword/tokens';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Card } from '@/ui/card';
 import { IconTile } from '@/ui/icon-tile';
@@ -15,12 +15,14 @@ import { categoryIcons } from '../post-labels';
 import { useStyles } from './compact-tip-card.styles';
 import { PostSaveButton } from './post-save-button';
 
-export function CompactTipCard({ tip }: { tip: Post }): ReactNode {
+type CompactTipCardProps = { tip: Post; style?: StyleProp<ViewStyle> };
+
+export function CompactTipCard({ tip, style }: CompactTipCardProps): ReactNode {
   const styles = useStyles();
   const [photo] = tip.photos;
   const { displayName } = tip.author;
   return (
-    <Card role="article" padded={false} style={styles.card}>
+    <Card role="article" padded={false} style={[styles.card, style]}>
       <Touchable onPress={() => router.push(`/posts/${tip.id}`)} style={styles.body}>
         {photo ? (
           <PhotoImage url={photo.cardUrl} style={styles.thumbnail} />

@@ -10,7 +10,7 @@ import { useState, type ReactNode } from 'react';
 import { FollowButton } from '@/components/follow-button';
 import { ReportSheet } from '@/components/report-sheet';
 import { useShareLink } from '@/components/use-share-link';
-import { useServerConfig } from '@/lib/api/use-server-config';
+import { useServerConfig } from '@/lib/config/use-server-config';
 import { useUser } from '@/lib/people/people-hooks';
 import { useMe } from '@/lib/session/session-hooks';
 import { ActionMenu } from '@/ui/action-menu';

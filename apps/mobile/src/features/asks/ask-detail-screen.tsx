@@ -7,7 +7,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { OfflineBanner } from '@/components/offline-banner';
-import { PostHeader } from '@/features/posts/post-header';
+import { PostHeader } from '@/components/post/post-header';
 import { useMe } from '@/lib/session/session-hooks';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';

@@ -42,7 +42,7 @@ export function GuideStop({ section, number, isLast, isPreview }: GuideStopProps
           style={styles.gallery}
         />
         {section.tip && (
-          <InertView isInert={isPreview}>
+          <InertView inert={isPreview}>
             <CompactTipCard tip={section.tip} />
           </InertView>
         )}

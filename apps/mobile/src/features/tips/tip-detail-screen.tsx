@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { OfflineBanner } from '@/components/offline-banner';
 import { PhotoGallery } from '@/components/photos/photo-gallery';
 import { formatPlace } from '@/components/place/place-text';
-import { PostFacts } from '@/components/post/post-facts';
 import { PostFootnote } from '@/components/post/post-footnote';
 import { PostHeader } from '@/components/post/post-header';
 import { PostSaveFooter } from '@/components/post/post-save-footer';
@@ -16,6 +15,7 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 
 import { useStyles } from './tip-detail-screen.styles';
+import { TipFacts } from './tip-facts';
 import { TipLocation } from './tip-location';
 
 export function TipDetailScreen({ tip }: { tip: Post }): ReactNode {
@@ -32,7 +32,7 @@ export function TipDetailScreen({ tip }: { tip: Post }): ReactNode {
       <PhotoGallery photos={tip.photos} subject={heading} />
       <View style={styles.content}>
         <PostSyncStatus post={tip} />
-        <PostFacts post={tip} />
+        <TipFacts tip={tip} />
         <View style={styles.headings}>
           <Text role="heading" variant="title">
             {heading}

@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useServerConfig } from '@/lib/api/use-server-config';
+import { useServerConfig } from '@/lib/config/use-server-config';
 import { useIsOnline } from '@/lib/connectivity/use-is-online';
 import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';

@@ -8,13 +8,13 @@ import { categoryIcons, formatBudgetSymbol } from '@/components/post-labels';
 import { Chip } from '@/ui/chip';
 import { ChipGroup } from '@/ui/chip-group';
 
-type PostFactsProps = { post: Pick<Post, 'category' | 'budgetBand' | 'visibility'> };
+type TipFactsProps = { tip: Post };
 
 /** Static chips for a post's category, budget and whether others can see it. */
-export function PostFacts({ post }: PostFactsProps): ReactNode {
-  const { category, budgetBand } = post;
+export function TipFacts({ tip }: TipFactsProps): ReactNode {
+  const { category, budgetBand } = tip;
   return (
-    <ChipGroup>
+    <ChipGroup label="About this tip">
       {category !== 'other' && (
         <Chip
           label={categoryLabels[category]}
@@ -25,7 +25,7 @@ export function PostFacts({ post }: PostFactsProps): ReactNode {
       {budgetBand && (
         <Chip label={`${formatBudgetSymbol(budgetBand)} ${budgetLabels[budgetBand]}`} />
       )}
-      {post.visibility === 'private' && <Chip label="Only you" icon={Lock} />}
+      {tip.visibility === 'private' && <Chip label="Only you" icon={Lock} />}
     </ChipGroup>
   );
 }
