@@ -1050,6 +1050,10 @@ components:
           type: string
         destination:
           type: string
+        country:
+          type:
+            - string
+            - "null"
         startDate:
           type:
             - string
@@ -1071,6 +1075,7 @@ components:
       required:
         - title
         - destination
+        - country
         - startDate
         - endDate
         - ownerName
@@ -2230,6 +2235,10 @@ components:
           type: string
         destination:
           type: string
+        country:
+          type:
+            - string
+            - "null"
         startDate:
           type:
             - string
@@ -2251,6 +2260,7 @@ components:
       required:
         - title
         - destination
+        - country
         - startDate
         - endDate
         - ownerName

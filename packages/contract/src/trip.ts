@@ -49,7 +49,7 @@ export type Trip = z.infer<typeof tripSchema>;
 
 /** What the holder of an invite link sees before joining. `tripId` is set for members. */
 export const invitePreviewSchema = tripSummarySchema
-  .pick({ title: true, destination: true, startDate: true, endDate: true })
+  .pick({ title: true, destination: true, country: true, startDate: true, endDate: true })
   .extend({ ownerName: z.string(), memberCount: z.int(), tripId: z.string().nullable() })
   .meta({ id: 'InvitePreview' });
 export type InvitePreview = z.infer<typeof invitePreviewSchema>;

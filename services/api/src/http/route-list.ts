@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 
 import type { Context } from '../domain/context';
+import { addPages } from '../pages/add-pages';
 import { addAccountRoutes } from './routes/account';
 import { addAppLinkRoutes } from './routes/app-links';
 import { addAuthRoutes } from './routes/auth';
@@ -32,5 +33,6 @@ export const routeList: AddRoutes[] = [
   addTripMemberRoutes,
   addTripFileRoutes,
   addLinkPreviewRoutes,
+  addPages,
   addAccountRoutes,
 ];

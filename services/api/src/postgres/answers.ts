@@ -2,7 +2,7 @@ import type { Answer, NewAnswer } from '@wayword/contract/answer';
 import { createNameKey } from '@wayword/contract/text-folding';
 
 import { prepareStatement, type Queryable } from './database';
-import type { Keyset } from './keyset';
+import { PAGE_QUERY_LIMIT, type Keyset } from './keyset';
 import { buildUserSummaryColumnsSql, mapUserSummary, type UserSummaryRow } from './user-summary';
 import { buildUserHiddenSql } from './visibility';
 
@@ -27,7 +27,7 @@ const selectAnswer = prepareStatement(`${selectAnswersSql} WHERE answer.id = $1`
 const selectAnswerPage = prepareStatement(`${selectAnswersSql}
   WHERE answer.ask_id = $2 AND (answer.created_at, answer.id) < ($3, $4)
     AND NOT ${buildUserHiddenSql('answer.author_id', '$1')}
-  ORDER BY answer.created_at DESC, answer.id DESC LIMIT $5`);
+  ORDER BY answer.created_at DESC, answer.id DESC LIMIT ${PAGE_QUERY_LIMIT}`);
 
 const selectUsedId = prepareStatement(
   'SELECT FROM answers WHERE id = $1 UNION ALL SELECT FROM deleted_ids WHERE id = $1',
@@ -62,9 +62,8 @@ export function listAnswerRows(
   viewerId: string,
   askId: string,
   { createdAt, id }: Keyset,
-  limit: number,
 ): Promise<AnswerRow[]> {
-  return database.query(selectAnswerPage, [viewerId, askId, createdAt, id, limit]);
+  return database.query(selectAnswerPage, [viewerId, askId, createdAt, id]);
 }
 
 /** True for an existing answer and for a removed one. */

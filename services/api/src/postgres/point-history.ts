@@ -2,7 +2,7 @@ import type { PointEntry } from '@wayword/contract/points';
 import { getPostHeading, type Post } from '@wayword/contract/post';
 
 import { prepareStatement, type Queryable } from './database';
-import type { Keyset } from './keyset';
+import { PAGE_QUERY_LIMIT, type Keyset } from './keyset';
 import { buildPostVisibleSql, buildUserHiddenSql } from './visibility';
 
 export interface PointEntryRow extends Omit<PointEntry, 'subject'> {
@@ -30,7 +30,7 @@ const selectEntryPage = prepareStatement(`
   LEFT JOIN answer_tips answer_tip
     ON answer_tip.id = entry.ref_id AND entry.reason = 'tip_saved_by_other'
   WHERE entry.user_id = $1 AND (entry.created_at, entry.id) < ($2, $3)
-  ORDER BY entry.created_at DESC, entry.id DESC LIMIT $4`);
+  ORDER BY entry.created_at DESC, entry.id DESC LIMIT ${PAGE_QUERY_LIMIT}`);
 
 function mapSubject(row: PointEntryRow): PointEntry['subject'] {
   if (row.followerName !== null) return { kind: 'user', id: row.refId, name: row.followerName };
@@ -51,9 +51,8 @@ export function listPointEntryRows(
   database: Queryable,
   userId: string,
   { createdAt, id }: Keyset,
-  limit: number,
 ): Promise<PointEntryRow[]> {
-  return database.query(selectEntryPage, [userId, createdAt, id, limit]);
+  return database.query(selectEntryPage, [userId, createdAt, id]);
 }
 
 export async function getPointBalance(database: Queryable, userId: string): Promise<number> {

@@ -18,7 +18,7 @@ export function findInvitePreview(
   viewerId: string | null,
 ): Promise<InvitePreview | undefined> {
   return database.queryOne(
-    `SELECT trip.title, trip.destination, trip.start_date AS "startDate",
+    `SELECT trip.title, trip.destination, trip.country, trip.start_date AS "startDate",
        trip.end_date AS "endDate", owner.display_name AS "ownerName",
        (SELECT count(*) FROM trip_members WHERE trip_id = trip.id) AS "memberCount",
        (SELECT trip_id FROM trip_members WHERE trip_id = trip.id AND user_id = $2) AS "tripId"
@@ -46,7 +46,10 @@ export async function updateInviteToken(
   tripId: string,
   inviteToken: string,
 ): Promise<void> {
-  await transaction.execute('UPDATE trips SET invite_token = $2 WHERE id = $1', [tripId, inviteToken]);
+  await transaction.execute('UPDATE trips SET invite_token = $2 WHERE id = $1', [
+    tripId,
+    inviteToken,
+  ]);
 }
 
 /** True if the user follows the inviter and is not hidden from the trip's owner. */

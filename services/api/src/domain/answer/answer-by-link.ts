@@ -2,16 +2,27 @@ import { randomUUID } from 'node:crypto';
 
 import type { GuestAnswer } from '@wayword/contract/answer';
 import { countLimits } from '@wayword/contract/limits';
+import type { Post } from '@wayword/contract/post';
 
 import { isAnswerIdUsed } from '../../postgres/answers';
 import { getLinkAnswerDelay, recordLinkAnswerTime } from '../../postgres/asks';
 import type { Queryable } from '../../postgres/database';
 import { lockPost } from '../../postgres/posts';
 import type { Context } from '../context';
+import { DomainError } from '../domain-error';
 import { RateLimitError } from '../rate-limit';
 import { deriveUuid } from '../token';
 import { checkAskOpen, deliverAnswer } from './deliver-answer';
 import { getAskByToken } from './get-ask';
+
+/** The ask may have been made public after its page told the responder that it was private. */
+function checkAskPrivate(ask: Post): void {
+  if (ask.visibility === 'private') return;
+  throw new DomainError(
+    'invalid_request',
+    'This ask has just been made public. Send again if other travellers may see your name and tips.',
+  );
+}
 
 async function consumeHourlyLimit(transaction: Queryable, askId: string): Promise<void> {
   const delaySeconds = await getLinkAnswerDelay(transaction, askId);
@@ -30,6 +41,7 @@ export async function answerByLink(
   context: Context,
   answerToken: string,
   { name, tips }: GuestAnswer,
+  { expectsPrivacy = false }: { expectsPrivacy?: boolean } = {},
 ): Promise<void> {
   const { id: askId } = await getAskByToken(context, answerToken);
   const answerId = deriveUuid(JSON.stringify([answerToken, name, tips]));
@@ -39,6 +51,7 @@ export async function answerByLink(
     const ask = await getAskByToken(context, answerToken, transaction);
     if (await isAnswerIdUsed(transaction, answerId)) return;
     checkAskOpen(ask);
+    if (expectsPrivacy) checkAskPrivate(ask);
     await consumeHourlyLimit(transaction, askId);
     await deliverAnswer(context, transaction, ask, {
       id: answerId,

@@ -3,6 +3,7 @@ import type { Post } from '@wayword/contract/post';
 
 import { findAnswerRow, isAnswerIdUsed, mapAnswer } from '../../postgres/answers';
 import type { Queryable } from '../../postgres/database';
+import { isDeletedId } from '../../postgres/deleted-ids';
 import { awardPointsOnce } from '../../postgres/points';
 import { lockPost } from '../../postgres/posts';
 import type { Context } from '../context';
@@ -18,6 +19,9 @@ async function addAnswer(
   answer: NewAnswer,
 ): Promise<void> {
   checkAskOpen(ask);
+  for (const tip of answer.tips) {
+    if (await isDeletedId(transaction, tip.id)) throw createIdConflictError();
+  }
   const record = { ...answer, authorId, guestName: null, source: 'app' } as const;
   await deliverAnswer(context, transaction, ask, record);
   if (authorId === ask.authorId) return;

@@ -3,7 +3,7 @@ import type { Page } from '@wayword/contract/page';
 
 import { listAnswerRows, mapAnswer } from '../../postgres/answers';
 import type { Context } from '../context';
-import { buildPage, decodeKeyset, PAGE_QUERY_LIMIT } from '../cursor';
+import { buildPage, decodeKeyset } from '../cursor';
 import { getAsk } from './get-ask';
 
 /** Whoever may see an ask sees its answers, except those by users hidden from them. */
@@ -15,6 +15,6 @@ export async function listAnswers(
 ): Promise<Page<Answer>> {
   const keyset = decodeKeyset(cursor);
   await getAsk(context, viewerId, askId);
-  const rows = await listAnswerRows(context.database, viewerId, askId, keyset, PAGE_QUERY_LIMIT);
+  const rows = await listAnswerRows(context.database, viewerId, askId, keyset);
   return buildPage(rows, (row) => mapAnswer(context.settings.publicUrl, row));
 }

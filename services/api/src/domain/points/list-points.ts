@@ -2,7 +2,7 @@ import type { PointsPage } from '@wayword/contract/points';
 
 import { getPointBalance, listPointEntryRows, mapPointEntry } from '../../postgres/point-history';
 import type { Context } from '../context';
-import { buildPage, decodeKeyset, PAGE_QUERY_LIMIT } from '../cursor';
+import { buildPage, decodeKeyset } from '../cursor';
 
 /** An entry names its cause only while the user may see that post or follower. */
 export async function listPoints(
@@ -11,7 +11,7 @@ export async function listPoints(
   cursor: string | undefined,
 ): Promise<PointsPage> {
   const [rows, balance] = await Promise.all([
-    listPointEntryRows(database, userId, decodeKeyset(cursor), PAGE_QUERY_LIMIT),
+    listPointEntryRows(database, userId, decodeKeyset(cursor)),
     getPointBalance(database, userId),
   ]);
   return { ...buildPage(rows, mapPointEntry), balance };

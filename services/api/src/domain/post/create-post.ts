@@ -1,6 +1,7 @@
 import type { PostDetail } from '@wayword/contract/post';
 import type { NewPost } from '@wayword/contract/post-input';
 
+import { isDeletedId } from '../../postgres/deleted-ids';
 import { lockPost, lockPostId } from '../../postgres/posts';
 import type { Context } from '../context';
 import { createIdConflictError } from '../domain-error';
@@ -16,7 +17,11 @@ export function createPost(
   return context.database.transaction(async (transaction) => {
     await lockPostId(transaction, content.id);
     const existingPost = await lockPost(transaction, authorId, content.id);
-    if (existingPost && existingPost.authorId !== authorId) throw createIdConflictError();
+    // Trip items may still refer to the posts of a deleted account.
+    const isIdTaken = existingPost
+      ? existingPost.authorId !== authorId
+      : await isDeletedId(transaction, content.id);
+    if (isIdTaken) throw createIdConflictError();
     if (!existingPost) await writePost(transaction, authorId, content, content.id);
     return getPost(context, authorId, content.id, transaction);
   });

@@ -105,6 +105,17 @@ CREATE TABLE answer_tips (
 CREATE INDEX answer_tips_answer ON answer_tips (answer_id, position);
 CREATE INDEX answer_tips_place ON answer_tips (ask_id, place_key);
 
+-- Trip items outlive the answer tips that they refer to, so a deleted tip's id is never reused.
+CREATE FUNCTION record_deleted_ids() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO deleted_ids (id) SELECT id FROM deleted_rows ON CONFLICT DO NOTHING;
+  RETURN NULL;
+END
+$$;
+CREATE TRIGGER answer_tips_record_deleted_ids AFTER DELETE ON answer_tips
+  REFERENCING OLD TABLE AS deleted_rows
+  FOR EACH STATEMENT EXECUTE FUNCTION record_deleted_ids();
+
 CREATE TABLE point_entries (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
