@@ -1,0 +1,126 @@
+import type { SampleCity } from '../sample-types';
+
+export const naples: SampleCity = {
+  city: 'Naples',
+  country: 'IT',
+  tips: [
+    {
+      author: 'giulia',
+      placeName: 'Pizzeria Zi’ Nunzia',
+      title: 'The pizza I grew up on',
+      category: 'food',
+      budgetBand: 1,
+      pin: [40.8581, 14.2503],
+      pictures: [['table', 'sunset']],
+      body: 'Order the marinara. With no cheese there is nowhere to hide, and they don’t need to. Give your name to the man at the door and stay where he can see you.',
+    },
+    {
+      author: 'sam',
+      placeName: 'Scoglio della Sirena',
+      title: 'A swim with the volcano',
+      category: 'activity',
+      budgetBand: 1,
+      pin: [40.7957, 14.1936],
+      pictures: [['coast', 'morning']],
+      body: 'Walk down the steps at the end of the bus line and pay a boatman a few euros to drop you on the flat rock. Deep, clear water. Bring sandals and peaches.',
+    },
+    {
+      author: 'giulia',
+      placeName: 'Cisterna dei Greci',
+      category: 'sight',
+      budgetBand: 2,
+      pin: [40.8512, 14.2567],
+      body: 'You enter through somebody’s kitchen and end up forty metres down, with a candle. Ten people a tour. Not for anyone who dislikes a tight corridor.',
+    },
+    {
+      author: 'tom',
+      placeName: 'Friggitoria Vico Stretto',
+      category: 'food',
+      budgetBand: 1,
+      pin: [40.8463, 14.2468],
+      body: 'A paper cone of fried everything for three euros. Wait for the fresh batch, even if it means letting people past.',
+    },
+    {
+      author: 'ines',
+      placeName: 'The Pedamentina steps',
+      title: 'Four hundred steps, all down',
+      category: 'sight',
+      pin: [40.8441, 14.2421],
+      pictures: [
+        ['hillTown', 'morning'],
+        ['mountain', 'sunset'],
+      ],
+      body: 'Ride the funicular up and take the old stairs home. Vines, laundry and the whole bay at every bend. Go before dusk, because the lamps are more of a suggestion.',
+    },
+    {
+      author: 'sam',
+      placeName: 'Caffè del Sospeso',
+      category: 'drink',
+      budgetBand: 1,
+      pin: [40.8489, 14.2531],
+      pictures: [['cafe', 'noon']],
+      body: 'Pay first, put a coin on the receipt, and drink the water before the coffee. The cup is hot on purpose. You can pay for a second one for a stranger.',
+    },
+    {
+      author: 'priya',
+      placeName: 'Villa Limonaia',
+      category: 'stay',
+      budgetBand: 4,
+      pin: [40.8172, 14.2079],
+      pictures: [['coast', 'dawn']],
+      body: 'A lift cut through the cliff takes you from breakfast to the sea. Far enough from the centre to sleep, near enough to go back for pizza.',
+    },
+    {
+      author: 'sam',
+      placeName: 'Rosa’s flat',
+      title: 'Where to stay next time',
+      category: 'stay',
+      budgetBand: 2,
+      pin: [40.8368, 14.2405],
+      body: 'Top floor, green shutters. Write to Rosa directly and ask for the room with the balcony. The lift takes ten-cent coins.',
+      visibility: 'private',
+    },
+  ],
+  guides: [
+    {
+      author: 'giulia',
+      title: 'Naples, top to bottom',
+      budgetBand: 1,
+      cover: ['mountain', 'noon'],
+      body: 'The city is built in layers, so visit it like a dig: start on the hill and finish underground.',
+      sections: [
+        {
+          heading: 'The hill',
+          body: 'Take the funicular before nine and get your bearings from the castle wall. The straight line through the old town is a Greek street.',
+          pictures: [['hillTown', 'sunset']],
+        },
+        {
+          heading: 'The street',
+          body: 'Walk that line from end to end. Go into every open courtyard until somebody asks what you want.',
+        },
+        { heading: 'Lunch', body: 'Fold it in four and lean forward.', tip: 'Pizzeria Zi’ Nunzia' },
+        {
+          heading: 'The cellar',
+          body: 'It is fifteen degrees down here all year, which is the best argument for archaeology in August.',
+          tip: 'Cisterna dei Greci',
+        },
+      ],
+    },
+  ],
+  asks: [
+    {
+      author: 'karim',
+      body: 'One free day after a conference. Which island, if I can only do one?',
+      budgetBand: 2,
+      categories: ['sight', 'activity'],
+      answers: [
+        {
+          author: 'giulia',
+          tips: [['Procida', 'Forty minutes, no designer shops, and lemon pastries at the port.']],
+        },
+        { author: 'sam', tips: [['Procida', 'We walked across it and back before dinner.']] },
+      ],
+      isClosed: true,
+    },
+  ],
+};
