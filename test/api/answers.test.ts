@@ -152,3 +152,11 @@ test('a replay does not revive a removed answer', async () => {
   expect((await friend.request('createAnswer', input)).status).toBe(404);
   expect(await listAnswers(ask)).toEqual([]);
 });
+
+test('the id of a tip that went with its ask cannot be used again', async () => {
+  const ask = await createAsk(asker);
+  const { tips } = await createAnswer(friend, ask);
+  await asker.call('deletePost', { params: ask });
+  const input = { params: await createAsk(stranger), body: buildAnswer({ tips }) };
+  expect((await stranger.request('createAnswer', input)).body.code).toBe('id_conflict');
+});

@@ -90,6 +90,14 @@ test('the id of another user’s post is refused', async () => {
   expect(reply.body.code).toBe('id_conflict');
 });
 
+test('the id of a deleted account’s post is refused', async () => {
+  const formerUser = await server.createUser();
+  const { id } = await createTip(formerUser);
+  await formerUser.call('deleteAccount');
+  const reply = await stranger.request('createPost', { body: buildTip({ id }) });
+  expect(reply.body.code).toBe('id_conflict');
+});
+
 test('an edit changes only the fields it names', async () => {
   const tip = await createTip(author, { budgetBand: 2, lat: 1, lng: 2 });
   const { revisionId, updatedAt, ...edited } = await updatePost(author, tip, { budgetBand: null });
