@@ -37,7 +37,7 @@ export interface ApiClient {
 function buildUrl(baseUrl: string, endpoint: Endpoint, { params = {}, query = {} }: ApiInput) {
   const path = endpoint.path.replace(/:(\w+)/g, (_match, name) => {
     assert(name in params, `${endpoint.path} needs params.${name}`);
-    return encodeURIComponent(String(params[name]));
+    return encodeURIComponent(String(params[name]).toWellFormed());
   });
   const url = new URL(path, baseUrl);
   for (const [name, value] of Object.entries(query)) {

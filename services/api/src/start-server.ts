@@ -14,6 +14,7 @@ import type { Settings } from './settings';
 import { StartupError } from './startup-error';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 export interface ServerOptions {
   settings: Settings;
@@ -44,7 +45,10 @@ async function listen(app: FastifyInstance, { host, port }: Settings): Promise<n
 
 async function closeApp(app: FastifyInstance): Promise<void> {
   const timeout = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  // Closing drops only the connections that are idle then. The others go idle after their reply.
+  const interval = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
   await app.close();
+  clearInterval(interval);
   clearTimeout(timeout);
 }
 
@@ -56,7 +60,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   const context = createContext(settings, adapters, logger);
   const app = buildApp(context);
   addWebAppRoutes?.(app);
-  const worker = await startJobWorker(settings.databaseUrl, logger, jobList, context);
+  const worker = startJobWorker(settings.databaseUrl, logger, jobList, context);
 
   async function stop(): Promise<void> {
     await Promise.all([closeApp(app), worker.stop()]);

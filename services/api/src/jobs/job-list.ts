@@ -5,6 +5,7 @@ import { fillItemPreviewJob } from '../domain/link-preview/fill-item-preview';
 import { purgeMediaJob } from '../domain/photo/purge-media';
 import { sweepUnusedPhotosJob } from '../domain/photo/sweep-unused-photos';
 import { sweepRemovedItemsJob } from '../domain/trip-item/sweep-removed-items';
+import { recoverJobsJob } from './recover-jobs';
 
 /** Every job that a worker can run. */
 export const jobList: Job<unknown>[] = [
@@ -15,4 +16,5 @@ export const jobList: Job<unknown>[] = [
   sweepRemovedItemsJob,
   sweepUnusedPhotosJob,
   sweepSignInDataJob,
+  recoverJobsJob,
 ];

@@ -35,3 +35,17 @@ export async function enqueueJob<Context, Payload>(
     [job.name, JSON.stringify(payload ?? {}), delayMs, key ?? null, priority],
   );
 }
+
+/** Releases the jobs of every worker pool that has held one for longer than `maxAgeMinutes`. */
+export async function unlockAbandonedJobs(
+  database: Queryable,
+  maxAgeMinutes: number,
+): Promise<void> {
+  await database.execute(
+    `SELECT graphile_worker.force_unlock_workers(ARRAY(
+       SELECT locked_by FROM graphile_worker.jobs
+       WHERE locked_at < now() - make_interval(mins => $1)
+     ))`,
+    [maxAgeMinutes],
+  );
+}

@@ -1,9 +1,14 @@
+import { EventEmitter, once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import {
   Logger as WorkerLogger,
   parseCronItems,
   run,
   runMigrations,
+  type RunnerOptions,
   type TaskList,
+  type WorkerEvents,
 } from 'graphile-worker';
 import type { Logger } from 'pino';
 
@@ -11,6 +16,7 @@ import { createPool } from './connection';
 import type { JobDefinition } from './job-queue';
 
 const CONCURRENCY = 2;
+const RESTART_DELAY_MS = 1_000;
 
 export interface JobWorker {
   /** Waits for running jobs, then closes the worker's connections. */
@@ -33,30 +39,68 @@ export async function migrateJobSchema(databaseUrl: string, logger: Logger): Pro
   }
 }
 
-/** Runs queued and scheduled `jobs`. Across all processes, each is taken by one worker. */
-export async function startJobWorker<Context>(
+/** Runs a worker pool until `stopRequested` resolves or the pool loses the database. */
+async function runUntilInterrupted(
+  options: RunnerOptions,
+  stopRequested: Promise<unknown>,
+  onPoolCreated: (poolId: string) => void,
+): Promise<void> {
+  const events: WorkerEvents = new EventEmitter();
+  events.on('pool:create', ({ workerPool }) => onPoolCreated(workerPool.id));
+  // The failed statement may have locked a job that no worker received.
+  const fetchFailed = once(events, 'worker:getJob:error');
+  const runner = await run({ ...options, events });
+  const exited = Promise.allSettled([runner.promise]);
+  await Promise.race([stopRequested, fetchFailed, exited]);
+  await Promise.allSettled([runner.stop(), exited]);
+}
+
+/**
+ * Runs queued and scheduled `jobs`. Across all processes, each is taken by one worker. After a
+ * database outage, the worker pool is replaced and the jobs that it had locked are released.
+ */
+export function startJobWorker<Context>(
   databaseUrl: string,
   logger: Logger,
   jobs: JobDefinition<Context, unknown>[],
   context: Context,
-): Promise<JobWorker> {
+): JobWorker {
   const taskList: TaskList = {};
   for (const job of jobs) taskList[job.name] = (payload) => job.run(context, payload);
   const cronItems = jobs.flatMap(({ name, cron }) => (cron ? [{ task: name, match: cron }] : []));
-
   // The additional connection listens for new jobs.
   const pgPool = createPool(databaseUrl, logger, { max: CONCURRENCY + 1 });
-  const runner = await run({
+  const options: RunnerOptions = {
     pgPool,
-    concurrency: CONCURRENCY,
     taskList,
+    concurrency: CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
     noHandleSignals: true,
     logger: createWorkerLogger(logger),
-  });
+    // Without batching, a failure to record a job's result is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  };
+  const shutdown = new AbortController();
+
+  async function superviseWorkerPool({ signal }: AbortController): Promise<void> {
+    const stopRequested = once(signal, 'abort');
+    let previousPoolIds: string[] = [];
+    while (!signal.aborted) {
+      try {
+        await pgPool.query('SELECT graphile_worker.force_unlock_workers($1)', [previousPoolIds]);
+        await runUntilInterrupted(options, stopRequested, (poolId) => (previousPoolIds = [poolId]));
+      } catch (error) {
+        logger.debug({ err: error }, 'Job worker failed to start');
+      }
+      await Promise.race([stopRequested, sleep(RESTART_DELAY_MS, undefined, { ref: false })]);
+    }
+  }
+
+  const supervision = superviseWorkerPool(shutdown);
   return {
     async stop() {
-      await runner.stop();
+      shutdown.abort();
+      await supervision;
       await pgPool.end();
     },
   };

@@ -7,7 +7,7 @@ import { SESSION_LIFETIME_DAYS } from './sign-in-rules';
 
 /** Only reclaims space: every read checks expiry itself. */
 export const sweepSignInDataJob: Job = {
-  name: 'sweep_sign_in_data',
+  name: 'sweep-sign-in-data',
   cron: '17 * * * *',
   async run({ database }) {
     await deleteExpiredSignInCodes(database);
