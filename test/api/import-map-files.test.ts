@@ -97,8 +97,8 @@ test('GPX gives its waypoints, and counts tracks and unreadable waypoints as ski
     { title: 'Casa', note: 'Clams', url: 'https://casa.example/', ...PIN },
   ]);
   expect(result.skippedReasons).toEqual([
-    ROUTE_REASON,
     { reason: expect.stringContaining('coordinates'), count: 1 },
+    ROUTE_REASON,
   ]);
 });
 
@@ -109,7 +109,7 @@ test.each([
   ['an empty file', '', 'Bring a KML, GPX or GeoJSON file'],
   ['a letter', 'Dear Mia,\nhave a good trip', 'Bring a KML, GPX or GeoJSON file'],
   ['other JSON', '{"name": "Casa"}', 'Bring a KML, GPX or GeoJSON file'],
-  ['other XML', '<?xml version="1.0"?><svg/>', 'Bring a KML, GPX or GeoJSON file'],
+  ['other XML', '<?xml version="1.0"?><svg><path/></svg>', 'Bring a KML, GPX or GeoJSON file'],
   ['JSON that is cut short', '{"features": [', 'damaged'],
   ['KML that is cut inside a tag', '<kml><Document><Placemark><na', 'damaged'],
   [

@@ -2,7 +2,7 @@ import { createNameKey } from '@wayword/contract/text-folding';
 import type { TripMember, TripRole, TripSummary } from '@wayword/contract/trip';
 
 import { prepareStatement, type Queryable } from './database';
-import type { Keyset } from './keyset';
+import { PAGE_QUERY_LIMIT, type Keyset } from './keyset';
 import { buildUserSummaryColumnsSql, mapUserSummary, type UserSummaryRow } from './user-summary';
 import { buildUserHiddenSql } from './visibility';
 
@@ -45,7 +45,7 @@ const selectSummaries = prepareStatement(`
   SELECT ${summaryColumnsSql}
   FROM trip_members membership JOIN trips trip ON trip.id = membership.trip_id
   WHERE membership.user_id = $1 AND (trip.created_at, trip.id) < ($2, $3)
-  ORDER BY trip.created_at DESC, trip.id DESC LIMIT $4`);
+  ORDER BY trip.created_at DESC, trip.id DESC LIMIT ${PAGE_QUERY_LIMIT}`);
 
 const selectForUpdate = prepareStatement(
   `SELECT ${summaryColumnsSql} FROM trips trip WHERE trip.id = $1 FOR NO KEY UPDATE`,
@@ -74,9 +74,8 @@ export function listTripSummaries(
   database: Queryable,
   userId: string,
   before: Keyset,
-  limit: number,
 ): Promise<TripSummary[]> {
-  return database.query(selectSummaries, [userId, before.createdAt, before.id, limit]);
+  return database.query(selectSummaries, [userId, before.createdAt, before.id]);
 }
 
 export async function listMemberIds(database: Queryable, tripId: string): Promise<string[]> {
@@ -96,7 +95,16 @@ export async function lockTrip(
 
 function listFieldValues(trip: TripFields): unknown[] {
   const { id, title, destination, country, startDate, endDate, bucketList } = trip;
-  return [id, title, destination, createNameKey(destination), country, startDate, endDate, bucketList];
+  return [
+    id,
+    title,
+    destination,
+    createNameKey(destination),
+    country,
+    startDate,
+    endDate,
+    bucketList,
+  ];
 }
 
 /** Inserts the trip with its owner as the first member, unless its id is taken. */

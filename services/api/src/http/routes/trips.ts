@@ -2,7 +2,7 @@ import { tripEndpoints } from '@wayword/contract/endpoints/trips';
 import type { FastifyInstance } from 'fastify';
 
 import type { Context } from '../../domain/context';
-import { buildPage, decodeKeyset, PAGE_QUERY_LIMIT } from '../../domain/cursor';
+import { buildPage, decodeKeyset } from '../../domain/cursor';
 import { addItem, addItems } from '../../domain/trip-item/add-items';
 import { editItem } from '../../domain/trip-item/edit-item';
 import { removeItem } from '../../domain/trip-item/remove-item';
@@ -17,7 +17,7 @@ import { addRoute } from '../add-route';
 export function addTripRoutes(app: FastifyInstance, context: Context): void {
   addRoute(app, tripEndpoints.listTrips, async ({ userId, query }) => {
     const before = decodeKeyset(query.cursor);
-    const trips = await listTripSummaries(context.database, userId, before, PAGE_QUERY_LIMIT);
+    const trips = await listTripSummaries(context.database, userId, before);
     return buildPage(trips, (trip) => trip);
   });
 
@@ -29,7 +29,9 @@ export function addTripRoutes(app: FastifyInstance, context: Context): void {
     updateTrip(context, userId, params.id, body),
   );
 
-  addRoute(app, tripEndpoints.deleteTrip, ({ userId, params }) => deleteTrip(context, userId, params.id));
+  addRoute(app, tripEndpoints.deleteTrip, ({ userId, params }) =>
+    deleteTrip(context, userId, params.id),
+  );
 
   addRoute(app, tripEndpoints.listTripPosts, ({ userId, params, query }) =>
     listTripPosts(context, userId, params.id, query.cursor),
