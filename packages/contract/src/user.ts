@@ -67,3 +67,7 @@ export const accountChangesSchema = z
   })
   .partial();
 export type AccountChanges = z.infer<typeof accountChangesSchema>;
+
+export function getFirstName(displayName: string): string {
+  return displayName.split(/\s/)[0] ?? displayName;
+}

@@ -1,3 +1,4 @@
+import type { Post } from '@wayword/contract/post';
 import type { ReactNode } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -11,11 +12,18 @@ import { useSearchText } from './use-search-text';
 type FollowedTipsRailProps = {
   city: string;
   country?: string | null;
+  /** Replaces each tip's save button. */
+  renderAction?: (tip: Post) => ReactNode;
   style?: StyleProp<ViewStyle>;
 };
 
 /** Renders nothing without tips. Place it inside the gutter: the rail extends to the edges. */
-export function FollowedTipsRail({ city, country, style }: FollowedTipsRailProps): ReactNode {
+export function FollowedTipsRail({
+  city,
+  country,
+  renderAction,
+  style,
+}: FollowedTipsRailProps): ReactNode {
   const styles = useStyles();
   const { items: tips } = useFollowedCityTips({ city: useSearchText(city), country });
   if (tips.length === 0) return null;
@@ -31,7 +39,7 @@ export function FollowedTipsRail({ city, country, style }: FollowedTipsRailProps
         contentContainerStyle={styles.railContent}
       >
         {tips.map((tip) => (
-          <CompactTipCard key={tip.id} tip={tip} style={styles.card} />
+          <CompactTipCard key={tip.id} tip={tip} action={renderAction?.(tip)} style={styles.card} />
         ))}
       </ScrollView>
     </View>

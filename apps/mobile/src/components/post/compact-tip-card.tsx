@@ -15,9 +15,9 @@ import { categoryIcons } from '../post-labels';
 import { useStyles } from './compact-tip-card.styles';
 import { PostSaveButton } from './post-save-button';
 
-type CompactTipCardProps = { tip: Post; style?: StyleProp<ViewStyle> };
+type CompactTipCardProps = { tip: Post; action?: ReactNode; style?: StyleProp<ViewStyle> };
 
-export function CompactTipCard({ tip, style }: CompactTipCardProps): ReactNode {
+export function CompactTipCard({ tip, action, style }: CompactTipCardProps): ReactNode {
   const styles = useStyles();
   const [photo] = tip.photos;
   const { displayName } = tip.author;
@@ -38,7 +38,7 @@ export function CompactTipCard({ tip, style }: CompactTipCardProps): ReactNode {
           </Text>
         </View>
       </Touchable>
-      <PostSaveButton post={tip} />
+      {action ?? <PostSaveButton post={tip} />}
     </Card>
   );
 }

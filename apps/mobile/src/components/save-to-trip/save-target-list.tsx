@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { describeError } from '@/lib/api/api-error';
-import { useActions } from '@/lib/runtime/use-actions';
 import { useTrips } from '@/lib/trips/trip-hooks';
 import { Icon } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
@@ -15,6 +14,7 @@ import { TripPickerRow } from '../trip/trip-picker-row';
 import { useStyles } from '../trip/trip-picker-row.styles';
 import { useRemoveItem } from '../trip/use-remove-item';
 import { useToday } from '../trip/use-today';
+import { useRunAction } from '../use-run-action';
 import type { SaveRequest } from './save-request';
 import {
   describeSaveTarget,
@@ -29,11 +29,11 @@ type SaveTargetListProps = { request: SaveRequest; onDone: () => void };
 
 export function SaveTargetList({ request, onDone }: SaveTargetListProps): ReactNode {
   const styles = useStyles();
-  const actions = useActions();
+  const runAction = useRunAction();
   const saveSources = useSaveSources();
   const removeItem = useRemoveItem();
   const today = useToday();
-  const { data: trips = [], isLoading, error, refetch } = useTrips();
+  const { items: trips, isLoading, error, refetch } = useTrips();
   if (isLoading) return <SkeletonRows count={2} />;
 
   const { city, country } = request;
@@ -49,8 +49,10 @@ export function SaveTargetList({ request, onDone }: SaveTargetListProps): ReactN
 
   function saveToBucketList(): void {
     onDone();
-    const id = actions.createTrip({ title: city, destination: city, country, bucketList: true });
-    saveSources({ id, title: city, items: [] }, getDistinctSources(request));
+    void runAction((actions) => {
+      const id = actions.createTrip({ title: city, destination: city, country, bucketList: true });
+      saveSources({ id, title: city }, getDistinctSources(request));
+    });
   }
 
   return (

@@ -33,7 +33,7 @@ function SaveSheets({ request, onClose }: SaveSheetsProps): ReactNode {
 
   function saveToNewTrip(id: string, title: string): void {
     onClose();
-    if (request) saveSources({ id, title, items: [] }, getDistinctSources(request));
+    if (request) saveSources({ id, title }, getDistinctSources(request));
   }
 
   return (

@@ -1,11 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
 
-import { useActions } from '@/lib/runtime/use-actions';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { useGuardedClose } from '@/ui/use-discard-guard';
 
 import type { Place } from '../place/place-text';
+import { useRunAction } from '../use-run-action';
 import { TripFields } from './trip-fields';
 import { createTripFormValues } from './trip-form-values';
 import { useTripForm } from './use-trip-form';
@@ -21,7 +21,7 @@ type NewTripSheetProps = {
 
 /** The trip form in a sheet, for screens that ask which trip to save into. */
 export function NewTripSheet({ visible, onClose, place, onCreate }: NewTripSheetProps): ReactNode {
-  const actions = useActions();
+  const runAction = useRunAction();
   const { control, formState, handleSubmit, reset } = useTripForm(createTripFormValues(place));
   const requestClose = useGuardedClose(formState.isDirty, onClose);
   const { city = '', country = null } = place ?? {};
@@ -30,11 +30,13 @@ export function NewTripSheet({ visible, onClose, place, onCreate }: NewTripSheet
     if (visible) reset(createTripFormValues({ city, country }));
   }, [visible, city, country, reset]);
 
-  const createTrip = handleSubmit((details) => {
-    const tripId = actions.createTrip(details);
-    onClose();
-    onCreate(tripId, details.title);
-  });
+  const createTrip = handleSubmit((details) =>
+    runAction((actions) => {
+      const tripId = actions.createTrip(details);
+      onClose();
+      onCreate(tripId, details.title);
+    }),
+  );
 
   return (
     <Sheet

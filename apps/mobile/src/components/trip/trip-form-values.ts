@@ -28,3 +28,22 @@ export function createTripFormValues(place?: Place): TripFormValues {
     bucketList: false,
   };
 }
+
+/** A title that only repeats the destination is left empty, so that it follows a new one. */
+export function getTripFormValues({
+  title,
+  destination,
+  country,
+  startDate,
+  endDate,
+  bucketList,
+}: TripSummary): TripFormValues {
+  return {
+    title: title === destination ? '' : title,
+    destination,
+    country,
+    startDate,
+    endDate,
+    bucketList,
+  };
+}

@@ -11,7 +11,7 @@ import { useActions } from '@/lib/runtime/use-actions';
  * missed answers is still sent. Does nothing while `newestInstant` is undefined.
  */
 export function useMarkRead(
-  filter: { postId?: string; upTo?: string },
+  filter: { postId?: string; tripId?: string; upTo?: string },
   newestInstant: string | undefined,
 ): void {
   const actions = useActions();

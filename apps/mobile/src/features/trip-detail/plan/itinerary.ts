@@ -1,6 +1,9 @@
+import { getCoordinates } from '@wayword/contract/coordinates';
 import { compareItemPositions } from '@wayword/contract/item-position';
 import { countTripDays, type Trip } from '@wayword/contract/trip';
 import { isPlainNote, type TripItem } from '@wayword/contract/trip-item';
+
+import type { MapPin } from '@/components/map/map-canvas-props';
 
 import type { Day } from './trip-days';
 
@@ -33,4 +36,18 @@ export function buildItinerary(
     if (!isPlainNote(entry.item)) entry.number = ++placeCount;
   }
   return entries;
+}
+
+export function listPins(itinerary: readonly ItineraryEntry[]): MapPin[] {
+  return itinerary.flatMap(({ item, number }) => {
+    const coordinates = getCoordinates(item);
+    if (coordinates === null) return [];
+    return {
+      ...coordinates,
+      id: item.id,
+      label: item.title,
+      number: number ?? undefined,
+      category: item.category,
+    };
+  });
 }

@@ -108,3 +108,18 @@ export function buildMapRows(itinerary: readonly ItineraryEntry[]): PlanRowData[
     { label: 'Notes', includes: isPlainNote, missingField: 'pin' },
   ]);
 }
+
+export type ScrollTarget = { day: Day } | { itemId: string };
+
+export function findRowIndex(
+  rows: readonly PlanRowData[],
+  target: ScrollTarget | null,
+): number | null {
+  if (target === null) return null;
+  const index = rows.findIndex((row) => {
+    if ('itemId' in target) return row.kind === 'item' && row.item.id === target.itemId;
+    if (row.kind === 'emptyDays') return target.day !== null && target.day <= row.lastDay;
+    return row.kind === 'day' && row.day === target.day;
+  });
+  return index === -1 ? null : index;
+}

@@ -1,0 +1,1 @@
+export { TripDetailScreen as default } from '@/features/trip-detail/trip-detail-screen';

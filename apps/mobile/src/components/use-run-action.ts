@@ -1,0 +1,24 @@
+import { useCallback } from 'react';
+
+import { describeError } from '@/lib/api/api-error';
+import type { Actions } from '@/lib/runtime/actions';
+import { useActions } from '@/lib/runtime/use-actions';
+import { useToast } from '@/ui/toast';
+
+type RunAction = (task: (actions: Actions) => unknown) => Promise<void>;
+
+/** Returns a function that starts `task` at once and shows its error, if any, in a toast. */
+export function useRunAction(): RunAction {
+  const actions = useActions();
+  const showToast = useToast();
+  return useCallback(
+    async (task) => {
+      try {
+        await task(actions);
+      } catch (error) {
+        showToast(describeError(error));
+      }
+    },
+    [actions, showToast],
+  );
+}

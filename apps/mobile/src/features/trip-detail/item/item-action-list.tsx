@@ -1,0 +1,97 @@
+import { getCoordinates } from '@wayword/contract/coordinates';
+import { formatLinkHost } from '@wayword/contract/link';
+import { isPlainNote, type TripItem } from '@wayword/contract/trip-item';
+import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { useRemoveItem } from '@/components/trip/use-remove-item';
+import { openInMaps } from '@/lib/device/open-in-maps';
+import { openLink } from '@/lib/device/open-link';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+
+import { formatDay } from '../plan/trip-days';
+import type { Plan } from '../plan/use-plan';
+import type { OpenItemSheet } from './item-sheet-request';
+
+type ItemActionListProps = {
+  plan: Plan;
+  item: TripItem;
+  onOpenSheet: OpenItemSheet;
+  onClose: () => void;
+};
+
+export function ItemActionList({
+  plan: { trip },
+  item,
+  onOpenSheet,
+  onClose,
+}: ItemActionListProps): ReactNode {
+  const removeItem = useRemoveItem();
+  const { title, url, source } = item;
+  const coordinates = getCoordinates(item);
+  // Without a pin, the maps app searches for the name, which needs its city.
+  const mapName = coordinates ? title : `${title}, ${trip.destination}`;
+
+  return (
+    <View>
+      <Divider />
+      {!isPlainNote(item) && (
+        <ListRow
+          title="Open in maps"
+          icon={Navigation}
+          onPress={() => openInMaps({ name: mapName, coordinates })}
+        />
+      )}
+      {url !== null && (
+        <ListRow
+          role="link"
+          title={formatLinkHost(url)}
+          icon={ExternalLink}
+          onPress={() => openLink(url)}
+        />
+      )}
+      {source && source.postId !== null && (
+        <ListRow
+          title={`Open the ${source.postType}`}
+          icon={BookOpen}
+          onPress={() => {
+            onClose();
+            router.push(`/posts/${source.postId}`);
+          }}
+        />
+      )}
+      {coordinates === null && (
+        <ListRow
+          title="Add a pin"
+          icon={MapPinPlus}
+          onPress={() => onOpenSheet({ kind: 'pin', item })}
+        />
+      )}
+      <ListRow
+        title="Move"
+        icon={CalendarDays}
+        trailing={<Text variant="caption">{formatDay(item.day, trip.startDate)}</Text>}
+        chevron
+        onPress={() => onOpenSheet({ kind: 'move', item })}
+      />
+      <ListRow
+        title="Remove from trip"
+        icon={Trash}
+        destructive
+        onPress={() => {
+          onClose();
+          removeItem(item, `Removed ${title}`);
+        }}
+      />
+    </View>
+  );
+}

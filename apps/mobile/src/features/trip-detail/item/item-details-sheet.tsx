@@ -1,0 +1,80 @@
+import { isPlainNote, type ItemChanges, type TripItem } from '@wayword/contract/trip-item';
+import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { CategoryChips } from '@/components/category-chips';
+import { FailedChangeList } from '@/features/pending-changes/failed-change-list';
+import { useRunAction } from '@/components/use-run-action';
+import { Button } from '@/ui/button';
+import { Sheet } from '@/ui/sheet';
+
+import { useStyles } from '../button-row.styles';
+import type { Plan } from '../plan/use-plan';
+import { ItemActionList } from './item-action-list';
+import { ItemContent } from './item-content';
+import type { OpenItemSheet } from './item-sheet-request';
+
+type ItemDetailsSheetProps = {
+  plan: Plan;
+  item: TripItem;
+  visible: boolean;
+  onOpenSheet: OpenItemSheet;
+  onClose: () => void;
+};
+
+export function ItemDetailsSheet({
+  plan,
+  item,
+  visible,
+  onOpenSheet,
+  onClose,
+}: ItemDetailsSheetProps): ReactNode {
+  const styles = useStyles();
+  const runAction = useRunAction();
+
+  function editItem(changes: ItemChanges): void {
+    void runAction((actions) => actions.editItem(item.tripId, item.id, changes));
+  }
+
+  return (
+    <Sheet
+      visible={visible}
+      title={item.title}
+      onClose={onClose}
+      footer={
+        <View style={styles.row}>
+          <Button
+            label="Edit"
+            icon={Pencil}
+            variant="outline"
+            onPress={() => onOpenSheet({ kind: 'edit', item })}
+            style={styles.button}
+          />
+          <Button
+            role="checkbox"
+            aria-checked={item.visited}
+            label={item.visited ? 'Visited' : 'Mark visited'}
+            icon={item.visited ? Check : undefined}
+            variant={item.visited ? 'tonal' : 'primary'}
+            onPress={() => editItem({ visited: !item.visited })}
+            style={styles.button}
+          />
+        </View>
+      }
+    >
+      <FailedChangeList subjectId={item.id} />
+      <ItemContent item={item} members={plan.trip.members} />
+      {item.category === null && !isPlainNote(item) && (
+        <CategoryChips
+          role="radio"
+          label="Add a category"
+          selected={[]}
+          onToggle={(category) => editItem({ category })}
+        />
+      )}
+      <ItemActionList plan={plan} item={item} onOpenSheet={onOpenSheet} onClose={onClose} />
+    </Sheet>
+  );
+}

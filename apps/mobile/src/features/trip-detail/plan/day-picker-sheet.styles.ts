@@ -1,0 +1,5 @@
+import { spacing } from '@wayword/tokens';
+
+import { createStyles } from '@/ui/theme/create-styles';
+
+export const useStyles = createStyles(() => ({ list: { paddingHorizontal: spacing.gutter } }));

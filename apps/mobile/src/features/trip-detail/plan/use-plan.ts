@@ -1,0 +1,24 @@
+import type { Trip } from '@wayword/contract/trip';
+import { useMemo } from 'react';
+
+import { getCurrentDay } from '@/components/trip/trip-schedule';
+import { useToday } from '@/components/trip/use-today';
+
+import { buildItinerary, type ItineraryEntry } from './itinerary';
+import { countAvailableDays, type Day } from './trip-days';
+
+/** A trip with what its views and sheets derive from it. */
+export type Plan = { trip: Trip; itinerary: ItineraryEntry[]; dayCount: number; currentDay: Day };
+
+export function usePlan(trip: Trip): Plan {
+  const currentDay = getCurrentDay(trip, useToday());
+  return useMemo(
+    () => ({
+      trip,
+      itinerary: buildItinerary(trip),
+      dayCount: countAvailableDays(trip, currentDay),
+      currentDay,
+    }),
+    [trip, currentDay],
+  );
+}

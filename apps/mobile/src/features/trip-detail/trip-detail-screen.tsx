@@ -1,0 +1,144 @@
+import type { Trip } from '@wayword/contract/trip';
+import { router } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Plus from 'lucide-react-native/icons/plus';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useCallback, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { OfflineBanner } from '@/components/offline-banner';
+import { formatSchedule } from '@/components/trip/trip-schedule';
+import { useMarkRead } from '@/features/notifications/use-mark-read';
+import { TripLoader } from '@/features/trips/trip-loader';
+import { useNotifications } from '@/lib/notifications/notification-hooks';
+import { Button } from '@/ui/button';
+import { Header } from '@/ui/header';
+import { IconButton } from '@/ui/icon-button';
+import { Screen } from '@/ui/screen';
+
+import { AddSheets } from './add-sheets';
+import { useStyles } from './button-row.styles';
+import { EmptyPlan } from './empty-plan';
+import type { ItemSheetRequest } from './item/item-sheet-request';
+import { ItemSheets } from './item/item-sheets';
+import { OwnAsksLink } from './own-asks-link';
+import type { ScrollTarget } from './plan/plan-rows';
+import { PlanSkeleton } from './plan/plan-skeleton';
+import { PlanViews, type PlanViewName } from './plan/plan-views';
+import { usePlan } from './plan/use-plan';
+import { TripMenu } from './trip-menu';
+
+export function TripDetailScreen(): ReactNode {
+  return (
+    <TripLoader skeleton={<PlanSkeleton />}>{(trip) => <TripDetail trip={trip} />}</TripLoader>
+  );
+}
+
+function TripDetail({ trip }: { trip: Trip }): ReactNode {
+  const styles = useStyles();
+  const plan = usePlan(trip);
+  const todayTarget = plan.currentDay === null ? null : { day: plan.currentDay };
+  const [view, setView] = useState<PlanViewName>('day');
+  const [scrollTarget, setScrollTarget] = useState<ScrollTarget | null>(todayTarget);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'add' | 'item' | null>(null);
+  const [itemRequest, setItemRequest] = useState<ItemSheetRequest | null>(null);
+  const isEmpty = trip.items.length === 0;
+
+  const unreadNotification = useNotifications().items.find(
+    ({ tripId, read }) => tripId === trip.id && !read,
+  );
+  useMarkRead({ tripId: trip.id }, unreadNotification?.createdAt);
+
+  const closeSheet = useCallback(() => setOpenSheet(null), []);
+  const openItemSheet = useCallback((request: ItemSheetRequest) => {
+    setItemRequest(request);
+    setOpenSheet('item');
+  }, []);
+
+  function showView(name: PlanViewName, target: ScrollTarget | null = todayTarget): void {
+    setView(name);
+    setScrollTarget(target);
+  }
+
+  return (
+    <>
+      <Screen
+        scroll={isEmpty}
+        banner={<OfflineBanner />}
+        header={
+          <Header
+            title={trip.title}
+            subtitle={formatSchedule(trip)}
+            fallbackHref="/trips"
+            actions={
+              <>
+                <IconButton
+                  icon={UserPlus}
+                  label="Members"
+                  onPress={() => router.push(`/trips/${trip.id}/members`)}
+                />
+                <IconButton
+                  icon={Ellipsis}
+                  label="Trip options"
+                  onPress={() => setOpenSheet('menu')}
+                />
+              </>
+            }
+          />
+        }
+        footer={
+          <>
+            <OwnAsksLink destination={trip.destination} country={trip.country} />
+            <View style={styles.row}>
+              <Button
+                label="Ask for tips"
+                variant="outline"
+                onPress={() => router.push(`/asks/new?tripId=${trip.id}`)}
+                style={styles.button}
+              />
+              <Button
+                label="Add"
+                icon={Plus}
+                onPress={() => setOpenSheet('add')}
+                style={styles.button}
+              />
+            </View>
+          </>
+        }
+      >
+        {isEmpty ? (
+          <EmptyPlan trip={trip} />
+        ) : (
+          <PlanViews
+            plan={plan}
+            view={view}
+            scrollTarget={scrollTarget}
+            onChangeView={showView}
+            onOpenSheet={openItemSheet}
+          />
+        )}
+      </Screen>
+      <TripMenu
+        plan={plan}
+        visible={openSheet === 'menu'}
+        onClose={closeSheet}
+        onSelectDay={(day) => showView('day', { day })}
+      />
+      <AddSheets
+        plan={plan}
+        visible={openSheet === 'add'}
+        onClose={closeSheet}
+        onAdd={(itemId) => setScrollTarget({ itemId })}
+      />
+      {itemRequest && (
+        <ItemSheets
+          plan={plan}
+          request={itemRequest}
+          isOpen={openSheet === 'item'}
+          onOpenSheet={openItemSheet}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}

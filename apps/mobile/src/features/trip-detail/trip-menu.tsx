@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Download from 'lucide-react-native/icons/download';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactNode } from 'react';
+
+import { getTripGroup } from '@/components/trip/trip-schedule';
+import { useToday } from '@/components/trip/use-today';
+import { ExportSheet } from '@/features/export/export-sheet';
+import { useTripToGuide } from '@/features/trip-guide/use-trip-to-guide';
+import { useExitTripAction } from '@/features/trip-members/use-exit-trip-action';
+import { ActionMenu } from '@/ui/action-menu';
+
+import { DayPickerSheet } from './plan/day-picker-sheet';
+import type { Day } from './plan/trip-days';
+import type { Plan } from './plan/use-plan';
+
+type TripMenuProps = {
+  plan: Plan;
+  visible: boolean;
+  onClose: () => void;
+  onSelectDay: (day: Day) => void;
+};
+
+export function TripMenu({ plan, visible, onClose, onSelectDay }: TripMenuProps): ReactNode {
+  const { trip } = plan;
+  const today = useToday();
+  const createGuide = useTripToGuide();
+  const exitAction = useExitTripAction(trip);
+  const [openSheet, setOpenSheet] = useState<'days' | 'export' | null>(null);
+  const hasItems = trip.items.length > 0;
+  const hasTravelled =
+    getTripGroup(trip, today) === 'past' || trip.items.some((item) => item.visited);
+
+  return (
+    <>
+      <ActionMenu
+        visible={visible}
+        title={trip.title}
+        onClose={onClose}
+        actions={[
+          {
+            label: 'Edit trip',
+            icon: Pencil,
+            onPress: () => router.push(`/trips/${trip.id}/edit`),
+          },
+          {
+            label: 'Members',
+            icon: Users,
+            onPress: () => router.push(`/trips/${trip.id}/members`),
+          },
+          hasItems &&
+            plan.dayCount > 1 && {
+              label: 'Go to a day',
+              icon: CalendarDays,
+              onPress: () => setOpenSheet('days'),
+            },
+          hasItems && {
+            label: 'Export',
+            description: 'For offline maps or your calendar',
+            icon: Download,
+            onPress: () => setOpenSheet('export'),
+          },
+          hasTravelled && {
+            label: 'Turn into a guide',
+            icon: BookOpen,
+            onPress: () => createGuide(trip),
+          },
+          exitAction,
+        ]}
+      />
+      <DayPickerSheet
+        visible={openSheet === 'days'}
+        title="Go to a day"
+        plan={plan}
+        onSelect={onSelectDay}
+        onClose={() => setOpenSheet(null)}
+      />
+      <ExportSheet
+        visible={openSheet === 'export'}
+        trip={trip}
+        onClose={() => setOpenSheet(null)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import { getPostHeading, type Post } from '@wayword/contract/post';
+import { formatQuantity } from '@wayword/contract/text';
+import { router } from 'expo-router';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { FollowedTipsRail } from '@/components/followed-tips-rail';
+import { OfflineBanner } from '@/components/offline-banner';
+import { matchDestination } from '@/components/trip/destination-match';
+import { TripFields } from '@/components/trip/trip-fields';
+import { createTripFormValues } from '@/components/trip/trip-form-values';
+import { useTripForm } from '@/components/trip/use-trip-form';
+import { useRunAction } from '@/components/use-run-action';
+import { Button } from '@/ui/button';
+import { FormScreen } from '@/ui/form-screen';
+import { playLightHaptic } from '@/ui/haptics';
+import { IconButton } from '@/ui/icon-button';
+import { useDiscardGuard } from '@/ui/use-discard-guard';
+
+export function NewTripScreen(): ReactNode {
+  const runAction = useRunAction();
+  const { control, formState, handleSubmit } = useTripForm(createTripFormValues());
+  const disableGuard = useDiscardGuard(formState.isDirty);
+  const [destination, country] = useWatch({ control, name: ['destination', 'country'] });
+  const [pickedTips, setPickedTips] = useState<Post[]>([]);
+  // A tip that was picked for an earlier destination is no longer on screen, so it is left out.
+  const selectedTips = pickedTips.filter(
+    (tip) => matchDestination({ destination, country }, tip) !== null,
+  );
+
+  function toggleTip(tip: Post): void {
+    const otherTips = pickedTips.filter(({ id }) => id !== tip.id);
+    setPickedTips(otherTips.length < pickedTips.length ? otherTips : [...pickedTips, tip]);
+  }
+
+  const createTrip = handleSubmit((details) =>
+    runAction((actions) => {
+      const tripId = actions.createTrip(details);
+      disableGuard();
+      playLightHaptic();
+      router.replace(`/trips/${tripId}`);
+      actions.addItems(
+        tripId,
+        selectedTips.map(({ id }) => ({ sourceType: 'post', sourceId: id })),
+      );
+    }),
+  );
+
+  return (
+    <FormScreen
+      title="New trip"
+      fallbackHref="/trips"
+      banner={<OfflineBanner />}
+      footer={
+        <Button
+          label={
+            selectedTips.length === 0
+              ? 'Create trip'
+              : `Create trip with ${formatQuantity(selectedTips.length, 'tip')}`
+          }
+          onPress={() => createTrip()}
+        />
+      }
+    >
+      <TripFields control={control} />
+      <FollowedTipsRail
+        city={destination}
+        country={country}
+        renderAction={(tip) => {
+          const isSelected = selectedTips.some(({ id }) => id === tip.id);
+          return (
+            <IconButton
+              role="checkbox"
+              aria-checked={isSelected}
+              icon={Bookmark}
+              label={`Add to this trip: ${getPostHeading(tip)}`}
+              color={isSelected ? 'selectedOutline' : 'textMuted'}
+              fill={isSelected ? 'selected' : undefined}
+              onPress={() => toggleTip(tip)}
+            />
+          );
+        }}
+      />
+    </FormScreen>
+  );
+}

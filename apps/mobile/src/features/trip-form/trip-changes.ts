@@ -1,0 +1,31 @@
+import { formatQuantity } from '@wayword/contract/text';
+import { countTripDays, type TripChanges, type TripDetails } from '@wayword/contract/trip';
+import type { TripItem } from '@wayword/contract/trip-item';
+
+import { UNSCHEDULED_LABEL } from '@/features/trip-detail/plan/trip-days';
+
+/** The fields that the user changed, so that a save cannot undo another member's edit. */
+export function diffTripDetails(initial: TripDetails, details: TripDetails): TripChanges {
+  const { title, destination, country, startDate, endDate, bucketList } = details;
+  return {
+    ...(title !== initial.title && { title }),
+    ...((destination !== initial.destination || country !== initial.country) && {
+      destination,
+      country,
+    }),
+    ...((startDate !== initial.startDate || endDate !== initial.endDate) && { startDate, endDate }),
+    ...(bucketList !== initial.bucketList && { bucketList }),
+  };
+}
+
+/** Says how many of `items` fall past the last day of `dates`, or returns null for none. */
+export function describeDisplacedItems(
+  items: readonly TripItem[],
+  dates: Pick<TripDetails, 'startDate' | 'endDate'>,
+  verb: 'will move' | 'moved',
+): string | null {
+  const lastDay = countTripDays(dates) ?? Infinity;
+  const displacedCount = items.filter(({ day }) => day !== null && day > lastDay).length;
+  if (displacedCount === 0) return null;
+  return `${formatQuantity(displacedCount, 'tip')} planned after day ${lastDay} ${verb} to “${UNSCHEDULED_LABEL}”.`;
+}

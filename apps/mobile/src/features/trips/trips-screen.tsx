@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import Luggage from 'lucide-react-native/icons/luggage';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { OfflineBanner } from '@/components/offline-banner';
+import { PagedList } from '@/components/paged-list';
+import { getTripGroup } from '@/components/trip/trip-schedule';
+import { useToday } from '@/components/trip/use-today';
+import { useTrips } from '@/lib/trips/trip-hooks';
+import { EmptyState } from '@/ui/empty-state';
+import { Header } from '@/ui/header';
+import { HeaderButton } from '@/ui/header-button';
+import { Screen } from '@/ui/screen';
+import { SectionLabel } from '@/ui/section-label';
+import { Skeleton, SkeletonGroup } from '@/ui/skeleton';
+
+import { InvitationList } from './invitation-list';
+import { NextTripCard } from './next-trip-card';
+import { buildTripListRows, type TripListRow } from './trip-list-rows';
+import { TripTicket } from './trip-ticket';
+import { TICKET_HEIGHT } from './trip-ticket.styles';
+import { useStyles } from './trips-screen.styles';
+
+const newTripAction = { label: 'New trip', icon: Plus, onPress: () => router.push('/trips/new') };
+/** The device holds every trip. */
+const singlePage = { hasMore: false, isLoadingMore: false, loadMore: () => undefined };
+
+export function TripsScreen(): ReactNode {
+  const styles = useStyles();
+  const trips = useTrips();
+  const today = useToday();
+  const rows = useMemo(() => buildTripListRows(trips.items, today), [trips.items, today]);
+  const showsEmptyState = trips.data?.length === 0;
+
+  function renderRow(row: TripListRow): ReactElement {
+    if (row.kind === 'heading')
+      return <SectionLabel style={styles.heading}>{row.label}</SectionLabel>;
+    return (
+      <View style={styles.row}>
+        {row.kind === 'nextTrip' ? (
+          <NextTripCard trip={row.trip} today={today} />
+        ) : (
+          <TripTicket trip={row.trip} group={getTripGroup(row.trip, today)} />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <Screen
+      banner={<OfflineBanner />}
+      header={
+        <Header
+          title="Trips"
+          leading="none"
+          actions={!showsEmptyState && <HeaderButton {...newTripAction} />}
+        />
+      }
+    >
+      <PagedList
+        list={{ ...trips, ...singlePage, items: rows }}
+        getItemType={(row) => row.kind}
+        renderItem={({ item }) => renderRow(item)}
+        header={<InvitationList />}
+        skeleton={
+          <SkeletonGroup style={styles.skeleton}>
+            <Skeleton width="25%" />
+            <Skeleton height={2.4 * TICKET_HEIGHT} />
+            <Skeleton height={TICKET_HEIGHT} />
+            <Skeleton height={TICKET_HEIGHT} />
+          </SkeletonGroup>
+        }
+        emptyState={
+          <EmptyState
+            icon={Luggage}
+            title="Where to next?"
+            message="A trip keeps the tips you gather in one place, for a real holiday or a dream one. It works offline too."
+            action={newTripAction}
+          />
+        }
+      />
+    </Screen>
+  );
+}
