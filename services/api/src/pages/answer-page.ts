@@ -1,6 +1,7 @@
 import { guestAnswerSchema } from '@wayword/contract/answer';
 import { countLimits } from '@wayword/contract/limits';
 import type { Post } from '@wayword/contract/post';
+import { getFirstName } from '@wayword/contract/user';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 
 import { answerByLink } from '../domain/answer/answer-by-link';
@@ -15,7 +16,7 @@ import {
   readAnswerForm,
   type AnswerForm,
 } from './answer-form';
-import { formatAskSummary, getFirstName } from './post-text';
+import { formatAskSummary } from './post-text';
 import { getPreviewPoster } from './preview-posters';
 import { sendPage, setErrorStatus } from './send-page';
 

@@ -1,4 +1,5 @@
 import { formatDateRange } from '@wayword/contract/date-format';
+import { getFirstName } from '@wayword/contract/user';
 import { drawPoster } from '@wayword/tokens/posters';
 import type { FastifyInstance } from 'fastify';
 
@@ -6,7 +7,6 @@ import type { Context } from '../domain/context';
 import { DomainError } from '../domain/domain-error';
 import { isLinkToken } from '../domain/token';
 import { findInvitePreview } from '../postgres/trip-invites';
-import { getFirstName } from './post-text';
 import { getPreviewPoster } from './preview-posters';
 import { sendPage } from './send-page';
 

@@ -13,10 +13,6 @@ const soughtCategoryLabels: Record<Category, string> = {
   other: 'Anything else',
 };
 
-export function getFirstName(displayName: string): string {
-  return displayName.split(/\s/)[0] ?? displayName;
-}
-
 /** "3–7 May · Moderate budget · Food, Sights", with the month alone if `ask` has no exact dates. */
 export function formatAskSummary(ask: Post): string {
   const dates = formatDateRange(ask.travelFrom ?? null, ask.travelTo ?? null);

@@ -34,7 +34,7 @@ function InviteCard({ invite }: { invite: InvitePreview }): ReactNode {
   ];
   return (
     <Card padded={false}>
-      <Poster seed={destination} style={styles.poster} />
+      <Poster seed={destination} country={invite.country} style={styles.poster} />
       <AirmailStripe />
       <View style={styles.body}>
         <Text variant="overline" color="airmail">
