@@ -6,8 +6,6 @@ import * as z from 'zod';
 import type { Keyset } from '../postgres/keyset';
 import { createFieldError } from './domain-error';
 
-export { PAGE_QUERY_LIMIT } from '../postgres/keyset';
-
 const firstPageKeyset: Keyset = {
   createdAt: 'infinity',
   id: 'ffffffff-ffff-ffff-ffff-ffffffffffff',

@@ -23,7 +23,7 @@ export function buildUserHiddenSql(userId: string, viewerId: string): string {
   ))`;
 }
 
-/** True if the post belongs in feeds and search. It matches the partial indexes on `posts`. */
+/** True if the post belongs in feeds and search. */
 export function buildPostPublicSql(postAlias: string): string {
   return `(${postAlias}.visibility = 'public' AND ${postAlias}.status = 'published')`;
 }

@@ -1,5 +1,5 @@
 import { getCountryName } from '@wayword/contract/country';
-import { formatCount } from '@wayword/contract/text';
+import { formatQuantity } from '@wayword/contract/text';
 import type { Person } from '@wayword/contract/user';
 
 import type { Queryable } from '../../postgres/database';
@@ -26,6 +26,5 @@ export function mapPerson(publicUrl: string, row: PersonRow, reason: string | nu
 }
 
 export function describeTips({ tipCount, city, country }: TipTally): string {
-  const noun = tipCount === 1 ? 'tip' : 'tips';
-  return `${formatCount(tipCount)} ${noun} in ${city ?? getCountryName(country)}`;
+  return `${formatQuantity(tipCount, 'tip')} in ${city ?? getCountryName(country)}`;
 }

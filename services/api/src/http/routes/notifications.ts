@@ -2,7 +2,8 @@ import { accountEndpoints } from '@wayword/contract/endpoints/account';
 import type { FastifyInstance } from 'fastify';
 
 import type { Context } from '../../domain/context';
-import { buildPage, decodeKeyset, PAGE_QUERY_LIMIT } from '../../domain/cursor';
+import { PAGE_QUERY_LIMIT } from '../../postgres/keyset';
+import { buildPage, decodeKeyset } from '../../domain/cursor';
 import {
   countUnreadNotifications,
   listNotificationRows,

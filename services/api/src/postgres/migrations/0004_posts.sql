@@ -30,8 +30,6 @@ CREATE TABLE posts (
   CHECK ((lat IS NULL) = (lng IS NULL))
 );
 CREATE INDEX posts_by_author ON posts (author_id, created_at, id);
-CREATE INDEX posts_public_by_author ON posts (author_id, created_at, id)
-  WHERE visibility = 'public' AND status = 'published';
 
 CREATE TABLE guide_sections (
   guide_id uuid NOT NULL REFERENCES posts ON DELETE CASCADE,
