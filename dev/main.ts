@@ -33,12 +33,10 @@ try {
 
   const shutdownSignal = waitForShutdownSignal();
   const expo = startExpoServer(ports.app, apiUrl);
-  // Awaited first, so that an early Ctrl-C does not leave the sample data incomplete.
-  await seedSampleData(server.context);
-  await expo.waitUntilReady();
-  printInstructions(ports, apiUrl);
+  const ready = Promise.all([seedSampleData(server.context), expo.waitUntilReady()]);
+  const running = ready.then(() => printInstructions(ports, apiUrl)).then(() => expo.exited);
 
-  await Promise.race([shutdownSignal, expo.exited]);
+  await Promise.race([shutdownSignal, running]);
   await Promise.all([expo.stop(), server.stop()]);
   process.exit(0);
 } catch (error) {

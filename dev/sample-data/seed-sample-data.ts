@@ -37,6 +37,9 @@ export async function seedSampleData(context: Context): Promise<void> {
   const { database } = context;
   if (await database.queryOne(`SELECT FROM pg_tables WHERE tablename = 'sample_data_marker'`))
     return;
+  // DATABASE_URL may come from a .env file that points at a database with real accounts.
+  if (await database.queryOne(`SELECT FROM users WHERE email NOT LIKE '%@example.test' LIMIT 1`))
+    return;
 
   const userIds = await seedTravellers(context);
   await Promise.all(sampleCities.map((city, index) => seedCity(context, userIds, city, index)));

@@ -1,0 +1,42 @@
+import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { expect, test } from './support/fixtures';
+
+const SCRIPT_DIRECTORY = 'apps/mobile/dist/_expo/static/js/web';
+
+test('the root of the server opens the app', async ({ page }) => {
+  await page.goto('/');
+  await expect(page).toHaveURL('/app/welcome');
+});
+
+test('a deep link opens its screen', async ({ server, openApp }) => {
+  const user = await server.createUser();
+  const page = await openApp(user, '/profile');
+  await expect(page.getByText(`@${user.handle}`).first()).toBeVisible();
+});
+
+test('the page is revalidated on every visit', async ({ request }) => {
+  expect((await request.get('/app/trips')).headers()['cache-control']).toBe('no-cache');
+});
+
+test('scripts are compressed and cached for good', async ({ request }) => {
+  const [, scriptPath] = /<script src="([^"]+)"/.exec(await (await request.get('/app/')).text());
+  expect((await request.get(scriptPath)).headers()).toMatchObject({
+    'content-encoding': 'br',
+    'cache-control': 'public, max-age=31536000, immutable',
+  });
+});
+
+test('a missing script gets 404 instead of the page', async ({ request }) => {
+  expect((await request.get('/app/_expo/static/js/web/removed.js')).status()).toBe(404);
+});
+
+test('the web build holds no sample account or contact', async () => {
+  const names = (await readdir(SCRIPT_DIRECTORY)).filter((name) => name.endsWith('.js'));
+  expect(names).not.toEqual([]);
+  for (const name of names) {
+    const script = await readFile(join(SCRIPT_DIRECTORY, name), 'utf8');
+    expect(script.includes('@example.test'), name).toBe(false);
+  }
+});
