@@ -4051,6 +4051,38 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
+  /answer-links/{token}:
+    get:
+      operationId: resolveAnswerLink
+      summary: Find the ask behind an answer link, if one may see it in the app
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[\w-]{1,100}$
+          in: path
+          name: token
+          required: true
+      security:
+        - accessToken: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  postId:
+                    type: string
+                required:
+                  - postId
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
   /posts/{id}/answers:
     get:
       operationId: listAnswers

@@ -94,6 +94,7 @@ const ownTips = 'publicTip privateTip draftTip name';
 const ownPosts = 'publicTip privateTip draftTip privateAsk name travelDays answerLink';
 const publicTip = 'publicTip name';
 const noInput = () => ({});
+const buildLinkInput = (ask) => ({ params: { token: ask.answerUrl.split('/').pop() } });
 
 // Operation, input, and the reply's summary for the author, a stranger and either side of a block.
 const routeCases = [
@@ -104,6 +105,8 @@ const routeCases = [
   ['getPost', () => ({ params: guide }), ownTips, publicTip, 404],
   ['getPost', () => ({ params: publicAsk }), 'name travelDays answerLink', 'name', 404],
   ['getPost', () => ({ params: privateAsk }), 'privateAsk name answerLink', 404, 404],
+  ['resolveAnswerLink', () => buildLinkInput(publicAsk), '', '', 404],
+  ['resolveAnswerLink', () => buildLinkInput(privateAsk), '', 404, 404],
   ['listAnswers', () => ({ params: privateAsk }), 'privateAsk name', 404, 404],
   ['listAnswers', () => ({ params: publicAsk }), '', '', 404],
   ['listAnswers', () => ({ params: answeredAsk }), 'answer name', 'answer name', ''],

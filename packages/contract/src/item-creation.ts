@@ -11,6 +11,8 @@ import type { ItemChanges, NewItem, TripItem } from './trip-item';
 /** The fields of an item that follow from its NewItem. The rest depend on the trip and viewer. */
 export type OwnItemFields = Omit<TripItem, 'tripId' | 'addedBy' | 'source' | 'imageUrl'>;
 
+export const UNNAMED_PIN_TITLE = 'Dropped pin';
+
 type CreationContext = {
   trip: Pick<TripSummary, 'startDate' | 'endDate'>;
   /** The highest position in the trip, or undefined when it has no items. */
@@ -41,9 +43,11 @@ export function hasProvisionalTitle(input: Pick<NewItem, 'sourceType' | 'title' 
   return parseMapLink(input.url) === null;
 }
 
-function getFallbackTitle({ url, fallbackTitle, note = '' }: NewItem): string {
-  if (url) return parseMapLink(url)?.name || fallbackTitle || formatLinkTitle(url);
-  return fallbackTitle || sanitizeLine(note.split('\n', 1).join(''), textLimits.title);
+/** The title of an item that was given none. Empty if it has no link or note either. */
+export function getFallbackTitle({ url, fallbackTitle, note = '' }: Pick<NewItem, 'url' | 'fallbackTitle' | 'note'>): string {
+  if (!url) return fallbackTitle || sanitizeLine(note.split('\n', 1).join(''), textLimits.title);
+  const mapPlace = parseMapLink(url);
+  return mapPlace?.name || fallbackTitle || (mapPlace ? UNNAMED_PIN_TITLE : formatLinkTitle(url));
 }
 
 function getPin(input: NewItem, defaults: ItemChanges): Coordinates | null {

@@ -1,3 +1,5 @@
+import * as z from 'zod';
+
 import { answerSchema, newAnswerSchema } from '../answer';
 import { idSchema } from '../fields';
 import { createPageSchema, pageQuerySchema } from '../page';
@@ -38,6 +40,14 @@ export const postEndpoints = {
     summary: 'Delete a post',
     access: 'profile',
     params: idParamsSchema,
+  },
+  resolveAnswerLink: {
+    method: 'GET',
+    path: '/answer-links/:token',
+    summary: 'Find the ask behind an answer link, if one may see it in the app',
+    access: 'account',
+    params: z.object({ token: z.string().regex(/^[\w-]{1,100}$/, 'This is not an answer link.') }),
+    response: z.object({ postId: z.string() }),
   },
   listAnswers: {
     method: 'GET',

@@ -1,5 +1,5 @@
 import type { Coordinates } from '@wayword/contract/coordinates';
-import { formatLinkTitle } from '@wayword/contract/item-creation';
+import { formatLinkTitle, UNNAMED_PIN_TITLE } from '@wayword/contract/item-creation';
 import { textLimits } from '@wayword/contract/limits';
 import { linkSchema } from '@wayword/contract/link';
 import { parseMapLink } from '@wayword/contract/map-link';
@@ -22,8 +22,6 @@ export interface PlaceEntry {
   link?: string;
   pin: Coordinates | null;
 }
-
-const UNNAMED_PIN_TITLE = 'Dropped pin';
 
 /** Makes `entry` valid as an item. A map link supplies a missing name or pin. */
 export function convertEntry(entry: PlaceEntry): ImportedPlace | SkipReason {

@@ -4,7 +4,7 @@ import type { NewPost } from '@wayword/contract/post-input';
 
 import { prepareStatement, type Queryable } from './database';
 import { buildPostColumnsSql, mapPost, postAuthorJoinSql, type PostRow } from './post-row';
-import { buildUserHiddenSql } from './visibility';
+import { buildPostVisibleSql, buildUserHiddenSql } from './visibility';
 
 const selectAskByToken = prepareStatement(`
   SELECT ${buildPostColumnsSql('post.author_id')}
@@ -64,4 +64,12 @@ export async function getLinkAnswerDelay(database: Queryable, askId: string): Pr
 
 export async function recordLinkAnswerTime(transaction: Queryable, askId: string): Promise<void> {
   await transaction.execute(prependLinkAnswerTime, [askId, countLimits.linkAnswersPerHour]);
+}
+
+export function findVisibleAskByToken(database: Queryable, viewerId: string, answerToken: string): Promise<{ postId: string } | undefined> {
+  return database.queryOne(
+    `SELECT post.id AS "postId" FROM asks JOIN posts post ON post.id = asks.post_id
+     WHERE asks.answer_token = $2 AND ${buildPostVisibleSql('post', '$1')}`,
+    [viewerId, answerToken],
+  );
 }

@@ -7,8 +7,12 @@ export const homePaths = {
   signedIn: '/',
 } as const satisfies Record<SessionStatus, string>;
 
-/** Returns the only status in which `routeName` may render. An unlisted route needs a profile. */
-export function getRequiredStatus(routeName: string): SessionStatus {
+/**
+ * Returns the only status in which `routeName` may render, or undefined if it renders in any. An
+ * unlisted route needs a profile.
+ */
+export function getRequiredStatus(routeName: string): SessionStatus | undefined {
+  if (routeName === 'answer-link/[token]') return undefined;
   if (routeName === 'welcome' || routeName === 'code') return 'signedOut';
   return routeName === 'profile-setup' ? 'needsProfile' : 'signedIn';
 }

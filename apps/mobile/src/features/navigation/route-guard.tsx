@@ -17,5 +17,6 @@ export function RouteGuard({ routeName, children }: RouteGuardProps): ReactNode 
   const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
   if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
 
-  return hasBeenFocused && status === getRequiredStatus(routeName) ? children : null;
+  const requiredStatus = getRequiredStatus(routeName) ?? status;
+  return hasBeenFocused && status === requiredStatus ? children : null;
 }

@@ -17,7 +17,7 @@ export function SessionRedirect(): null {
   const params = useGlobalSearchParams();
   const [resumeLink, setResumeLink] = usePreference('resumeLink');
   const previousStatusRef = useRef(status);
-  const requiredStatus = getRequiredStatus(segments.join('/'));
+  const requiredStatus = getRequiredStatus(segments.join('/')) ?? status;
 
   const redirectToHome = useEffectEvent((hasSessionEnded: boolean) => {
     // The screen on which a session ended belongs to that account, so it is never resumed.

@@ -4,7 +4,7 @@ import { DEVICE_PREFIX, getAccountPrefix, openRecords, type RecordStorage } from
 import { defaultPreferences, preferencesChanged, type PreferenceName, type Preferences } from './preferences-slice';
 
 /** These are needed before sign-in. Every other preference belongs to one account. */
-const devicePreferenceNames: PreferenceName[] = ['appearance', 'resumeLink', 'handledShares'];
+const devicePreferenceNames: PreferenceName[] = ['appearance', 'resumeLink'];
 
 function openPreferenceRecords({ adapters, store }: Services, name: PreferenceName): RecordStorage<unknown> | undefined {
   const storage = adapters.keyValueStorage;
@@ -29,5 +29,4 @@ export function setPreference<Name extends PreferenceName>(services: Services, n
 /** Clears the device's preferences that say what its last user did. */
 export function clearPersonalPreferences(services: Services): void {
   setPreference(services, 'resumeLink', null);
-  setPreference(services, 'handledShares', []);
 }

@@ -5,8 +5,6 @@ export type Preferences = {
   recentSearches: string[];
   /** The route to open once the user has signed in. */
   resumeLink: string | null;
-  /** Identifies the incoming shares that were already saved. */
-  handledShares: string[];
 };
 
 export type PreferenceName = keyof Preferences;
@@ -15,7 +13,6 @@ export const defaultPreferences: Preferences = {
   appearance: 'system',
   recentSearches: [],
   resumeLink: null,
-  handledShares: [],
 };
 
 export const preferencesSlice = createSlice({

@@ -1,10 +1,8 @@
 import type { LinkPreview } from '@wayword/contract/link-preview';
 import type { ImportResult } from '@wayword/contract/place-import';
+import type { ExportFormat } from '@wayword/contract/trip-export';
 
-import type { OperationRequest } from '../api/operation-types';
 import type { Services } from '../runtime/services';
-
-export type ExportFormat = OperationRequest<'exportTrip'>['query']['format'];
 
 export function unfurlLink({ callApi }: Services, url: string): Promise<LinkPreview> {
   return callApi('unfurlLink', { body: { url } });

@@ -5,6 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import { answerInApp } from '../../domain/answer/answer-in-app';
 import { listAnswers } from '../../domain/answer/list-answers';
 import { removeAnswer } from '../../domain/answer/remove-answer';
+import { resolveAnswerLink } from '../../domain/answer/resolve-answer-link';
 import type { Context } from '../../domain/context';
 import { listPoints } from '../../domain/points/list-points';
 import { createPost } from '../../domain/post/create-post';
@@ -25,6 +26,8 @@ export function addPostRoutes(app: FastifyInstance, context: Context): void {
   addRoute(app, postEndpoints.deletePost, ({ userId, params }) =>
     deletePost(context, userId, params.id),
   );
+
+  addRoute(app, postEndpoints.resolveAnswerLink, ({ userId, params }) => resolveAnswerLink(context, userId, params.token));
 
   addRoute(app, postEndpoints.listAnswers, ({ userId, params, query }) =>
     listAnswers(context, userId, params.id, query.cursor),

@@ -1,0 +1,1 @@
+export { AnswerLinkScreen as default } from '@/features/answer-link/answer-link-screen';

@@ -1,0 +1,1 @@
+export { SaveLinkScreen as default } from '@/features/save-link/save-link-screen';
