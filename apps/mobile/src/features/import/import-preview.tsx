@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
+import { countLimits } from '@wayword/contract/limits';
 import { excludeSavedPlaces, type ImportedPlace } from '@wayword/contract/place-import';
 import { formatQuantity } from '@wayword/contract/text';
 import type { Trip } from '@wayword/contract/trip';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState, type ReactNode } from 'react';
 
-import { findCapacityError } from '@/components/trip/trip-capacity';
 import { useOpenTrip } from '@/components/trip/use-open-trip';
 import { useRunAction } from '@/components/use-run-action';
 import type { ItemInput } from '@/lib/trips/item-actions';
@@ -34,8 +34,11 @@ export function ImportPreview({ trip, file, onBack }: ImportPreviewProps): React
   const [selection, setSelection] = useState(() => new Set(places));
   const isAllSelected = selection.size === places.length;
   const placeQuantity = formatQuantity(selection.size, 'place');
-  const capacityError = findCapacityError(trip, selection.size);
-  const savedReason = { reason: `Already in ${trip.title}`, count: file.items.length - places.length };
+  const excessCount = trip.items.length + selection.size - countLimits.tripItems;
+  const savedReason = {
+    reason: `Already in ${trip.title}`,
+    count: file.items.length - places.length,
+  };
 
   function togglePlace(place: ImportedPlace): void {
     const nextSelection = new Set(selection);
@@ -62,14 +65,30 @@ export function ImportPreview({ trip, file, onBack }: ImportPreviewProps): React
   );
   const footer = (
     <>
-      {capacityError && <Notice tone="error" message={capacityError} />}
-      <Button label={`Add ${placeQuantity}`} disabled={selection.size === 0 || capacityError !== null} onPress={addPlaces} />
+      {excessCount > 0 && (
+        <Notice
+          tone="error"
+          message={`A trip can hold at most ${formatQuantity(countLimits.tripItems, 'tip')}. Untick ${formatQuantity(excessCount, 'place')}.`}
+        />
+      )}
+      <Button
+        label={`Add ${placeQuantity}`}
+        disabled={selection.size === 0 || excessCount > 0}
+        onPress={addPlaces}
+      />
     </>
   );
 
   return (
     <Screen
-      header={<Header title="Import places" subtitle={file.name} onBack={onBack} actions={places.length > 0 && selectAllButton} />}
+      header={
+        <Header
+          title="Import places"
+          subtitle={file.name}
+          onBack={onBack}
+          actions={places.length > 0 && selectAllButton}
+        />
+      }
       footer={places.length > 0 && footer}
     >
       <FlashList
@@ -77,7 +96,11 @@ export function ImportPreview({ trip, file, onBack }: ImportPreviewProps): React
         extraData={selection}
         contentContainerStyle={styles.list}
         renderItem={({ item: place }) => (
-          <ImportedPlaceRow place={place} isSelected={selection.has(place)} onPress={() => togglePlace(place)} />
+          <ImportedPlaceRow
+            place={place}
+            isSelected={selection.has(place)}
+            onPress={() => togglePlace(place)}
+          />
         )}
         ListHeaderComponent={<SkippedPlaces reasons={[savedReason, ...file.skippedReasons]} />}
         ListEmptyComponent={

@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Download from 'lucide-react-native/icons/download';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 
 import { getTripGroup } from '@/components/trip/trip-schedule';
 import { useToday } from '@/components/trip/use-today';
+import { ExportSheet } from '@/features/export/export-sheet';
 import { useTripToGuide } from '@/features/trip-guide/use-trip-to-guide';
 import { useExitTripAction } from '@/features/trip-members/use-exit-trip-action';
 import { ActionMenu } from '@/ui/action-menu';
@@ -55,7 +57,7 @@ export function TripMenu({ plan, visible, onClose, onSelectDay }: TripMenuProps)
               icon: CalendarDays,
               onPress: () => setOpenSheet('days'),
             },
-
+          { label: 'Export', icon: Download, onPress: () => setOpenSheet('export') },
           hasTravelled && {
             label: 'Turn into a guide',
             icon: BookOpen,
@@ -69,6 +71,11 @@ export function TripMenu({ plan, visible, onClose, onSelectDay }: TripMenuProps)
         title="Go to a day"
         plan={plan}
         onSelect={onSelectDay}
+        onClose={() => setOpenSheet(null)}
+      />
+      <ExportSheet
+        trip={trip}
+        visible={openSheet === 'export'}
         onClose={() => setOpenSheet(null)}
       />
     </>
