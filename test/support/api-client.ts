@@ -73,7 +73,8 @@ export function createApiClient(baseUrl: string, accessToken?: string, fetch = g
     });
     const { status, headers } = response;
     const isJson = headers.get('content-type')?.startsWith('application/json');
-    const reply = { status, headers, body: await (isJson ? response.json() : response.text()) };
+    const text = await response.text();
+    const reply = { status, headers, body: isJson ? JSON.parse(text) : text };
     assertMatchesContract(endpoint, reply);
     return reply;
   }

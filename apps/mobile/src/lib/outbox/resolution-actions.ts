@@ -3,6 +3,7 @@ import { newPostSchema } from '@wayword/contract/post-input';
 import { truncateText } from '@wayword/contract/text';
 
 import { parseInput } from '../api/api-error';
+import { enqueuePhotoUploads } from '../photos/photo-uploads';
 import { listPostPhotos } from '../posts/post-photos';
 import { buildNewPost, toPostFields } from '../posts/post-preview';
 import type { Services } from '../runtime/services';
@@ -29,8 +30,10 @@ function restoreEditedItem(services: Services, op: PendingOp<'editItem'>): void 
 /** Gives a "not synced" change five new attempts. */
 export function retryChange(services: Services, changeId: string): void {
   const op = readOp(services, changeId);
-  if (op?.failure) saveOp(services, { ...op, attempts: 0, failure: undefined });
-  void services.healthCheck.run();
+  if (!op?.failure) return;
+  // The server deletes an upload that no post has used for 30 days.
+  if (isPostSave(op)) enqueuePhotoUploads(services, op.payload.preview);
+  saveOp(services, { ...op, attempts: 0, failure: undefined });
 }
 
 export function discardChange(services: Services, changeId: string): void {

@@ -1,4 +1,4 @@
-import { getPostHeading, type PostDetail } from '@wayword/contract/post';
+import { getPostHeading } from '@wayword/contract/post';
 import { newPostSchema, postChangesSchema, type NewPost, type PostChanges } from '@wayword/contract/post-input';
 
 import { createRefusal, parseInput } from '../api/api-error';
@@ -6,7 +6,7 @@ import { filterFields } from '../outbox/changed-fields';
 import { discardOp, removeOrphanedUploads } from '../outbox/discard-op';
 import { enqueueWrite, readOp, saveOp } from '../outbox/op-storage';
 import { isPostSave, type PendingOp } from '../outbox/pending-op';
-import { openLocalPhotos } from '../photos/local-photos';
+import { enqueuePhotoUploads } from '../photos/photo-uploads';
 import type { Services } from '../runtime/services';
 import { findCachedPost, toPostDetail } from './cached-posts';
 import { listPostPhotos } from './post-photos';
@@ -23,16 +23,6 @@ const UNAPPLIED_CODES = ['invalid_request', 'guide_conflict'];
 function listQueuedSaves({ store }: Services, postId: string): PostSave[] {
   const saves = store.getState().outbox.filter(isPostSave);
   return saves.filter((op) => op.payload.postId === postId);
-}
-
-/** Queues the post's local photos, except those that an earlier queued save of it holds. */
-function enqueuePhotoUploads(services: Services, post: PostDetail): void {
-  const localPhotos = openLocalPhotos(services);
-  const queuedPhotos = listQueuedSaves(services, post.id).flatMap((op) => listPostPhotos(op.payload.preview));
-  for (const { id } of listPostPhotos(post)) {
-    if (!localPhotos.read(id)?.hasFile || queuedPhotos.some((photo) => photo.id === id)) continue;
-    enqueueWrite(services, { kind: 'uploadPhoto', payload: { postId: post.id, photoId: id } });
-  }
 }
 
 /** The post's last queued save, ready to be sent afresh, if the server cannot have applied it. */
@@ -74,7 +64,8 @@ export function editPost(services: Services, postId: string, fields: PostChanges
   const preview = buildEditedPost(services, post, edit);
   const input = parseInput(newPostSchema, toPostFields(preview));
 
-  enqueuePhotoUploads(services, preview);
+  const queuedPreviews = listQueuedSaves(services, postId).map((save) => save.payload.preview);
+  enqueuePhotoUploads(services, preview, queuedPreviews.flatMap(listPostPhotos));
   if (isMergedIntoCreate) {
     saveOp(services, { ...op, payload: { postId, input, preview } });
   } else if (op?.kind === 'editPost') {
