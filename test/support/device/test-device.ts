@@ -6,7 +6,7 @@ import { createProcessLocks } from '@/lib/device/process-locks';
 import { createFaultSwitch, type Fetch } from '../fault-switch';
 import { createDeviceDisk, openDisk } from './device-disk';
 
-/** The in-memory server, or the real one behind `connectToRealServer`. */
+/** The in-memory server, or the real one behind `createRealEnvironment`. */
 export interface Backend {
   url: string;
   fetch: Fetch;

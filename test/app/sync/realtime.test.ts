@@ -1,0 +1,94 @@
+import { expect, test, vi } from 'vitest';
+
+import { addLocalPushGateway } from '../../../dev/mobile/local-push-gateway';
+import { launchSignedInApp, setUpSharedTrip } from '../../support/device/test-app';
+import { addItem } from '../../support/trips';
+
+test('a removed member’s device drops the trip', async () => {
+  const { environment, app, clock, tom, trip } = await setUpSharedTrip();
+  const tomsApp = await launchSignedInApp(environment, tom);
+
+  await app.actions.removeMember(trip.id, tom.id);
+  await clock.advance();
+
+  expect(tomsApp.getTrips()).toEqual([]);
+});
+
+test('an edit from the user’s other device arrives', async () => {
+  const { app, clock, mia, trip } = await setUpSharedTrip();
+
+  await addItem(mia, trip);
+  await clock.advance(3000);
+
+  expect(app.getItems(trip)).toHaveLength(2);
+});
+
+test('after a dropped socket the app refreshes its token, reconnects and refetches', async () => {
+  const { app, server, clock, tom, trip } = await setUpSharedTrip();
+  server.realtime.closeAll();
+  await server.expireAccessTokens([tom]);
+  await addItem(tom, trip);
+
+  await clock.advance(1000);
+
+  expect(app.getItems(trip)).toHaveLength(2);
+});
+
+test('returning from the background refetches what a dead socket missed', async () => {
+  const { app, server, clock, tom, trip } = await setUpSharedTrip();
+  vi.spyOn(server.realtime, 'emit').mockReturnValue();
+  await addItem(tom, trip);
+
+  app.device.setForeground(true);
+  await clock.advance();
+
+  expect(app.getItems(trip)).toHaveLength(2);
+});
+
+test('where sockets are blocked, the app backs off and still learns of changes', async () => {
+  const { app, server, clock, tom, trip } = await setUpSharedTrip();
+  const openSocket = vi.spyOn(server, 'openSocket').mockReturnValue({ send() {}, close() {} });
+  server.realtime.closeAll();
+  await addItem(tom, trip);
+
+  await clock.advance(10 * 60_000);
+
+  expect(openSocket.mock.calls.length).toBeLessThan(20);
+  expect(app.getItems(trip)).toHaveLength(2);
+});
+
+test('a refetch that fails is retried', async () => {
+  const { app, clock, tom, trip } = await setUpSharedTrip();
+  app.faults.inject('getTrip', { type: 'refuse', code: 'unavailable' }, 3);
+
+  await addItem(tom, trip);
+  await clock.advance(10_000);
+
+  expect(app.getItems(trip)).toHaveLength(2);
+});
+
+test('a push gateway that fails to register does not affect the app', async () => {
+  const { app, clock, tom, trip } = await setUpSharedTrip();
+  const reject = vi.fn().mockRejectedValue(new Error('No permission'));
+  await app.restart((adapters) => {
+    adapters.pushGateway = { register: reject, unregister: reject, onMessage: vi.fn() };
+  });
+
+  await addItem(tom, trip);
+  await clock.advance();
+
+  expect(reject).toHaveBeenCalledOnce();
+  expect(app.getItems(trip)).toHaveLength(2);
+});
+
+test('the local push gateway reports another member’s burst of edits once', async () => {
+  const { app, clock, mia, tom, trip } = await setUpSharedTrip();
+  await app.restart((adapters) => Object.assign(adapters, addLocalPushGateway({ ...adapters })));
+  const onMessage = vi.fn();
+  app.services.adapters.pushGateway!.onMessage(onMessage);
+
+  for (const member of [mia, tom, tom]) await addItem(member, trip);
+  await clock.advance();
+
+  expect(onMessage.mock.calls).toEqual([[{ text: 'Someone changed your trip.', path: `/trips/${trip.id}` }]]);
+});
