@@ -8,6 +8,8 @@ import { RootNavigator } from '@/features/navigation/root-navigator';
 import { usePreference } from '@/lib/preferences/use-preference';
 import { UiProvider } from '@/ui/ui-provider';
 
+export { CrashScreen as ErrorBoundary } from '@/features/navigation/crash-screen';
+
 void preventAutoHideAsync();
 // On the web, a provider redirects its sign-in popup to this app, which must notify the opener.
 maybeCompleteAuthSession();

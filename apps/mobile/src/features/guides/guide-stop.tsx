@@ -43,7 +43,7 @@ export function GuideStop({ section, number, isLast, isPreview }: GuideStopProps
         />
         {section.tip && (
           <InertView inert={isPreview}>
-            <CompactTipCard tip={section.tip} />
+            <CompactTipCard tip={section.tip} action={isPreview ? <View /> : undefined} />
           </InertView>
         )}
       </View>
