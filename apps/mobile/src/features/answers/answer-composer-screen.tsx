@@ -1,15 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { textLimits } from '@wayword/contract/limits';
 import type { Post } from '@wayword/contract/post';
 import Send from 'lucide-react-native/icons/send';
-import { useEffect, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
 
 import { OfflineBanner } from '@/components/offline-banner';
+import { PostLoader } from '@/components/post/post-loader';
+import { useFormDraft } from '@/components/use-form-draft';
 import { AskEnvelope } from '@/features/asks/ask-envelope';
-import { AskLoader } from '@/features/asks/ask-loader';
-import { describeError } from '@/lib/api/api-error';
-import { useDraft } from '@/lib/preferences/use-draft';
 import { useActions } from '@/lib/runtime/use-actions';
 import { Button } from '@/ui/button';
 import { FormScreen } from '@/ui/form-screen';
@@ -19,44 +17,34 @@ import { navigateBack } from '@/ui/navigate-back';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 
-import { answerFormSchema, emptyTipValues, type AnswerFormValues } from './answer-form-values';
+import { answerFormSchema, emptyTipValues } from './answer-form-values';
 import { TipFields } from './tip-fields';
 
-const TITLE = 'Your answer';
-
 export function AnswerComposerScreen(): ReactNode {
-  return <AskLoader title={TITLE}>{(ask) => <AnswerForm ask={ask} />}</AskLoader>;
+  return <PostLoader type="ask">{(ask) => <AnswerForm ask={ask} />}</PostLoader>;
 }
 
 function AnswerForm({ ask }: { ask: Post }): ReactNode {
   const actions = useActions();
   const askPath = `/posts/${ask.id}`;
-  const { initialDraft, saveDraft, clearDraft } = useDraft<AnswerFormValues>(`answer:${ask.id}`);
-  const { control, handleSubmit, subscribe, setError, formState } = useForm({
-    resolver: zodResolver(answerFormSchema),
-    defaultValues: initialDraft ?? { body: '', tips: [emptyTipValues] },
-  });
+  const {
+    form: { control },
+    submitDraft,
+  } = useFormDraft(`answer:${ask.id}`, answerFormSchema, { body: '', tips: [emptyTipValues] });
+  const formState = useFormState({ control });
 
-  useEffect(
-    () => subscribe({ formState: { values: true }, callback: ({ values }) => saveDraft(values) }),
-    [subscribe, saveDraft],
-  );
-
-  const sendAnswer = handleSubmit((answer) => {
-    try {
+  function sendAnswer(): Promise<void> {
+    return submitDraft((answer) => {
       actions.createAnswer(ask.id, answer);
-      clearDraft();
       playLightHaptic();
       navigateBack(askPath);
-    } catch (error) {
-      setError('root', { message: describeError(error) });
-    }
-  });
+    });
+  }
 
   const submitError = formState.errors.root?.message;
   return (
     <FormScreen
-      title={TITLE}
+      title="Your answer"
       fallbackHref={askPath}
       banner={<OfflineBanner />}
       footer={
@@ -68,7 +56,7 @@ function AnswerForm({ ask }: { ask: Post }): ReactNode {
             icon={Send}
             disabled={ask.closed}
             loading={formState.isSubmitting || formState.isSubmitSuccessful}
-            onPress={() => sendAnswer()}
+            onPress={sendAnswer}
           />
         </>
       }

@@ -3,7 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { SyncMark } from '@/components/sync-mark';
+import { FailedChangeList } from '@/features/pending-changes/failed-change-list';
 import { Avatar } from '@/ui/avatar';
 import { Card } from '@/ui/card';
 import { IconButton } from '@/ui/icon-button';
@@ -52,7 +52,7 @@ export function AnswerCard({ answer, renderSaveButton, onOpenMenu }: AnswerCardP
           <TipText tip={tip} />
         </View>
       ))}
-      <SyncMark subjectId={answer.id} />
+      <FailedChangeList subjectId={answer.id} />
     </Card>
   );
 }

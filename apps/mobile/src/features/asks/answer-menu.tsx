@@ -6,8 +6,7 @@ import User from 'lucide-react-native/icons/user';
 import { useState, type ReactNode } from 'react';
 
 import { ReportSheet, type ReportSubject } from '@/components/report-sheet';
-import { describeError } from '@/lib/api/api-error';
-import { useActions } from '@/lib/runtime/use-actions';
+import { useRunAction } from '@/components/use-run-action';
 import { useMe } from '@/lib/session/session-hooks';
 import { ActionMenu, type MenuAction } from '@/ui/action-menu';
 import { useConfirm } from '@/ui/confirm';
@@ -21,7 +20,7 @@ type AnswerMenuProps = {
 };
 
 export function AnswerMenu({ answer, isAsker, onClose }: AnswerMenuProps): ReactNode {
-  const actions = useActions();
+  const runAction = useRunAction();
   const me = useMe();
   const requestConfirmation = useConfirm();
   const showToast = useToast();
@@ -37,12 +36,10 @@ export function AnswerMenu({ answer, isAsker, onClose }: AnswerMenuProps): React
       destructive: true,
     });
     if (!isConfirmed) return;
-    try {
+    await runAction(async (actions) => {
       await actions.removeAnswer(target.askId, target.id);
       showToast('Answer removed');
-    } catch (error) {
-      showToast(describeError(error));
-    }
+    });
   }
 
   function listActions(target: Answer): (MenuAction | false)[] {

@@ -1,13 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
 import Send from 'lucide-react-native/icons/send';
-import { useEffect, type ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 
 import { FollowedTipsRail } from '@/components/followed-tips-rail';
-import { describeError } from '@/lib/api/api-error';
+import { useFormDraft } from '@/components/use-form-draft';
 import { useIsOnline } from '@/lib/connectivity/use-is-online';
-import { useDraft } from '@/lib/preferences/use-draft';
 import { useActions } from '@/lib/runtime/use-actions';
 import { useTrips } from '@/lib/trips/trip-hooks';
 import { Button } from '@/ui/button';
@@ -16,7 +14,7 @@ import { HeaderButton } from '@/ui/header-button';
 import { Notice } from '@/ui/notice';
 
 import { AskFields } from './ask-fields';
-import { askFormSchema, createAskFormValues, type AskFormValues } from './ask-form-values';
+import { askFormSchema, createAskFormValues } from './ask-form-values';
 
 export function AskComposerScreen(): ReactNode {
   const { tripId, city, country } = useLocalSearchParams<{
@@ -28,41 +26,29 @@ export function AskComposerScreen(): ReactNode {
   const initialValues = createAskFormValues(trip ?? { destination: city, country });
   const actions = useActions();
   const isOnline = useIsOnline();
-  const { initialDraft, saveDraft, clearDraft } = useDraft<AskFormValues>(
-    `ask:${tripId || city || 'new'}`,
-  );
-  const { control, handleSubmit, subscribe, reset, setError, formState } = useForm({
-    resolver: zodResolver(askFormSchema),
-    defaultValues: initialDraft ?? initialValues,
-  });
+  const draftKey = `ask:${tripId || city || 'new'}`;
+  const {
+    form: { control },
+    isRestored,
+    discardDraft,
+    submitDraft,
+  } = useFormDraft(draftKey, askFormSchema, initialValues);
+  const formState = useFormState({ control });
   const place = useWatch({ control, name: 'place' });
 
-  useEffect(
-    () => subscribe({ formState: { values: true }, callback: ({ values }) => saveDraft(values) }),
-    [subscribe, saveDraft],
-  );
-
-  function discardDraft(): void {
-    reset(initialValues);
-    clearDraft();
-  }
-
-  const submitAsk = handleSubmit((ask) => {
-    try {
+  function submitAsk(): Promise<void> {
+    return submitDraft((ask) => {
       const id = actions.createPost(ask);
-      clearDraft();
       router.replace({ pathname: '/posts/[id]', params: { id, share: 'true' } });
-    } catch (error) {
-      setError('root', { message: describeError(error) });
-    }
-  });
+    });
+  }
 
   const submitError = formState.errors.root?.message;
   return (
     <FormScreen
       title="Ask for tips"
       actions={
-        initialDraft && <HeaderButton label="Start over" variant="text" onPress={discardDraft} />
+        isRestored && <HeaderButton label="Start over" variant="text" onPress={discardDraft} />
       }
       footer={
         <>
@@ -72,7 +58,7 @@ export function AskComposerScreen(): ReactNode {
             label={isOnline ? 'Ask and share the link' : 'Ask when I’m back online'}
             icon={Send}
             loading={formState.isSubmitting || formState.isSubmitSuccessful}
-            onPress={() => submitAsk()}
+            onPress={submitAsk}
           />
         </>
       }

@@ -5,7 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { SyncMark } from '@/components/sync-mark';
+import { FailedChangeList } from '@/features/pending-changes/failed-change-list';
 import { AirmailStripe } from '@/ui/airmail-stripe';
 import { Card } from '@/ui/card';
 import { Tag } from '@/ui/tag';
@@ -39,7 +39,7 @@ export function AskEnvelope({ ask }: { ask: Post }): ReactNode {
             )}
           </View>
         )}
-        <SyncMark subjectId={ask.id} />
+        <FailedChangeList subjectId={ask.id} />
       </View>
     </Card>
   );

@@ -1,11 +1,11 @@
 import { textLimits } from '@wayword/contract/limits';
 import type { ReactNode } from 'react';
-import { Controller, useFormState, type Control } from 'react-hook-form';
+import { Controller, type Control } from 'react-hook-form';
 
 import { BudgetChips } from '@/components/budget-chips';
 import { CategoryChips } from '@/components/category-chips';
 import { DateRangeField } from '@/components/date-range-field';
-import { PlaceField } from '@/components/place-field';
+import { FormPlaceField } from '@/components/form-place-field';
 import { FormTextField } from '@/ui/form-text-field';
 import { SwitchRow } from '@/ui/switch-row';
 
@@ -17,22 +17,9 @@ type AskFieldsProps = {
 };
 
 export function AskFields({ control, autoFocusQuestion }: AskFieldsProps): ReactNode {
-  const { errors } = useFormState({ control });
   return (
     <>
-      <Controller
-        control={control}
-        name="place"
-        render={({ field }) => (
-          <PlaceField
-            label="Destination"
-            value={field.value}
-            onChange={field.onChange}
-            error={errors.place?.city?.message}
-            countryError={errors.place?.country?.message}
-          />
-        )}
-      />
+      <FormPlaceField control={control} name="place" label="Destination" />
       <FormTextField
         control={control}
         name="body"

@@ -7,28 +7,26 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
-import { describeError } from '@/lib/api/api-error';
-import { useActions } from '@/lib/runtime/use-actions';
+import { useDeletePost } from '@/components/post/use-delete-post';
+import { useRunAction } from '@/components/use-run-action';
 import { ActionMenu } from '@/ui/action-menu';
 import { useConfirm } from '@/ui/confirm';
-import { navigateBack } from '@/ui/navigate-back';
 import { useToast } from '@/ui/toast';
 
 type OwnAskMenuProps = { ask: Post; hasAnswers: boolean; visible: boolean; onClose: () => void };
 
 export function OwnAskMenu({ ask, hasAnswers, ...menuProps }: OwnAskMenuProps): ReactNode {
-  const actions = useActions();
+  const runAction = useRunAction();
+  const deleteAsk = useDeletePost(ask);
   const requestConfirmation = useConfirm();
   const showToast = useToast();
   const isPublic = ask.visibility === 'public';
 
   function editAsk(changes: PostChanges, confirmation: string): void {
-    try {
+    void runAction((actions) => {
       actions.editPost(ask.id, changes);
       showToast(confirmation);
-    } catch (error) {
-      showToast(describeError(error));
-    }
+    });
   }
 
   async function hideAsk(): Promise<void> {
@@ -40,24 +38,6 @@ export function OwnAskMenu({ ask, hasAnswers, ...menuProps }: OwnAskMenuProps): 
         confirmLabel: 'Take it off',
       }));
     if (isConfirmed) editAsk({ visibility: 'private' }, 'Only people with your link see it now.');
-  }
-
-  async function deleteAsk(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this ask?',
-      message:
-        'Its link and answers go with it. Places you saved stay in your trips, without people’s words.',
-      confirmLabel: 'Delete',
-      destructive: true,
-    });
-    if (!isConfirmed) return;
-    try {
-      actions.deletePost(ask.id);
-      navigateBack('/profile');
-      showToast('Ask deleted');
-    } catch (error) {
-      showToast(describeError(error));
-    }
   }
 
   return (

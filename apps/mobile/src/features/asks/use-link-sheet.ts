@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 
 import { formatSharedLink } from '@/components/use-share-link';
 import { openShareSheet } from '@/lib/device/share-sheet';
+import { useSyncStatus } from '@/lib/outbox/outbox-hooks';
 
 import { formatAskMessage } from './ask-text';
 
@@ -20,6 +21,10 @@ export function useLinkSheet(ask: Post, isAuthor: boolean): LinkSheetState {
   );
   const { answerUrl } = ask;
   const message = formatAskMessage(ask);
+
+  // No link will arrive for a refused ask, and the sheet would hide the reason.
+  const hasSyncFailed = useSyncStatus(ask.id) === 'failed';
+  if (hasSyncFailed && status === 'sharing') setStatus('closed');
 
   useEffect(() => {
     if (status === 'sharing' && answerUrl)

@@ -5,8 +5,8 @@ import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 
+import { PostLoader } from '@/components/post/post-loader';
 import { useShareLink } from '@/components/use-share-link';
-import { AskLoader } from '@/features/asks/ask-loader';
 import { formatAskMessage } from '@/features/asks/ask-text';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -21,12 +21,10 @@ import type { Recipient } from './deliveries';
 import { SendSheet } from './send-sheet';
 import { useContacts } from './use-contacts';
 
-const TITLE = 'Ask anyone';
-
 /** Only the author of a synced ask has its link, so anyone else is sent to the ask. */
 export function ContactsScreen(): ReactNode {
   return (
-    <AskLoader title={TITLE}>
+    <PostLoader type="ask">
       {(ask) =>
         ask.answerUrl ? (
           <ContactPicker ask={ask} url={ask.answerUrl} />
@@ -34,7 +32,7 @@ export function ContactsScreen(): ReactNode {
           <Redirect href={`/posts/${ask.id}`} />
         )
       }
-    </AskLoader>
+    </PostLoader>
   );
 }
 
@@ -87,7 +85,7 @@ function ContactPicker({ ask, url }: { ask: Post; url: string }): ReactNode {
       padded={status === 'loading'}
       header={
         <Header
-          title={TITLE}
+          title="Ask anyone"
           subtitle="Your contacts never leave this device"
           fallbackHref={askPath}
         />

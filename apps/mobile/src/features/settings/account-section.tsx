@@ -4,13 +4,11 @@ import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 
-import { describeError } from '@/lib/api/api-error';
+import { useRunAction } from '@/components/use-run-action';
 import { usePendingChanges } from '@/lib/outbox/outbox-hooks';
-import { useActions } from '@/lib/runtime/use-actions';
 import { useMe } from '@/lib/session/session-hooks';
 import { useConfirm } from '@/ui/confirm';
 import { ListRow } from '@/ui/list-row';
-import { useToast } from '@/ui/toast';
 
 import { SettingsSection } from './settings-section';
 
@@ -23,16 +21,15 @@ function describeSignOut(pendingCount: number): string {
 }
 
 export function AccountSection(): ReactNode {
-  const actions = useActions();
+  const runAction = useRunAction();
   const me = useMe();
   const requestConfirmation = useConfirm();
-  const showToast = useToast();
   const pendingCount = usePendingChanges().length;
   const [isSigningOut, setIsSigningOut] = useState(false);
 
-  async function confirmSignOut(title: string, signOut: () => Promise<void>): Promise<void> {
+  async function confirmSignOut({ isEverywhere }: { isEverywhere: boolean }): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title,
+      title: isEverywhere ? 'Sign out everywhere?' : 'Sign out?',
       message: describeSignOut(pendingCount),
       confirmLabel: pendingCount > 0 ? 'Sign out anyway' : 'Sign out',
       cancelLabel: 'Stay signed in',
@@ -40,12 +37,8 @@ export function AccountSection(): ReactNode {
     });
     if (!isConfirmed) return;
     setIsSigningOut(true);
-    try {
-      await signOut();
-    } catch (error) {
-      setIsSigningOut(false);
-      showToast(describeError(error));
-    }
+    await runAction((actions) => (isEverywhere ? actions.signOutEverywhere() : actions.signOut()));
+    setIsSigningOut(false);
   }
 
   return (
@@ -55,14 +48,14 @@ export function AccountSection(): ReactNode {
         subtitle={me.email}
         icon={LogOut}
         disabled={isSigningOut}
-        onPress={() => confirmSignOut('Sign out?', actions.signOut)}
+        onPress={() => confirmSignOut({ isEverywhere: false })}
       />
       <ListRow
         title="Sign out everywhere"
         subtitle="On this and every other device"
         icon={MonitorSmartphone}
         disabled={isSigningOut}
-        onPress={() => confirmSignOut('Sign out everywhere?', actions.signOutEverywhere)}
+        onPress={() => confirmSignOut({ isEverywhere: true })}
       />
       <ListRow
         title="Delete account"

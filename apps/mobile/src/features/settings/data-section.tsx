@@ -4,32 +4,26 @@ import Download from 'lucide-react-native/icons/download';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactNode } from 'react';
 
-import { describeError } from '@/lib/api/api-error';
+import { useRunAction } from '@/components/use-run-action';
 import { saveTextFile } from '@/lib/device/save-file';
 import { usePendingChanges } from '@/lib/outbox/outbox-hooks';
-import { useActions } from '@/lib/runtime/use-actions';
 import { ListRow } from '@/ui/list-row';
 import { Spinner } from '@/ui/spinner';
-import { useToast } from '@/ui/toast';
 
 import { SettingsSection } from './settings-section';
 
 export function DataSection(): ReactNode {
-  const actions = useActions();
-  const showToast = useToast();
+  const runAction = useRunAction();
   const pendingCount = usePendingChanges().length;
   const [isExporting, setIsExporting] = useState(false);
 
   async function downloadData(): Promise<void> {
     setIsExporting(true);
-    try {
+    await runAction(async (actions) => {
       const text = await actions.exportAccount();
       await saveTextFile({ fileName: 'wayword-data.json', mimeType: 'application/json', text });
-    } catch (error) {
-      showToast(describeError(error));
-    } finally {
-      setIsExporting(false);
-    }
+    });
+    setIsExporting(false);
   }
 
   return (

@@ -1,15 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { describeError } from '@/lib/api/api-error';
+import { useRunAction } from '@/components/use-run-action';
 import { usePreference } from '@/lib/preferences/use-preference';
-import { useActions } from '@/lib/runtime/use-actions';
 import { useMe } from '@/lib/session/session-hooks';
 import { SegmentedTabs, type TabOption } from '@/ui/segmented-tabs';
 import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
 import type { AppearanceSetting } from '@/ui/theme/theme';
-import { useToast } from '@/ui/toast';
 
 import { useStyles } from './preferences-section.styles';
 import { SettingsSection } from './settings-section';
@@ -22,22 +20,16 @@ const appearanceOptions: TabOption<AppearanceSetting>[] = [
 
 export function PreferencesSection(): ReactNode {
   const styles = useStyles();
-  const actions = useActions();
+  const runAction = useRunAction();
   const me = useMe();
-  const showToast = useToast();
   const [appearance, setAppearance] = usePreference('appearance');
   const [pendingEmailOnAnswers, setPendingEmailOnAnswers] = useState<boolean | null>(null);
 
   async function saveEmailOnAnswers(emailOnAnswers: boolean): Promise<void> {
     if (pendingEmailOnAnswers !== null) return;
     setPendingEmailOnAnswers(emailOnAnswers);
-    try {
-      await actions.updateProfile({ emailOnAnswers });
-    } catch (error) {
-      showToast(describeError(error));
-    } finally {
-      setPendingEmailOnAnswers(null);
-    }
+    await runAction((actions) => actions.updateProfile({ emailOnAnswers }));
+    setPendingEmailOnAnswers(null);
   }
 
   return (
