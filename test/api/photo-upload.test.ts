@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { mkdtemp, readdir } from 'node:fs/promises';
+import { request as createRequest } from 'node:http';
+import { join } from 'node:path';
 
 import { byteLimits } from '@wayword/contract/limits';
 import sharp from 'sharp';
-import { beforeAll, expect, test } from 'vitest';
+import { afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { buildPhotoForm, createImage, uploadPhoto } from '../support/photos';
 import { setUpTestServer } from '../support/test-server';
@@ -111,3 +114,38 @@ test.each([`${'0'.repeat(32)}.jpg`, '..%2Fphoto.jpg', '%00'])(
     expect((await fetch(`${server.url}/media/${name}`)).status).toBe(404);
   },
 );
+
+describe('the temporary copy of an upload', () => {
+  let directory;
+
+  beforeEach(async () => {
+    directory = await mkdtemp(join(server.services.mediaDirectory, 'temporary-'));
+    vi.stubEnv('TMPDIR', directory);
+  });
+  afterEach(() => vi.unstubAllEnvs());
+
+  function waitForFileCount(fileCount) {
+    return expect.poll(() => readdir(directory), { timeout: 15_000 }).toHaveLength(fileCount);
+  }
+
+  test('is deleted whether the photo is accepted or refused', async () => {
+    await uploadPhoto(owner);
+    await sendUpload(Buffer.from('not a picture'));
+    expect(await readdir(directory)).toEqual([]);
+  });
+
+  test('is deleted when the connection drops halfway', async () => {
+    const form = new Response(buildPhotoForm(await createPaddedJpeg(1_000_000)));
+    const request = createRequest(`${server.url}/photos`, {
+      method: 'POST',
+      headers: {
+        ...Object.fromEntries(form.headers),
+        authorization: `Bearer ${owner.accessToken}`,
+      },
+    });
+    request.on('error', () => {}).write(Buffer.from(await form.arrayBuffer(), 0, 500_000));
+    await waitForFileCount(1);
+    request.destroy();
+    await waitForFileCount(0);
+  });
+});

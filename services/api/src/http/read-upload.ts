@@ -1,38 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { open, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
 import type { FastifyRequest } from 'fastify';
 
 import { createFieldError } from '../domain/domain-error';
+import { throwStorageUnavailable } from '../media/media-store';
+import { ServiceUnavailableError } from '../service-unavailable-error';
 import { formatMegabytes } from './error-handler';
 
 const partLimits = { files: 1, fields: 10, fieldSize: 1024 };
 
-export interface Upload {
-  bytes: Buffer;
+interface Upload {
   filename: string;
   /** The text parts, before or after the file. They are not validated. */
   fields: Record<string, unknown>;
 }
 
-/** Reads a multipart body with one `file` part of at most `maxBytes`. */
-export async function readUpload(request: FastifyRequest, maxBytes: number): Promise<Upload> {
+/** Reads a multipart body with one `file` part of at most `maxBytes`, which goes to `writeChunk`. */
+async function receiveUpload(
+  request: FastifyRequest,
+  maxBytes: number,
+  writeChunk: (chunk: Buffer) => unknown,
+): Promise<Upload> {
   if (!request.isMultipart()) {
     const message = 'Send the file as multipart/form-data.';
     throw createFieldError('file', message, 'unsupported_media_type');
   }
 
   const fields: Upload['fields'] = {};
-  let file: Omit<Upload, 'fields'> | undefined;
+  let file: Pick<Upload, 'filename'> | undefined;
   let isTruncated = false;
   try {
     for await (const part of request.parts({ limits: { ...partLimits, fileSize: maxBytes } })) {
       if (part.type === 'field') {
         fields[part.fieldname] = part.value;
       } else {
-        file = { bytes: await part.toBuffer(), filename: part.filename };
+        for await (const chunk of part.file) await writeChunk(chunk);
+        file = { filename: part.filename };
         isTruncated = part.file.truncated;
       }
     }
   } catch (error) {
-    isTruncated = error instanceof request.server.multipartErrors.RequestFileTooLargeError;
+    if (error instanceof ServiceUnavailableError) throw error;
+    isTruncated ||= error instanceof request.server.multipartErrors.RequestFileTooLargeError;
     if (!isTruncated) throw createFieldError('file', 'The upload must be one complete file.');
   }
 
@@ -42,4 +54,33 @@ export async function readUpload(request: FastifyRequest, maxBytes: number): Pro
   }
   if (!file) throw createFieldError('file', 'Choose a file.');
   return { ...file, fields };
+}
+
+/** Reads the uploaded file into memory. */
+export async function readUpload(
+  request: FastifyRequest,
+  maxBytes: number,
+): Promise<Upload & { bytes: Buffer }> {
+  const chunks: Buffer[] = [];
+  const upload = await receiveUpload(request, maxBytes, (chunk) => chunks.push(chunk));
+  return { ...upload, bytes: Buffer.concat(chunks) };
+}
+
+/** Keeps the uploaded file on disk until `work` settles, so that waiting uploads hold no memory. */
+export async function withUploadOnDisk<Result>(
+  request: FastifyRequest,
+  maxBytes: number,
+  work: (upload: Upload & { path: string }) => Promise<Result>,
+): Promise<Result> {
+  const path = join(tmpdir(), `wayword-upload-${randomUUID()}`);
+  const file = await open(path, 'ax', 0o600).catch(throwStorageUnavailable);
+  try {
+    const upload = await receiveUpload(request, maxBytes, (chunk) =>
+      file.appendFile(chunk).catch(throwStorageUnavailable),
+    );
+    return await work({ ...upload, path });
+  } finally {
+    await file.close();
+    await rm(path, { force: true });
+  }
 }

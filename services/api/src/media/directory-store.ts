@@ -1,12 +1,7 @@
 import { access, constants, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
-import { ServiceUnavailableError } from '../service-unavailable-error';
-import type { MediaStore } from './media-store';
-
-function throwUnavailable(cause: unknown): never {
-  throw new ServiceUnavailableError('storage', cause);
-}
+import { throwStorageUnavailable, type MediaStore } from './media-store';
 
 /** Stores objects under `directory`, in subdirectories named by their first two characters. */
 export function createDirectoryStore(directory: string): MediaStore {
@@ -17,17 +12,17 @@ export function createDirectoryStore(directory: string): MediaStore {
   return {
     async putObject(name, bytes) {
       const path = buildPath(name);
-      await mkdir(dirname(path), { recursive: true }).catch(throwUnavailable);
-      await writeFile(path, bytes, { flush: true }).catch(throwUnavailable);
+      await mkdir(dirname(path), { recursive: true }).catch(throwStorageUnavailable);
+      await writeFile(path, bytes, { flush: true }).catch(throwStorageUnavailable);
     },
     getObject: (name) =>
       readFile(buildPath(name)).catch((error: NodeJS.ErrnoException) =>
-        error.code === 'ENOENT' ? undefined : throwUnavailable(error),
+        error.code === 'ENOENT' ? undefined : throwStorageUnavailable(error),
       ),
-    deleteObject: (name) => rm(buildPath(name), { force: true }).catch(throwUnavailable),
+    deleteObject: (name) => rm(buildPath(name), { force: true }).catch(throwStorageUnavailable),
     async checkAvailability() {
-      await mkdir(directory, { recursive: true }).catch(throwUnavailable);
-      await access(directory, constants.W_OK).catch(throwUnavailable);
+      await mkdir(directory, { recursive: true }).catch(throwStorageUnavailable);
+      await access(directory, constants.W_OK).catch(throwStorageUnavailable);
     },
   };
 }

@@ -1,3 +1,5 @@
+import { ServiceUnavailableError } from '../service-unavailable-error';
+
 /** Flat storage for JPEG objects. Every method throws `ServiceUnavailableError` on failure. */
 export interface MediaStore {
   /** Resolves once the object is durable. */
@@ -7,4 +9,8 @@ export interface MediaStore {
   /** Also succeeds if there is no such object. */
   deleteObject(name: string): Promise<void>;
   checkAvailability(): Promise<void>;
+}
+
+export function throwStorageUnavailable(cause: unknown): never {
+  throw new ServiceUnavailableError('storage', cause);
 }

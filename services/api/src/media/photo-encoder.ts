@@ -18,6 +18,12 @@ const limitLargeImages = pLimit(1);
 // No image is processed twice, so libvips' operation cache would only hold memory.
 sharp.cache(false);
 
+// The SVG file loader could read neighbouring files. Our own drawings are loaded from buffers.
+sharp.block({ operation: ['VipsForeignLoadSvgFile'] });
+
+/** An image's bytes, or the path of a file that holds them. */
+export type PhotoSource = Buffer | string;
+
 export type PhotoRejection = 'unsupportedFormat' | 'tooManyPixels' | 'corrupt' | 'queueFull';
 
 export interface EncodedPhoto {
@@ -26,10 +32,10 @@ export interface EncodedPhoto {
   height: number;
 }
 
-/** Reads the header only. Resolves to undefined if `bytes` is not an image. */
-async function readMetadata(bytes: Buffer): Promise<Metadata | undefined> {
+/** Reads the header only. Resolves to undefined if `source` is not an image. */
+async function readMetadata(source: PhotoSource): Promise<Metadata | undefined> {
   try {
-    return await sharp(bytes, { limitInputPixels: false }).metadata();
+    return await sharp(source, { limitInputPixels: false }).metadata();
   } catch {
     return undefined;
   }
@@ -44,9 +50,9 @@ function buildResizeOptions(longEdgePixels: number): ResizeOptions {
   return { width: longEdgePixels, height: longEdgePixels, fit: 'inside', withoutEnlargement: true };
 }
 
-async function encodeCopies(bytes: Buffer): Promise<EncodedPhoto> {
+async function encodeCopies(source: PhotoSource): Promise<EncodedPhoto> {
   // Some phone cameras write JPEGs that decode with warnings, which the default level refuses.
-  const { data: full, info } = await sharp(bytes, { autoOrient: true, failOn: 'error' })
+  const { data: full, info } = await sharp(source, { autoOrient: true, failOn: 'error' })
     .resize(buildResizeOptions(photoLimits.longEdgePixels))
     .flatten({ background: lightColors.card })
     .jpeg({ quality: 82 })
@@ -58,11 +64,11 @@ async function encodeCopies(bytes: Buffer): Promise<EncodedPhoto> {
   return { copies: { full, card }, width: info.width, height: info.height };
 }
 
-/** Converts `bytes` to upright sRGB JPEGs that carry no metadata. */
+/** Converts `source` to upright sRGB JPEGs that carry no metadata. */
 export async function encodePhoto(
-  bytes: Buffer,
+  source: PhotoSource,
 ): Promise<EncodedPhoto | { rejection: PhotoRejection }> {
-  const metadata = await readMetadata(bytes);
+  const metadata = await readMetadata(source);
   if (!metadata || !isSupportedFormat(metadata)) return { rejection: 'unsupportedFormat' };
   const pixelCount = metadata.width * metadata.height;
   if (pixelCount > photoLimits.inputPixels) return { rejection: 'tooManyPixels' };
@@ -70,7 +76,7 @@ export async function encodePhoto(
     return { rejection: 'queueFull' };
   }
 
-  const queueEncoding = () => limitEncoders(encodeCopies, bytes);
+  const queueEncoding = () => limitEncoders(encodeCopies, source);
   try {
     return await (pixelCount > LARGE_IMAGE_PIXELS
       ? limitLargeImages(queueEncoding)

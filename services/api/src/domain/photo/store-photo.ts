@@ -4,7 +4,12 @@ import type { ErrorCode } from '@wayword/contract/error';
 import { photoLimits } from '@wayword/contract/limits';
 import type { Photo } from '@wayword/contract/photo';
 
-import { encodePhoto, type EncodedPhoto, type PhotoRejection } from '../../media/photo-encoder';
+import {
+  encodePhoto,
+  type EncodedPhoto,
+  type PhotoRejection,
+  type PhotoSource,
+} from '../../media/photo-encoder';
 import { buildObjectName, mapPhoto, photoSizes } from '../../media/photo-url';
 import { clearMediaDeletions, scheduleMediaDeletion } from '../../postgres/media-deletions';
 import { findPhoto, insertPhoto, type OwnedPhoto } from '../../postgres/photos';
@@ -40,8 +45,8 @@ const refusals: Record<PhotoRejection, { code: ErrorCode; message: string }> = {
   },
 };
 
-async function encodeOrRefuse(bytes: Buffer): Promise<EncodedPhoto> {
-  const result = await encodePhoto(bytes);
+async function encodeOrRefuse(source: PhotoSource): Promise<EncodedPhoto> {
+  const result = await encodePhoto(source);
   if (!('rejection' in result)) return result;
   const { code, message } = refusals[result.rejection];
   throw createFieldError('file', message, code);
@@ -51,10 +56,10 @@ async function encodeOrRefuse(bytes: Buffer): Promise<EncodedPhoto> {
 async function createPhoto(
   { database, mediaStore }: Context,
   ownerId: string,
-  bytes: Buffer,
+  source: PhotoSource,
   id: string,
 ): Promise<OwnedPhoto | undefined> {
-  const { copies, width, height } = await encodeOrRefuse(bytes);
+  const { copies, width, height } = await encodeOrRefuse(source);
   const storageKey = randomBytes(16).toString('hex');
   const photo = { id, ownerId, storageKey, width, height };
 
@@ -70,17 +75,17 @@ async function createPhoto(
 }
 
 /**
- * Re-encodes `bytes` and stores them under a random key. A photo's row never exists without its
+ * Re-encodes `source` and stores it under a random key. A photo's row never exists without its
  * bytes, and bytes without a row are always scheduled for deletion. Repeating `id` stores nothing.
  */
 export async function storePhoto(
   context: Context,
   ownerId: string,
-  bytes: Buffer,
+  source: PhotoSource,
   id: string = randomUUID(),
 ): Promise<Photo> {
   const photo =
-    (await findPhoto(context.database, id)) ?? (await createPhoto(context, ownerId, bytes, id));
+    (await findPhoto(context.database, id)) ?? (await createPhoto(context, ownerId, source, id));
   if (photo?.ownerId !== ownerId) throw createIdConflictError();
   return mapPhoto(context.settings.publicUrl, photo);
 }

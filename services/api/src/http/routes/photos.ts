@@ -10,7 +10,7 @@ import { PHOTO_UPLOAD_LIMIT, storePhoto } from '../../domain/photo/store-photo';
 import { consumeRateLimit } from '../../domain/rate-limit';
 import { isObjectName } from '../../media/photo-url';
 import { addRoute } from '../add-route';
-import { readUpload } from '../read-upload';
+import { withUploadOnDisk } from '../read-upload';
 
 const uploadFieldsSchema = z.object({ id: idSchema.optional() });
 
@@ -25,8 +25,9 @@ const mediaHeaders = {
 export function addPhotoRoutes(app: FastifyInstance, context: Context): void {
   addRoute(app, postEndpoints.uploadPhoto, async ({ userId, request }) => {
     await consumeRateLimit(context.database, PHOTO_UPLOAD_LIMIT, userId);
-    const { bytes, fields } = await readUpload(request, byteLimits.photo);
-    return storePhoto(context, userId, bytes, uploadFieldsSchema.parse(fields).id);
+    return withUploadOnDisk(request, byteLimits.photo, ({ path, fields }) =>
+      storePhoto(context, userId, path, uploadFieldsSchema.parse(fields).id),
+    );
   });
 
   // The random key is the credential: only those who may see a photo are given its URL.
