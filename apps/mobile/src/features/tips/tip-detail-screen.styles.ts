@@ -7,5 +7,6 @@ export const useStyles = createStyles(() => ({
   headings: { gap: spacing.xxs },
   note: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
   postmark: { alignSelf: 'flex-end' },
+  locationRow: { paddingHorizontal: spacing.md },
   map: { height: sizes.mapPreview, borderRadius: 0, borderWidth: 0 },
 }));

@@ -33,12 +33,14 @@ export function TipLocation({ tip }: { tip: Post }): ReactNode {
         title={name}
         subtitle="Open in maps"
         chevron
+        style={styles.locationRow}
         onPress={() => openInMaps({ name: coordinates ? name : `${name}, ${place}`, coordinates })}
       />
       <ListRow
         icon={Compass}
         title={`More in ${tip.city}`}
         chevron
+        style={styles.locationRow}
         onPress={() => router.dismissTo({ pathname: '/search', params: { place } })}
       />
     </Card>

@@ -13,9 +13,9 @@ import { Text } from '@/ui/text';
 
 import type { MapCanvasProps } from '../map-canvas-props';
 import { unwrapLongitude } from '../map-region';
+import { LeafletBaseLayer } from './leaflet-base-layer';
 import { containerStyle, useStyles } from './leaflet-map.styles';
 import { LeafletMarkers } from './leaflet-markers';
-import { useBaseLayer } from './use-base-layer';
 
 const MAX_ZOOM = 18;
 /** The outlines show nothing around a single pin any closer than this. */
@@ -24,7 +24,7 @@ const SINGLE_PIN_OUTLINE_ZOOM = 4;
 function mountMap(container: HTMLElement, interactive: boolean): Map {
   const map = createMap(container, {
     center: [0, 0],
-    zoom: 1,
+    zoom: MAX_ZOOM,
     maxZoom: MAX_ZOOM,
     zoomSnap: 0.25,
     // An animation that is still running when the map is removed throws.
@@ -85,8 +85,6 @@ export function LeafletMap({
     );
   }, [map, lat, lng, latSpan, lngSpan, maxInitialZoom]);
 
-  useBaseLayer(map, tileUrl);
-
   useEffect(() => {
     if (!map || !onPressMap) return;
     const handleClick = ({ latlng }: LeafletMouseEvent): void =>
@@ -100,6 +98,7 @@ export function LeafletMap({
   return (
     <>
       <div ref={attachContainer} role="group" aria-label="Map" style={containerStyle} />
+      {map && <LeafletBaseLayer map={map} tileUrl={tileUrl} />}
       {map && <LeafletMarkers map={map} pins={unwrappedPins} onPressPin={onPressPin} />}
       {interactive && (
         <View style={styles.zoomControls}>

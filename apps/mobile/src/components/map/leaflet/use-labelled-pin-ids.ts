@@ -1,8 +1,9 @@
 import { sizes } from '@wayword/tokens';
 import { bounds, type Bounds, type Map, type Point } from 'leaflet';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import type { MapPin } from '../map-canvas-props';
+import { useMapZoom } from './use-map-zoom';
 
 export const LABEL_WIDTH = 132;
 const LABEL_HEIGHT = 22;
@@ -19,15 +20,7 @@ function getLabelBounds(point: Point): Bounds {
 
 /** The pins whose label covers no pin and no earlier label at the map's current zoom. */
 export function useLabelledPinIds(map: Map, pins: MapPin[]): Set<string> {
-  const [zoom, setZoom] = useState(map.getZoom());
-
-  useEffect(() => {
-    const updateZoom = (): void => setZoom(map.getZoom());
-    map.on('zoomend', updateZoom);
-    return () => {
-      map.off('zoomend', updateZoom);
-    };
-  }, [map]);
+  const zoom = useMapZoom(map);
 
   return useMemo(() => {
     const occupiedBounds = pins.map((pin) => getDiscBounds(map.project(pin, zoom)));
