@@ -1,9 +1,9 @@
 import { resolve } from 'node:path';
 
-import { act, cleanup, renderRouter } from 'expo-router/testing-library';
+import { act, cleanupAsync, renderRouter } from 'expo-router/testing-library';
 
 import type { Adapters, Clock } from '@/lib/adapters';
-import { createRuntime } from '@/lib/runtime/create-runtime';
+import { createRuntime, type Runtime } from '@/lib/runtime/create-runtime';
 import { RuntimeProvider } from '@/lib/runtime/runtime-provider';
 
 import { createTestDevice, type TestDevice } from '../device/test-device';
@@ -43,6 +43,13 @@ export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+async function storeSession(device: TestDevice, { email }: TestSession) {
+  const { actions } = createRuntime(device.createAdapters());
+  await actions.requestCode(email);
+  await actions.verifyCode(email, device.backend.getSignInCode(email));
+  device.killProcesses();
+}
+
 /** Renders the app's real routes at `url`, over a real store and the in-memory server. */
 export async function renderApp(url = '/', options: RenderOptions = {}) {
   const server = options.server ?? (options.device?.backend as MemoryServer) ?? createMemoryServer();
@@ -52,16 +59,18 @@ export async function renderApp(url = '/', options: RenderOptions = {}) {
   usedServers.add(server);
 
   device.killProcesses();
-  cleanup();
-  const runtime = createRuntime({ ...device.createAdapters(), ...options.adapters });
-  if (user) {
-    await runtime.actions.requestCode(user.email);
-    await runtime.actions.verifyCode(user.email, server.getSignInCode(user.email));
-  }
+  await cleanupAsync();
+  jest.useFakeTimers({ now: Date.now() });
+  if (user) await storeSession(device, user);
 
+  // Created during the render, because `renderRouter` first discards every pending timer.
+  let runtime!: Runtime;
   renderRouter(ROUTE_DIRECTORY, {
     initialUrl: url,
-    wrapper: ({ children }) => <RuntimeProvider runtime={runtime}>{children}</RuntimeProvider>,
+    wrapper({ children }) {
+      runtime ??= createRuntime({ ...device.createAdapters(), ...options.adapters });
+      return <RuntimeProvider runtime={runtime}>{children}</RuntimeProvider>;
+    },
   });
   await advanceTime();
 
