@@ -4,6 +4,9 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
+import { writeServiceWorker } from './write-service-worker';
+import { writeWebManifest } from './write-web-manifest';
+
 const APP_DIRECTORY = 'apps/mobile';
 const OUTPUT_DIRECTORY = `${APP_DIRECTORY}/dist`;
 const COMPRESSIBLE_FILE = /\.(html|js|css|json|webmanifest|svg|ttf)$/;
@@ -26,6 +29,8 @@ async function compressFile(path: string): Promise<void> {
 }
 
 exportWebApp();
+await writeWebManifest(OUTPUT_DIRECTORY);
+await writeServiceWorker(OUTPUT_DIRECTORY);
 
 const paths = await readdir(OUTPUT_DIRECTORY, { recursive: true });
 await Promise.all(

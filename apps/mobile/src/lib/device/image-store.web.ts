@@ -1,6 +1,6 @@
 import type { ImageStore } from '../adapters';
-import { IMAGE_CACHE_NAME } from './image-cache-name';
 
+const IMAGE_CACHE_NAME = 'wayword-trip-images';
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 
 /** Cache Storage exists only in secure contexts (https and localhost); elsewhere calls reject. */
