@@ -8,14 +8,15 @@ const REQUEST_TIMEOUT_MS = 10_000;
 
 /** Stores objects in an existing bucket of any S3-compatible service, with path-style URLs. */
 export function createS3Store({ endpoint, bucket, ...credentials }: S3Settings): MediaStore {
-  const client = new AwsClient({ ...credentials, service: 's3', retries: 2 });
+  const client = new AwsClient({ ...credentials, service: 's3' });
   const bucketUrl = `${endpoint.replace(/\/$/, '')}/${bucket}`;
 
   /** Resolves to the response body, or to undefined if the status is 404. */
   async function sendRequest(url: string, init: RequestInit): Promise<Buffer | undefined> {
     try {
-      const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
-      const response = await client.fetch(url, { ...init, signal });
+      // A signal given to `client.fetch` is lost once its intermediate Request is garbage-collected.
+      const request = await client.sign(url, init);
+      const response = await fetch(request, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
       const body = Buffer.from(await response.arrayBuffer());
       if (response.status === 404) return undefined;
       if (!response.ok) throw new Error(`S3 ${init.method} failed with status ${response.status}`);

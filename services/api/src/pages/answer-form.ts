@@ -1,3 +1,5 @@
+import { guestAnswerSchema, type GuestAnswer } from '@wayword/contract/answer';
+import { countLimits } from '@wayword/contract/limits';
 import * as z from 'zod';
 
 export interface TipRow {
@@ -40,6 +42,11 @@ export function readAnswerForm(body: unknown): AnswerForm {
     url: link[index] ?? '',
   })).filter((tip) => Object.values(tip).some((value) => value.trim() !== ''));
   return { name, tips: tips.length > 0 ? tips : [emptyTipRow], shownVisibility: visibility };
+}
+
+/** One tip past the limit is enough to refuse the form, so further ones are not validated. */
+export function validateAnswerForm({ name, tips }: AnswerForm): GuestAnswer {
+  return guestAnswerSchema.parse({ name, tips: tips.slice(0, countLimits.answerTips + 1) });
 }
 
 /** The tips as plain text, for a responder to copy when they cannot be sent. */

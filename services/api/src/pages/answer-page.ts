@@ -1,4 +1,3 @@
-import { guestAnswerSchema } from '@wayword/contract/answer';
 import { countLimits } from '@wayword/contract/limits';
 import type { Post } from '@wayword/contract/post';
 import { getFirstName } from '@wayword/contract/user';
@@ -14,6 +13,7 @@ import {
   emptyTipRow,
   formatTipRows,
   readAnswerForm,
+  validateAnswerForm,
   type AnswerForm,
 } from './answer-form';
 import { formatAskSummary } from './post-text';
@@ -63,7 +63,7 @@ export function addAnswerPage(app: FastifyInstance, context: Context): void {
     const form = readAnswerForm(request.body);
     try {
       const expectsPrivacy = form.shownVisibility === 'private';
-      await answerByLink(context, token, guestAnswerSchema.parse(form), { expectsPrivacy });
+      await answerByLink(context, token, validateAnswerForm(form), { expectsPrivacy });
     } catch (error) {
       return sendRefusal(context, reply, token, form, translateError(error, request));
     }

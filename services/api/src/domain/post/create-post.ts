@@ -9,12 +9,12 @@ import { getPost } from './get-post';
 import { writePost } from './write-post';
 
 /** Repeating an id returns the existing post: it pays nothing twice and revives nothing. */
-export function createPost(
+export async function createPost(
   context: Context,
   authorId: string,
   content: NewPost,
 ): Promise<PostDetail> {
-  return context.database.transaction(async (transaction) => {
+  await context.database.transaction(async (transaction) => {
     await lockPostId(transaction, content.id);
     const existingPost = await lockPost(transaction, authorId, content.id);
     // Trip items may still refer to the posts of a deleted account.
@@ -23,6 +23,6 @@ export function createPost(
       : await isDeletedId(transaction, content.id);
     if (isIdTaken) throw createIdConflictError();
     if (!existingPost) await writePost(transaction, authorId, content, content.id);
-    return getPost(context, authorId, content.id, transaction);
   });
+  return getPost(context, authorId, content.id);
 }

@@ -42,22 +42,22 @@ async function checkAskAudience(
 }
 
 /** An edited post meets the same rules as a new one. Repeating a `revisionId` changes nothing. */
-export function updatePost(
+export async function updatePost(
   context: Context,
   userId: string,
   postId: string,
   changes: PostChanges,
 ): Promise<PostDetail> {
-  return context.database.transaction(async (transaction) => {
+  await context.database.transaction(async (transaction) => {
     await lockOwnPost(transaction, userId, postId);
     const post = await getPost(context, userId, postId, transaction);
-    if (changes.revisionId === post.revisionId) return post;
+    if (changes.revisionId === post.revisionId) return;
     if (post.type === 'guide') checkGuideRevision(post, changes);
     if (post.type === 'ask') await checkAskAudience(transaction, post, changes);
 
+    if (changes.closed !== undefined) await setAskClosed(transaction, postId, changes.closed);
     const revisionId = changes.revisionId ?? randomUUID();
     await writePost(transaction, userId, applyChanges(post, changes), revisionId);
-    if (changes.closed !== undefined) await setAskClosed(transaction, postId, changes.closed);
-    return getPost(context, userId, postId, transaction);
   });
+  return getPost(context, userId, postId);
 }
