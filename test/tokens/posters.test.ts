@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 
 const scenes: PosterScene[] = [
   'hillTown',
+  'paintedTown',
   'canal',
   'skyline',
   'cafe',

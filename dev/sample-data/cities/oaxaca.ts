@@ -37,7 +37,7 @@ export const oaxaca: SampleCity = {
       category: 'stay',
       budgetBand: 3,
       pin: [17.0672, -96.7148],
-      pictures: [['hillTown', 'golden']],
+      pictures: [['paintedTown', 'golden']],
       body: 'Six rooms round a courtyard in Jalatlaco, with hot chocolate whisked at your table. Take a room at the back: there is a brass band in the street most nights.',
     },
     {
@@ -83,7 +83,7 @@ export const oaxaca: SampleCity = {
       author: 'diego',
       title: 'Oaxaca, one market at a time',
       budgetBand: 1,
-      cover: ['hillTown', 'dawn'],
+      cover: ['paintedTown', 'dawn'],
       body: 'Every town in the valley has its day. Bring small notes and an empty bag, and ask before you photograph anyone.',
       sections: [
         {

@@ -21,7 +21,7 @@ export const sizes = {
   tag: 24,
   badge: 18,
   header: 60,
-  tabBar: 62,
+  tabBar: 66,
   listRow: 56,
   border: 1,
   stripe: 7,

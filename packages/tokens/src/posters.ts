@@ -10,10 +10,11 @@ import {
 import { palettes } from './scenes/palettes';
 import { CANVAS_SIZE } from './scenes/shapes';
 import { drawTable, drawTerrace } from './scenes/still-lifes';
-import { drawCafe, drawCanal, drawHillTown, drawSkyline } from './scenes/towns';
+import { drawCafe, drawCanal, drawHillTown, drawPaintedTown, drawSkyline } from './scenes/towns';
 
 const sceneRenderers = {
   hillTown: drawHillTown,
+  paintedTown: drawPaintedTown,
   canal: drawCanal,
   skyline: drawSkyline,
   cafe: drawCafe,
@@ -43,7 +44,8 @@ export type PosterOptions = {
 };
 
 const countryScenes: { scene: PosterScene; countries: string }[] = [
-  { scene: 'hillTown', countries: 'PT IT HR ME MT TR MX CO AL' },
+  { scene: 'hillTown', countries: 'PT IT HR ME MT TR AL' },
+  { scene: 'paintedTown', countries: 'MX CO GT NI IN' },
   { scene: 'canal', countries: 'NL BE DK DE PL CZ EE LV LT' },
   { scene: 'skyline', countries: 'US GB SG HK KR CN TW' },
   { scene: 'cafe', countries: 'FR AR HU' },

@@ -1,12 +1,11 @@
 import type { UserSummary } from '@wayword/contract/user';
 import type { ReactNode } from 'react';
 
-import { describeError } from '@/lib/api/api-error';
-import { useActions } from '@/lib/runtime/use-actions';
 import { useMe } from '@/lib/session/session-hooks';
 import { Button, type ButtonProps } from '@/ui/button';
 import { playLightHaptic } from '@/ui/haptics';
-import { useToast } from '@/ui/toast';
+
+import { useRunAction } from './use-run-action';
 
 type FollowButtonProps = Pick<ButtonProps, 'size' | 'style'> & {
   user: UserSummary & { isFollowing: boolean };
@@ -15,17 +14,14 @@ type FollowButtonProps = Pick<ButtonProps, 'size' | 'style'> & {
 /** Renders nothing for the signed-in user. */
 export function FollowButton({ user, size = 'small', style }: FollowButtonProps): ReactNode {
   const me = useMe();
-  const actions = useActions();
-  const showToast = useToast();
+  const runAction = useRunAction();
   if (user.id === me.id) return null;
 
   function toggleFollowing(): void {
-    try {
+    void runAction((actions) => {
       actions.setFollowing(user, !user.isFollowing);
       playLightHaptic();
-    } catch (error) {
-      showToast(describeError(error));
-    }
+    });
   }
 
   const label = user.isFollowing ? 'Following' : 'Follow';

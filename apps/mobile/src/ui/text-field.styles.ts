@@ -1,4 +1,5 @@
 import { radius, spacing, typeScale } from '@wayword/tokens';
+import { Platform } from 'react-native';
 
 import { createStyles } from '@/ui/theme/create-styles';
 import { getTextStyle } from '@/ui/theme/text-style';
@@ -17,6 +18,8 @@ export const useStyles = createStyles(({ colors }) => ({
     minHeight: typeScale.input.lineHeight * 3 + spacing.xl,
     paddingTop: spacing.md,
     textAlignVertical: 'top',
+    // Grows with its text in a browser, as it does on a phone.
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
   },
   paperInput: {
     ...getTextStyle('lead'),

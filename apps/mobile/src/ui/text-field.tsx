@@ -77,6 +77,8 @@ export function TextField({
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.action}
+          // On iOS the enclosing scroll view follows the caret only if the input does not scroll.
+          scrollEnabled={multiline ? false : undefined}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

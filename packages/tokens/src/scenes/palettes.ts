@@ -67,6 +67,8 @@ export const inks = {
   ochre: '#D39A5B',
   orange: '#E8A765',
   salmon: '#F2B6A0',
+  rose: '#EE8FA0',
+  turquoise: '#74C4BE',
   terracotta: '#C8583A',
   wine: '#8E2F3F',
   brown: '#7A4A32',

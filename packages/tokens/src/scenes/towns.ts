@@ -7,6 +7,7 @@ import {
   drawBand,
   drawCircle,
   drawGroup,
+  drawHills,
   drawPath,
   drawRect,
   drawStroke,
@@ -42,35 +43,54 @@ function buildWindowGrid(
   );
 }
 
-export function drawHillTown(random: Random, palette: Palette): string {
-  const slope = random.pick([-0.11, 0.11]);
+/** Draws terraces of houses under a tower. A positive `slope` descends to the right. */
+function drawHillside(random: Random, slope: number, walls: [string, ...string[]]): string {
   const drawHouseRow = (rowY: number): string =>
     drawRow(random, [40, 60], (x, width) => {
       const y = Math.round(rowY + (x - 180) * slope) + random.nextInteger(-6, 6);
-      const wall = random.pick([
-        inks.white,
-        inks.white,
-        inks.cream,
-        inks.yellow,
-        inks.salmon,
-        inks.powder,
-      ]);
       return (
-        drawRect(x, y, width, 80, wall) +
+        drawRect(x, y, width, 80, random.pick(walls)) +
         drawPath(`M${x - 3} ${y + 1}l9-13h${width - 12}l9 13z`, inks.terracotta) +
         drawStroke(buildWindowGrid(x + width / 2, y + 13, width > 50 ? 3 : 2, 1), inks.navy, 6)
       );
     });
+  const tower = drawGroup(slope > 0 ? 96 : 304, 156, 1, [
+    drawRect(-14, 0, 28, 70, inks.cream),
+    drawPath('M-17 1L0-28L17 1z', inks.terracotta),
+    drawStroke('M0 13v8', inks.navy, 9),
+  ]);
+  return tower + repeatShape(6, (row) => drawHouseRow(216 + row * 41));
+}
+
+export function drawHillTown(random: Random, palette: Palette): string {
+  const slope = random.pick([-0.11, 0.11]);
   return [
-    drawSky(random, palette, random.pick([74, 156])),
+    drawSky(random, palette, random.pick([112, 156])),
     drawWater(random, palette, 164),
     drawSailboat(slope > 0 ? 330 : 70, 180, 0.4),
-    drawGroup(slope > 0 ? 96 : 304, 156, 1, [
-      drawRect(-14, 0, 28, 70, inks.cream),
-      drawPath('M-17 1L0-28L17 1z', inks.terracotta),
-      drawStroke('M0 13v8', inks.navy, 9),
+    drawHillside(random, slope, [
+      inks.white,
+      inks.white,
+      inks.cream,
+      inks.yellow,
+      inks.salmon,
+      inks.powder,
     ]),
-    repeatShape(6, (row) => drawHouseRow(216 + row * 41)),
+  ].join('');
+}
+
+export function drawPaintedTown(random: Random, palette: Palette): string {
+  return [
+    drawSky(random, palette, 136),
+    drawHills(random, 156, 44, palette.far),
+    drawHills(random, 184, 20, palette.middle),
+    drawHillside(random, random.pick([-0.05, 0.05]), [
+      inks.gold,
+      inks.rose,
+      inks.turquoise,
+      inks.orange,
+      inks.cream,
+    ]),
   ].join('');
 }
 
@@ -103,7 +123,7 @@ export function drawCanal(random: Random, palette: Palette): string {
     ].join('');
   });
   return [
-    drawSky(random, palette, 100),
+    drawSky(random, palette, 112),
     drawWater(random, palette, 280),
     houses,
     drawRect(0, 274, CANVAS_SIZE, 11, inks.sand),

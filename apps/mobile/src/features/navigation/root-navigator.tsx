@@ -5,12 +5,12 @@ import { useEffect, type ReactNode } from 'react';
 import { useIsMotionReduced } from '@/ui/theme/reduced-motion';
 
 import { RouteGuard } from './route-guard';
+import { Scene, SCENE_PRESENTATION } from './scene';
 import { SessionRedirect } from './session-redirect';
 
 /** Forms whose header has Close instead of Back. */
 const FORM_ROUTE_NAME = /(^|\/)(new|edit|edit-profile|answer|save|paste-message|import)$/;
 
-/** Screens must not use a modal `presentation`: on iOS it would cover sheets and toasts. */
 export function RootNavigator(): ReactNode {
   const isMotionReduced = useIsMotionReduced();
   useEffect(() => hideSplashScreen(), []);
@@ -23,9 +23,15 @@ export function RootNavigator(): ReactNode {
   return (
     <>
       <Stack
-        screenOptions={({ route }) => ({ headerShown: false, animation: getAnimation(route.name) })}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          presentation: SCENE_PRESENTATION,
+          animation: getAnimation(route.name),
+        })}
         screenLayout={({ route, children }) => (
-          <RouteGuard routeName={route.name}>{children}</RouteGuard>
+          <Scene>
+            <RouteGuard routeName={route.name}>{children}</RouteGuard>
+          </Scene>
         )}
       />
       <SessionRedirect />

@@ -60,7 +60,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     <View
       role="navigation"
       aria-label="Main"
-      style={[styles.bar, { paddingBottom: insets.bottom }]}
+      style={[
+        styles.bar,
+        { paddingBottom: insets.bottom, paddingHorizontal: Math.max(insets.left, insets.right) },
+      ]}
     >
       <View style={styles.slots}>
         {renderTab('index', 'Feed', House)}

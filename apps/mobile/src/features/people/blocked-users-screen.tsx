@@ -5,9 +5,8 @@ import { useState, type ReactNode } from 'react';
 import { OfflineBanner } from '@/components/offline-banner';
 import { PagedList } from '@/components/paged-list';
 import { UserRow } from '@/components/user-row';
-import { describeError } from '@/lib/api/api-error';
+import { useRunAction } from '@/components/use-run-action';
 import { useBlockedUsers } from '@/lib/people/people-hooks';
-import { useActions } from '@/lib/runtime/use-actions';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Header } from '@/ui/header';
@@ -15,18 +14,16 @@ import { Screen } from '@/ui/screen';
 import { useToast } from '@/ui/toast';
 
 function UnblockButton({ user }: { user: UserSummary }): ReactNode {
-  const actions = useActions();
+  const runAction = useRunAction();
   const showToast = useToast();
   const [isPending, setIsPending] = useState(false);
 
   async function unblockUser(): Promise<void> {
     setIsPending(true);
-    try {
+    await runAction(async (actions) => {
       await actions.unblockUser(user.id);
       showToast(`${user.displayName} is unblocked.`);
-    } catch (error) {
-      showToast(describeError(error));
-    }
+    });
     setIsPending(false);
   }
 

@@ -5,8 +5,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
 
 import { ReportSheet } from '@/components/report-sheet';
-import { describeError } from '@/lib/api/api-error';
-import { useActions } from '@/lib/runtime/use-actions';
+import { useRunAction } from '@/components/use-run-action';
 import { ActionMenu } from '@/ui/action-menu';
 import { useConfirm } from '@/ui/confirm';
 import { IconButton } from '@/ui/icon-button';
@@ -14,7 +13,7 @@ import { navigateBack } from '@/ui/navigate-back';
 import { useToast } from '@/ui/toast';
 
 export function ProfileMenu({ profile: { id, displayName } }: { profile: Profile }): ReactNode {
-  const actions = useActions();
+  const runAction = useRunAction();
   const requestConfirmation = useConfirm();
   const showToast = useToast();
   const [openSheet, setOpenSheet] = useState<'menu' | 'report' | null>(null);
@@ -29,13 +28,11 @@ export function ProfileMenu({ profile: { id, displayName } }: { profile: Profile
       destructive: true,
     });
     if (!isConfirmed) return;
-    try {
+    await runAction(async (actions) => {
       await actions.blockUser(id);
       showToast(`${displayName} is blocked.`);
       navigateBack();
-    } catch (error) {
-      showToast(describeError(error));
-    }
+    });
   }
 
   return (

@@ -1,18 +1,22 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { postTypeLabels, postTypes, type Post, type PostType } from '@wayword/contract/post';
+import { type Post, type PostType } from '@wayword/contract/post';
 import type { Profile } from '@wayword/contract/user';
 import { useScrollToTop } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 
 import { PostWall } from '@/components/post-wall';
 import { useUserPosts } from '@/lib/posts/post-hooks';
-import { SegmentedTabs } from '@/ui/segmented-tabs';
+import { SegmentedTabs, type TabOption } from '@/ui/segmented-tabs';
 
 import { ProfileEmptyState } from './profile-empty-state';
 import { ProfileSummary } from './profile-summary';
 import { useStyles } from './profile-wall.styles';
 
-const tabOptions = postTypes.map((type) => ({ value: type, label: `${postTypeLabels[type]}s` }));
+const tabOptions: TabOption<PostType>[] = [
+  { value: 'tip', label: 'Tips' },
+  { value: 'guide', label: 'Guides' },
+  { value: 'ask', label: 'Asks' },
+];
 
 type ProfileWallProps = { profile: Profile; isOwn: boolean };
 

@@ -4,14 +4,23 @@ import type { MD3Theme } from 'react-native-paper';
 
 import type { Theme } from './theme';
 
+const baseFonts = configureFonts({
+  config: { fontFamily: fontFamilies[600], fontWeight: 'normal', letterSpacing: 0 },
+});
+
+/** The calendar sets its days in `bodySmall` and its month names in `titleSmall`. */
+const fonts = {
+  ...baseFonts,
+  bodySmall: baseFonts.bodyLarge,
+  titleSmall: { ...baseFonts.titleMedium, fontFamily: fontFamilies[700] },
+};
+
 export function createPaperTheme({ scheme, colors }: Theme): MD3Theme {
   const baseTheme = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const { card } = colors;
   return {
     ...baseTheme,
-    fonts: configureFonts({
-      config: { fontFamily: fontFamilies[600], fontWeight: 'normal', letterSpacing: 0 },
-    }),
+    fonts,
     colors: {
       ...baseTheme.colors,
       primary: colors.action,
@@ -25,7 +34,7 @@ export function createPaperTheme({ scheme, colors }: Theme): MD3Theme {
       surface: card,
       onSurface: colors.textStrong,
       surfaceVariant: colors.sunken,
-      onSurfaceVariant: colors.textMuted,
+      onSurfaceVariant: colors.textStrong,
       outline: colors.borderStrong,
       outlineVariant: colors.border,
       error: colors.danger,
