@@ -1,5 +1,6 @@
 import { getPostHeading, type Post } from '@wayword/contract/post';
 import { formatQuantity } from '@wayword/contract/text';
+import type { TripDetails } from '@wayword/contract/trip';
 import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useState, type ReactNode } from 'react';
@@ -9,19 +10,24 @@ import { FollowedTipsRail } from '@/components/followed-tips-rail';
 import { OfflineBanner } from '@/components/offline-banner';
 import { matchDestination } from '@/components/trip/destination-match';
 import { TripFields } from '@/components/trip/trip-fields';
-import { createTripFormValues } from '@/components/trip/trip-form-values';
-import { useTripForm } from '@/components/trip/use-trip-form';
-import { useRunAction } from '@/components/use-run-action';
+import { createTripFormValues, tripFormSchema } from '@/components/trip/trip-form-values';
+import { useFormDraft } from '@/components/use-form-draft';
+import { useActions } from '@/lib/runtime/use-actions';
 import { Button } from '@/ui/button';
 import { FormScreen } from '@/ui/form-screen';
 import { playLightHaptic } from '@/ui/haptics';
+import { HeaderButton } from '@/ui/header-button';
 import { IconButton } from '@/ui/icon-button';
-import { useDiscardGuard } from '@/ui/use-discard-guard';
+import { Notice } from '@/ui/notice';
 
 export function NewTripScreen(): ReactNode {
-  const runAction = useRunAction();
-  const { control, formState, handleSubmit } = useTripForm(createTripFormValues());
-  const disableGuard = useDiscardGuard(formState.isDirty);
+  const {
+    form: { control, formState },
+    isRestored,
+    discardDraft,
+    submitDraft,
+  } = useFormDraft('new-trip', tripFormSchema, createTripFormValues());
+  const actions = useActions();
   const [destination, country] = useWatch({ control, name: ['destination', 'country'] });
   const [pickedTips, setPickedTips] = useState<Post[]>([]);
   // A tip that was picked for an earlier destination is no longer on screen, so it is left out.
@@ -34,24 +40,24 @@ export function NewTripScreen(): ReactNode {
     setPickedTips(otherTips.length < pickedTips.length ? otherTips : [...pickedTips, tip]);
   }
 
-  const createTrip = handleSubmit((details) =>
-    runAction((actions) => {
-      const tripId = actions.createTrip(details);
-      disableGuard();
-      playLightHaptic();
-      router.replace(`/trips/${tripId}`);
-      actions.addItems(
-        tripId,
-        selectedTips.map(({ id }) => ({ sourceType: 'post', sourceId: id })),
-      );
-    }),
-  );
+  function createTrip(details: TripDetails): void {
+    const tripId = actions.createTrip(details);
+    playLightHaptic();
+    router.replace(`/trips/${tripId}`);
+    actions.addItems(
+      tripId,
+      selectedTips.map(({ id }) => ({ sourceType: 'post', sourceId: id })),
+    );
+  }
 
   return (
     <FormScreen
       title="New trip"
       fallbackHref="/trips"
       banner={<OfflineBanner />}
+      actions={
+        isRestored && <HeaderButton label="Start over" variant="text" onPress={discardDraft} />
+      }
       footer={
         <Button
           label={
@@ -59,10 +65,14 @@ export function NewTripScreen(): ReactNode {
               ? 'Create trip'
               : `Create trip with ${formatQuantity(selectedTips.length, 'tip')}`
           }
-          onPress={() => createTrip()}
+          disabled={formState.isSubmitSuccessful}
+          onPress={() => submitDraft(createTrip)}
         />
       }
     >
+      {formState.errors.root?.message && (
+        <Notice tone="error" message={formState.errors.root.message} />
+      )}
       <TripFields control={control} />
       <FollowedTipsRail
         city={destination}

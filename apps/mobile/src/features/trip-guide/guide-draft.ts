@@ -8,8 +8,8 @@ import { isPlainNote, type TripItem } from '@wayword/contract/trip-item';
 /** All that a guide takes from an item. `tipId` is set for the guide author's own tip. */
 export type GuidePlace = { name: string; tipId: string | null };
 
-/** Reminders, articles, asks and guides are not places, and their titles are someone's words. */
-function isPlace(item: TripItem): boolean {
+/** Reminders, articles, asks and guides are left out, because their titles are someone's words. */
+function isGuideStop(item: TripItem): boolean {
   if (item.sourceType === 'answerTip') return true;
   if (item.sourceType === 'note') return !isPlainNote(item) || item.url !== null;
   if (item.source) return item.source.postType === 'tip';
@@ -19,7 +19,7 @@ function isPlace(item: TripItem): boolean {
 /** The places among `items`, in order. A place that is planned twice is listed once. */
 export function listGuidePlaces(items: readonly TripItem[], authorId: string): GuidePlace[] {
   const placesByKey = new Map<string, GuidePlace>();
-  for (const item of items.filter(isPlace)) {
+  for (const item of items.filter(isGuideStop)) {
     const key = `${createNameKey(item.title)} ${item.lat} ${item.lng}`;
     const isOwnTip =
       item.sourceType === 'post' && item.source?.recommendations[0]?.userId === authorId;

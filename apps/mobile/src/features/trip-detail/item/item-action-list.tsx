@@ -1,6 +1,6 @@
 import { getCoordinates } from '@wayword/contract/coordinates';
 import { formatLinkHost } from '@wayword/contract/link';
-import { isPlainNote, type TripItem } from '@wayword/contract/trip-item';
+import type { TripItem } from '@wayword/contract/trip-item';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -12,12 +12,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
+import { useOpenInMaps } from '@/components/map/use-open-in-maps';
 import { useRemoveItem } from '@/components/trip/use-remove-item';
-import { openInMaps } from '@/lib/device/open-in-maps';
 import { openLink } from '@/lib/device/open-link';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 
+import { isPlace } from '../plan/item-kind';
 import { formatDay } from '../plan/trip-days';
 import type { Plan } from '../plan/use-plan';
 import type { OpenItemSheet } from './item-sheet-request';
@@ -36,6 +37,7 @@ export function ItemActionList({
   onClose,
 }: ItemActionListProps): ReactNode {
   const removeItem = useRemoveItem();
+  const openInMaps = useOpenInMaps();
   const { title, url, source } = item;
   const coordinates = getCoordinates(item);
   // Without a pin, the maps app searches for the name, which needs its city.
@@ -44,7 +46,7 @@ export function ItemActionList({
   return (
     <View>
       <Divider />
-      {!isPlainNote(item) && (
+      {isPlace(item) && (
         <ListRow
           title="Open in maps"
           icon={Navigation}

@@ -1,4 +1,4 @@
-import { isPlainNote, type ItemChanges, type TripItem } from '@wayword/contract/trip-item';
+import type { ItemChanges, TripItem } from '@wayword/contract/trip-item';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
@@ -11,6 +11,7 @@ import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 
 import { useStyles } from '../button-row.styles';
+import { isPlace } from '../plan/item-kind';
 import type { Plan } from '../plan/use-plan';
 import { ItemActionList } from './item-action-list';
 import { ItemContent } from './item-content';
@@ -66,7 +67,7 @@ export function ItemDetailsSheet({
     >
       <FailedChangeList subjectId={item.id} />
       <ItemContent item={item} members={plan.trip.members} />
-      {item.category === null && !isPlainNote(item) && (
+      {item.category === null && isPlace(item) && (
         <CategoryChips
           role="radio"
           label="Add a category"

@@ -25,5 +25,5 @@ export const useStyles = createStyles(() => ({
   summaryLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   summary: { flexShrink: 1 },
   addButton: { marginRight: spacing.xs },
-  tickBesideHandle: { alignItems: 'flex-end', paddingRight: spacing.xxs },
+  iconBesideHandle: { alignItems: 'flex-end', paddingRight: spacing.xxs },
 }));

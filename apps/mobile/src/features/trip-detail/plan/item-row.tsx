@@ -1,22 +1,21 @@
 import type { TripItem } from '@wayword/contract/trip-item';
 import { categoryHueNames } from '@wayword/tokens';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Mail from 'lucide-react-native/icons/mail';
 import { memo, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SyncMark } from '@/components/sync-mark';
-import { useRunAction } from '@/components/use-run-action';
-import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { playLightHaptic } from '@/ui/haptics';
-import { Icon } from '@/ui/icon';
-import { IconButton } from '@/ui/icon-button';
+import { IconTile } from '@/ui/icon-tile';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme/theme';
 import { Touchable } from '@/ui/touchable';
 
 import type { OpenItemSheet } from '../item/item-sheet-request';
+import { getItemKind } from './item-kind';
+import { ItemRowControl } from './item-row-control';
 import { useStyles } from './item-row.styles';
 import { summarizeItem } from './item-text';
 import type { MissingField } from './plan-rows';
@@ -54,22 +53,24 @@ export const ItemRow = memo(function ItemRow({
   onOpenSheet,
 }: ItemRowProps): ReactNode {
   const styles = useStyles();
-  const runAction = useRunAction();
+  const kind = getItemKind(item);
+  const opensPost = kind === 'ask' || kind === 'guide';
 
-  function toggleVisited(): void {
-    void runAction((actions) => actions.editItem(item.tripId, item.id, { visited: !item.visited }));
-    playLightHaptic();
+  function openItem(): void {
+    if (opensPost) router.push(`/posts/${item.sourceId}`);
+    else onOpenSheet({ kind: 'details', item });
   }
 
   return (
     <Card
       role="article"
       aria-label={item.title}
-      variant={number === null ? 'note' : 'plain'}
+      variant={kind === 'note' ? 'note' : 'plain'}
       padded={false}
       style={styles.card}
     >
-      <Touchable onPress={() => onOpenSheet({ kind: 'details', item })} style={styles.body}>
+      <Touchable onPress={openItem} style={styles.body}>
+        {opensPost && <IconTile icon={kind === 'ask' ? Mail : BookOpen} size="sm" />}
         {number !== null && <PlaceNumber number={number} category={item.category} />}
         <View style={styles.texts}>
           <Text variant="subheading" align="left" numberOfLines={1}>
@@ -83,26 +84,12 @@ export const ItemRow = memo(function ItemRow({
           </View>
         </View>
       </Touchable>
-      {missingField ? (
-        <Button
-          label={`Add ${missingField}`}
-          accessibilityLabel={`Add ${missingField}: ${item.title}`}
-          variant="text"
-          size="small"
-          onPress={() => onOpenSheet({ kind: missingField, item })}
-          style={styles.addButton}
-        />
-      ) : (
-        <IconButton
-          role="checkbox"
-          aria-checked={item.visited}
-          label={`Visited: ${item.title}`}
-          icon={item.visited ? CircleCheck : Circle}
-          color={item.visited ? 'success' : 'textMuted'}
-          onPress={toggleVisited}
-          style={Handle && styles.tickBesideHandle}
-        />
-      )}
+      <ItemRowControl
+        item={item}
+        missingField={missingField}
+        onOpenSheet={onOpenSheet}
+        iconStyle={Handle && styles.iconBesideHandle}
+      />
       {Handle && <Handle item={item} onOpenSheet={onOpenSheet} />}
     </Card>
   );

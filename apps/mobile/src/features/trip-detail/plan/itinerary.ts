@@ -1,13 +1,14 @@
 import { getCoordinates } from '@wayword/contract/coordinates';
 import { compareItemPositions } from '@wayword/contract/item-position';
 import { countTripDays, type Trip } from '@wayword/contract/trip';
-import { isPlainNote, type TripItem } from '@wayword/contract/trip-item';
+import type { TripItem } from '@wayword/contract/trip-item';
 
 import type { MapPin } from '@/components/map/map-canvas-props';
 
+import { isPlace } from './item-kind';
 import type { Day } from './trip-days';
 
-/** `number` is the same in every view and on the map. A plain note has none. */
+/** `number` is the same in every view and on the map. Only a place has one. */
 export type ItineraryEntry = { item: TripItem; day: Day; number: number | null };
 
 function getDayOrder(day: Day): number {
@@ -33,7 +34,7 @@ export function buildItinerary(
 
   let placeCount = 0;
   for (const entry of entries) {
-    if (!isPlainNote(entry.item)) entry.number = ++placeCount;
+    if (isPlace(entry.item)) entry.number = ++placeCount;
   }
   return entries;
 }

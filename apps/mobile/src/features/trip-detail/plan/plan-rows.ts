@@ -1,7 +1,8 @@
 import { categories, categoryLabels } from '@wayword/contract/fields';
 import { formatCount } from '@wayword/contract/text';
-import { isPlainNote, type TripItem } from '@wayword/contract/trip-item';
+import type { TripItem } from '@wayword/contract/trip-item';
 
+import { getItemKind, isPlace } from './item-kind';
 import type { ItineraryEntry } from './itinerary';
 import type { Day } from './trip-days';
 
@@ -68,16 +69,26 @@ type Section = {
   missingField?: MissingField;
 };
 
+const nonPlaceSections: Section[] = [
+  { label: 'Guides', includes: (item) => getItemKind(item) === 'guide' },
+  { label: 'Asks', includes: (item) => getItemKind(item) === 'ask' },
+  { label: 'Notes', includes: (item) => getItemKind(item) === 'note' },
+];
+
+/** Lists each item under the first of `sections` that includes it. */
 function buildSectionRows(
   itinerary: readonly ItineraryEntry[],
   sections: Section[],
 ): PlanRowData[] {
-  return sections.flatMap(({ label, includes, missingField }): PlanRowData[] => {
-    const entries = itinerary.filter(({ item }) => includes(item));
+  const entrySections = itinerary.map(({ item }) =>
+    sections.find(({ includes }) => includes(item)),
+  );
+  return sections.flatMap((section): PlanRowData[] => {
+    const entries = itinerary.filter((_entry, index) => entrySections[index] === section);
     if (entries.length === 0) return [];
     return [
-      { kind: 'section', label: `${label} · ${formatCount(entries.length)}` },
-      ...entries.map((entry) => createItemRow(entry, missingField)),
+      { kind: 'section', label: `${section.label} · ${formatCount(entries.length)}` },
+      ...entries.map((entry) => createItemRow(entry, section.missingField)),
     ];
   });
 }
@@ -88,12 +99,8 @@ export function buildCategoryRows(itinerary: readonly ItineraryEntry[]): PlanRow
       label: categoryLabels[category],
       includes: (item) => item.category === category,
     })),
-    {
-      label: 'No category yet',
-      includes: (item) => item.category === null && !isPlainNote(item),
-      missingField: 'category',
-    },
-    { label: 'Notes', includes: isPlainNote },
+    { label: 'No category yet', includes: isPlace, missingField: 'category' },
+    ...nonPlaceSections,
   ]);
 }
 
@@ -101,11 +108,11 @@ export function buildMapRows(itinerary: readonly ItineraryEntry[]): PlanRowData[
   return buildSectionRows(itinerary, [
     {
       label: 'No pin yet',
-      includes: (item) => item.lat === null && !isPlainNote(item),
+      includes: (item) => item.lat === null && isPlace(item),
       missingField: 'pin',
     },
     { label: 'On the map', includes: (item) => item.lat !== null },
-    { label: 'Notes', includes: isPlainNote, missingField: 'pin' },
+    ...nonPlaceSections,
   ]);
 }
 

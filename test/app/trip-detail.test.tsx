@@ -1,0 +1,102 @@
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { Linking, Platform } from 'react-native';
+
+import { createMemoryServer } from '../support/memory-server/memory-server';
+import { advanceTime, renderApp } from '../support/native/render-app';
+import { addItem, createSharedTrip, editItem, listItems, removeItem } from '../support/trips';
+
+async function renderTrip() {
+  const server = createMemoryServer();
+  const [user, member] = [await server.createUser(), await server.createUser()];
+  const trip = await createSharedTrip(user, member);
+  const ferry = await addItem(user, trip, { title: 'Ferry', day: 1, lat: 38.7, lng: -9.1 });
+  await addItem(user, trip, { title: 'Market', day: 1 });
+  await renderApp(`/trips/${trip.id}`, { server, user });
+  await screen.findByLabelText('Move: Ferry');
+
+  async function listSyncedItems() {
+    await advanceTime(1000);
+    return listItems(member, trip);
+  }
+  return { member, ferry, listSyncedItems };
+}
+
+async function pressText(text: string | RegExp) {
+  fireEvent.press(screen.getByText(text));
+  await advanceTime(500);
+}
+
+test('the tick marks an item visited', async () => {
+  const { listSyncedItems } = await renderTrip();
+
+  fireEvent.press(screen.getByLabelText('Visited: Ferry'));
+
+  expect(screen.getByLabelText('Visited: Ferry')).toBeChecked();
+  expect(await listSyncedItems()).toMatchObject([{ visited: true }, { visited: false }]);
+});
+
+test('the move sheet puts an item on another day', async () => {
+  const { listSyncedItems } = await renderTrip();
+
+  fireEvent.press(screen.getByLabelText('Move: Ferry'));
+  await advanceTime(500);
+  fireEvent.press(screen.getByRole('radio', { name: /^Day 3/ }));
+
+  expect(await listSyncedItems()).toContainEqual(
+    expect.objectContaining({ title: 'Ferry', day: 3 }),
+  );
+});
+
+test('Undo puts a removed item back where it was', async () => {
+  const { listSyncedItems } = await renderTrip();
+  await pressText('Ferry');
+  await pressText('Remove from trip');
+  expect(await listSyncedItems()).toHaveLength(1);
+
+  await pressText('Undo');
+
+  expect(await listSyncedItems()).toMatchObject([{ title: 'Ferry', day: 1 }, { title: 'Market' }]);
+});
+
+test('a numbered marker leads to the platform’s maps app', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderTrip();
+  await pressText('Map');
+
+  fireEvent.press(within(screen.getByTestId('map-marker')).getByText('1'));
+  await advanceTime(500);
+  await pressText('Open in maps');
+
+  expect(openUrl).toHaveBeenCalledWith(
+    Platform.OS === 'ios'
+      ? 'https://maps.apple.com/?q=Ferry&ll=38.7,-9.1'
+      : 'geo:38.7,-9.1?q=38.7,-9.1(Ferry)',
+  );
+});
+
+test('the edit form offers back the title that another member replaced', async () => {
+  const { member, ferry, listSyncedItems } = await renderTrip();
+  await act(() => editItem(member, ferry, { title: 'Boat' }));
+  await advanceTime(1000);
+
+  await pressText('Boat');
+  await pressText('Edit');
+  await pressText('Restore title');
+  await pressText('Save');
+
+  expect(await listSyncedItems()).toMatchObject([{ title: 'Ferry' }, { title: 'Market' }]);
+});
+
+test('a note typed while another member removes the item is kept for its author', async () => {
+  const { member, ferry } = await renderTrip();
+  await pressText('Ferry');
+  await pressText('Edit');
+  fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'Sit on the left');
+  await act(() => removeItem(member, ferry));
+  await advanceTime(1000);
+
+  await pressText('Save');
+  await pressText('1 change didn’t sync.');
+
+  expect(screen.getByText('Note: Sit on the left')).toBeOnTheScreen();
+});
