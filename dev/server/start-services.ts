@@ -18,9 +18,11 @@ export type Ports = Record<'api' | 'app' | 'inbox' | 'identity', number>;
 /** Pages link to the web app under /app/, which Expo serves from the root of its own port. */
 function addExpoRedirects(app: FastifyInstance, expoPort: number): void {
   for (const path of ['/', '/app', '/app/*']) {
-    app.get(path, (request, reply) =>
-      reply.redirect(`http://${request.hostname}:${expoPort}${request.url.replace(/^\/app/, '')}`),
-    );
+    app.get(path, ({ hostname, socket, url }, reply) => {
+      // On this computer the app is signed in at localhost, which is also a secure context.
+      const appHostname = socket.remoteAddress === socket.localAddress ? 'localhost' : hostname;
+      return reply.redirect(`http://${appHostname}:${expoPort}${url.replace(/^\/app/, '')}`);
+    });
   }
 }
 

@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
 
 import { sweepSignInDataJob } from '../../services/api/src/domain/auth/sweep-sign-in-data';
+import { prepareStatement } from '../../services/api/src/postgres/database';
 import { enqueueJob } from '../../services/api/src/postgres/job-queue';
+import { ServiceUnavailableError } from '../../services/api/src/service-unavailable-error';
 import { setUpTestServer } from '../support/test-server';
 
 const server = setUpTestServer();
@@ -20,6 +22,11 @@ test('a job queued in a transaction that rolls back does not exist', async () =>
   });
   await expect(failedWrite).rejects.toThrow('Refused');
   expect(await server.database.execute(`SELECT FROM graphile_worker.jobs WHERE key = 'k'`)).toBe(0);
+});
+
+test('a statement that outlasts its timeout reports the database as unavailable', async () => {
+  const statement = prepareStatement('SELECT pg_sleep(1)', 10);
+  await expect(server.database.execute(statement)).rejects.toThrow(ServiceUnavailableError);
 });
 
 test('a deadlocked transaction runs again, and only its last callbacks are called', async () => {

@@ -58,6 +58,7 @@ async function createStranger(operation) {
     photoIds: ids.photos,
     sourceId: fc.oneof(ids.posts, ids.answers),
     inviteToken: fc.constant(trip.inviteToken),
+    token: fc.constantFrom(ownPosts[0].answerUrl.split('/').at(-1), 'a'.repeat(22)),
     refreshToken: fc.constant(stranger.refreshToken),
     email: fc.constant(stranger.email),
     code: fc.constant('123456'),

@@ -6,7 +6,6 @@ import { afterAll, expect, test } from 'vitest';
 import { startIdentityProvider } from '../../dev/server/identity-provider';
 import { startTcpProxy } from '../support/tcp-proxy';
 import { setUpTestServer } from '../support/test-server';
-import { generateEmail } from '../support/users';
 
 const provider = await startIdentityProvider({ accounts: [] });
 const otherProvider = await startIdentityProvider({ accounts: [] });

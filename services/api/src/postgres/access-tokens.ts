@@ -1,3 +1,4 @@
+import { RESPONSE_TIMEOUT_MS } from './connection';
 import { prepareStatement, type Queryable } from './database';
 
 export interface AccessTokenUse {
@@ -29,9 +30,11 @@ const tokenLookupSql = `
   JOIN users ON users.id = session.user_id
   WHERE token.access_expires_at > now()`;
 
-const lookupStatement = prepareStatement(tokenLookupSql);
+// A request starts with one of these statements, so their timeout detects an unresponsive database.
+const lookupStatement = prepareStatement(tokenLookupSql, RESPONSE_TIMEOUT_MS);
 
-const lookupAndCountStatement = prepareStatement(`
+const lookupAndCountStatement = prepareStatement(
+  `
   WITH found AS (${tokenLookupSql}),
   counted AS (
     INSERT INTO write_counts AS stored (user_id, write_count, expires_at)
@@ -49,7 +52,9 @@ const lookupAndCountStatement = prepareStatement(`
   SELECT found.*,
     counted.write_count + 1
       - row_number() OVER (PARTITION BY "userId", "isWrite" ORDER BY index DESC) AS "writeCount"
-  FROM found LEFT JOIN counted ON counted.user_id = found."userId"`);
+  FROM found LEFT JOIN counted ON counted.user_id = found."userId"`,
+  RESPONSE_TIMEOUT_MS,
+);
 
 /** Looks up the valid tokens among `uses` and counts their writes, in one round trip. */
 export function recordAccessTokenUses(

@@ -5,7 +5,8 @@ import type { Logger } from 'pino';
 
 import { StartupError } from '../startup-error';
 
-const CONNECT_TIMEOUT_MS = 5_000;
+/** Shorter than the app's 15 s request timeout, so that the caller receives the 503. */
+export const RESPONSE_TIMEOUT_MS = 10_000;
 
 /** Options for every connection. As in psql, the role defaults to the operating system user. */
 export function buildConnectionConfig(databaseUrl: string): pg.ClientConfig {
@@ -16,7 +17,7 @@ export function buildConnectionConfig(databaseUrl: string): pg.ClientConfig {
   return {
     connectionString: url.href,
     application_name: 'wayword',
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    connectionTimeoutMillis: RESPONSE_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     // JIT compilation takes longer than any of our queries runs.

@@ -13,6 +13,8 @@ const MAX_TRANSACTION_ATTEMPTS = 3;
 export interface PreparedStatement {
   name: string;
   text: string;
+  /** Replaces the default time to wait for the result. */
+  timeoutMs?: number;
 }
 
 export type Statement = string | PreparedStatement;
@@ -41,8 +43,8 @@ export interface Database extends Queryable {
 }
 
 /** Marks `text` to be parsed and planned once per connection. Call it at module level. */
-export function prepareStatement(text: string): PreparedStatement {
-  return { name: hash('sha1', text), text };
+export function prepareStatement(text: string, timeoutMs?: number): PreparedStatement {
+  return { name: hash('sha1', text), text, timeoutMs };
 }
 
 function createTypeParsers(): pg.CustomTypesConfig {
@@ -59,12 +61,17 @@ function createQueryable(
   afterCommit: Queryable['afterCommit'],
 ): Queryable {
   async function runStatement(statement: Statement, values?: unknown[]): Promise<pg.QueryResult> {
+    const config =
+      typeof statement === 'string'
+        ? { text: statement, values }
+        : {
+            name: statement.name,
+            text: statement.text,
+            values,
+            query_timeout: statement.timeoutMs,
+          };
     try {
-      return await client.query(
-        typeof statement === 'string'
-          ? { text: statement, values }
-          : { name: statement.name, text: statement.text, values },
-      );
+      return await client.query(config);
     } catch (error) {
       throw translateDriverError(error);
     }
