@@ -1,0 +1,80 @@
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import * as Location from 'expo-location';
+import { screen } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
+
+import { resizeImage } from '@/lib/device/resize-image';
+
+import { pressButton } from '../support/native/press-button';
+import { renderApp } from '../support/native/render-app';
+
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  launchCameraAsync: jest.fn(),
+}));
+jest.mock('expo-location', () => ({
+  Accuracy: { High: 4 },
+  requestForegroundPermissionsAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(async () => ({ coords: { latitude: 51.4779, longitude: 0 } })),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
+}));
+
+const requestLocationPermission = Location.requestForegroundPermissionsAsync as jest.Mock;
+
+beforeEach(() => jest.clearAllMocks());
+
+it.each([
+  ['Take a photo', 'Wayword isn’t allowed to use your camera.'],
+  ['Choose from library', 'Wayword isn’t allowed to see your photos.'],
+])('links to the system settings when "%s" is denied', async (source, expectedMessage) => {
+  await renderApp('/tips/new');
+
+  await pressButton('Add photos');
+  await pressButton(source);
+  await pressButton('Open settings');
+
+  expect(screen.getByText(expectedMessage)).toBeVisible();
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+});
+
+it('pins a tip at the current position', async () => {
+  requestLocationPermission.mockResolvedValue({ granted: true });
+  await renderApp('/tips/new');
+
+  await pressButton(/^Pin/);
+  await pressButton('I’m here');
+  await pressButton('Use this pin');
+
+  expect(await screen.findByText('51.4779, 0.0000')).toBeVisible();
+});
+
+it('explains a denied location permission', async () => {
+  requestLocationPermission.mockResolvedValue({ granted: false });
+  await renderApp('/tips/new');
+
+  await pressButton(/^Pin/);
+  await pressButton('I’m here');
+
+  expect(screen.getByText('Wayword isn’t allowed to see your position.')).toBeOnTheScreen();
+});
+
+it('saves a 3024×4032 HEIC photo as a 1536×2048 JPEG', async () => {
+  const image = { width: 3024, height: 4032, saveAsync: jest.fn(), release: jest.fn() };
+  const context = {
+    renderAsync: async () => image,
+    resize: jest.fn().mockReturnThis(),
+    release: jest.fn(),
+  };
+  (ImageManipulator.manipulate as jest.Mock).mockReturnValue(context);
+
+  await resizeImage({ uri: 'file:///photo.heic', mimeType: 'image/heic' });
+
+  expect(context.resize).toHaveBeenCalledWith({ width: 1536, height: 2048 });
+  expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
+});
