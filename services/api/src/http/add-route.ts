@@ -5,6 +5,7 @@ import type { z } from 'zod';
 
 import { createUnauthenticatedError } from '../domain/auth/unauthenticated-error';
 import { DomainError } from '../domain/domain-error';
+import { SerializedJson } from '../domain/serialized-json';
 import { buildRouteSchema } from './route-schema';
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
@@ -19,7 +20,7 @@ export interface RouteInput<Route extends Endpoint> {
 }
 
 type RouteOutput<Route extends Endpoint> = Route extends { response: z.ZodType }
-  ? z.output<Route['response']>
+  ? z.output<Route['response']> | SerializedJson<z.output<Route['response']>>
   : Route extends { downloadTypes: readonly string[] }
     ? string | Buffer
     : void;
@@ -54,7 +55,11 @@ export function addRoute<Route extends Endpoint>(
     async handler(request, reply) {
       reply.code(successStatus).header('cache-control', 'no-store');
       const { userId, params, query, body } = request;
-      return handler({ userId, params, query, body, request, reply } as RouteInput<Route>);
+      const input = { userId, params, query, body, request, reply } as RouteInput<Route>;
+      const output: unknown = await handler(input);
+      if (!(output instanceof SerializedJson)) return output;
+      reply.type('application/json; charset=utf-8');
+      return output.text;
     },
   };
 

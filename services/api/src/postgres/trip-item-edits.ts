@@ -1,8 +1,9 @@
 import type { MergeableItem } from '@wayword/contract/item-merge';
+import type { TripItem } from '@wayword/contract/trip-item';
 
 import { prepareStatement, type Queryable } from './database';
 import { buildEditNotificationSql } from './trip-edit-notifications';
-import { itemColumnsSql, itemSourceJoinSql, type ItemRow } from './trip-item-row';
+import { itemColumnsSql, itemsFromSql, listItemParameters } from './trip-item-row';
 import { buildMemberIdsSql } from './trips';
 
 export interface EditTarget {
@@ -11,7 +12,7 @@ export interface EditTarget {
   itemId: string;
 }
 
-export type EditableItem = ItemRow &
+export type EditableItem = TripItem &
   MergeableItem & {
     /** Changes with every write to the row. */
     rowVersion: string;
@@ -24,8 +25,7 @@ const selectItem = prepareStatement(`
     item.title_edited_by AS "titleEditedBy", item.note_edited_by AS "noteEditedBy",
     item.xmin AS "rowVersion", item.removed_at IS NOT NULL AS "isRemoved",
     ${buildMemberIdsSql('$2')} AS "memberIds"
-  FROM trip_items item ${itemSourceJoinSql}
-  WHERE item.trip_id = $2 AND item.id = $3`);
+  ${itemsFromSql} AND item.id = $4`);
 
 const updateItem = prepareStatement(`
   WITH edited AS (
@@ -50,9 +50,13 @@ export async function lockItem(
 
 export function findEditableItem(
   database: Queryable,
+  publicUrl: string,
   { editorId, tripId, itemId }: EditTarget,
 ): Promise<EditableItem | undefined> {
-  return database.queryOne(selectItem, [editorId, tripId, itemId]);
+  return database.queryOne(selectItem, [
+    ...listItemParameters(publicUrl, editorId, tripId),
+    itemId,
+  ]);
 }
 
 /**

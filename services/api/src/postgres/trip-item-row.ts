@@ -1,14 +1,12 @@
-// The SQL in this module reads `trip_items item` for the viewer `$1`.
+// The SQL in this module reads `trip_items item`, with the parameters from `listItemParameters`.
 
 import { FORMER_TRAVELLER_NAME } from '@wayword/contract/answer';
-import type { TripItem } from '@wayword/contract/trip-item';
 
 import { buildPhotoUrl } from '../media/photo-url';
 import { buildPostVisibleSql, buildUserHiddenSql } from './visibility';
 
-export type ItemRow = Omit<TripItem, 'imageUrl'> & { imageKey: string | null };
-
 const MAX_RECOMMENDATIONS = 50;
+const STORAGE_KEY_PLACEHOLDER = '{storageKey}';
 
 const postSourceSql = `
   SELECT NULL AS url, post.photos -> 0 ->> 'storageKey' AS image_key,
@@ -54,40 +52,21 @@ const answerTipSourceSql = `
     AND (${buildPostVisibleSql('ask', '$1')} OR ${savedByAskerSql})
     AND NOT ${buildUserHiddenSql('answer.author_id', '$1')}`;
 
-/** Joins what the viewer may read of the item's source. `itemColumnsSql` needs it. */
-export const itemSourceJoinSql = `
-  LEFT JOIN LATERAL (${postSourceSql} UNION ALL ${answerTipSourceSql}) source ON true`;
+/** The items of the trip `$2`, each with what the viewer `$1` may read of its source. */
+export const itemsFromSql = `FROM trip_items item
+  LEFT JOIN LATERAL (${postSourceSql} UNION ALL ${answerTipSourceSql}) source ON true
+  WHERE item.trip_id = $2`;
 
-/** The columns of `ItemRow`. */
+/** Exactly the fields of `TripItem`, whether they are read as a row or as JSON. */
 export const itemColumnsSql = `item.id, item.trip_id AS "tripId", item.added_by AS "addedBy",
   item.source_type AS "sourceType", item.source_id AS "sourceId", source.content AS source,
   item.recommended_by AS "recommendedBy", coalesce(item.url, source.url) AS url,
-  coalesce(item.image_key, source.image_key) AS "imageKey", item.title, item.note, item.category,
-  item.lat, item.lng, item.day, item.position, item.visited,
+  replace($3, '${STORAGE_KEY_PLACEHOLDER}', coalesce(item.image_key, source.image_key)) AS "imageUrl",
+  item.title, item.note, item.category, item.lat, item.lng, item.day, item.position, item.visited,
   item.replaced_title AS "replacedTitle", item.replaced_note AS "replacedNote",
-  item.updated_at AS "updatedAt"`;
+  to_char(item.updated_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "updatedAt"`;
 
-export function mapItem(publicUrl: string, row: ItemRow): TripItem {
-  return {
-    id: row.id,
-    tripId: row.tripId,
-    addedBy: row.addedBy,
-    sourceType: row.sourceType,
-    sourceId: row.sourceId,
-    source: row.source,
-    recommendedBy: row.recommendedBy,
-    url: row.url,
-    imageUrl: row.imageKey === null ? null : buildPhotoUrl(publicUrl, row.imageKey, 'card'),
-    title: row.title,
-    note: row.note,
-    category: row.category,
-    lat: row.lat,
-    lng: row.lng,
-    day: row.day,
-    position: row.position,
-    visited: row.visited,
-    replacedTitle: row.replacedTitle,
-    replacedNote: row.replacedNote,
-    updatedAt: row.updatedAt,
-  };
+/** The first three parameters of a statement that reads items. */
+export function listItemParameters(publicUrl: string, viewerId: string, tripId: string): string[] {
+  return [viewerId, tripId, buildPhotoUrl(publicUrl, STORAGE_KEY_PLACEHOLDER, 'card')];
 }

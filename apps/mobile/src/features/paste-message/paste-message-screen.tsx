@@ -16,10 +16,12 @@ import { Text } from '@/ui/text';
 import { useDiscardGuard } from '@/ui/use-discard-guard';
 
 import { buildTipItems } from './message-form';
+import { useStyles } from './paste-message-screen.styles';
 import { TipFields } from './tip-fields';
 import { useMessageForm } from './use-message-form';
 
 export function PasteMessageScreen(): ReactNode {
+  const styles = useStyles();
   const { text = '', tripId } = useVerbatimParams();
   const runAction = useRunAction();
   const openTrip = useOpenTrip();
@@ -31,13 +33,13 @@ export function PasteMessageScreen(): ReactNode {
   const tipQuantity = formatQuantity(tipKeys.length, 'tip');
 
   function saveTips(actions: Actions): Promise<void> {
- return form.handleSubmit((values) => {
-    if (!trip) return;
-    actions.addItems(trip.id, buildTipItems(values));
-    disableGuard();
-    openTrip(trip.id, `Saved ${tipQuantity} to ${trip.title}`);
-  })();
-}
+    return form.handleSubmit((values) => {
+      if (!trip) return;
+      actions.addItems(trip.id, buildTipItems(values));
+      disableGuard();
+      openTrip(trip.id, `Saved ${tipQuantity} to ${trip.title}`);
+    })();
+  }
 
   if (step === 'message') {
     return (
@@ -49,13 +51,20 @@ export function PasteMessageScreen(): ReactNode {
         footer={<Button label="Find the tips" onPress={showTips} />}
       >
         <Text>Did a friend just reply in the chat? Each line of their message becomes a tip.</Text>
-        <FormTextField control={form.control} name="senderName" label="Their name" autoCapitalize="words" autoComplete="off" />
+        <FormTextField
+          control={form.control}
+          name="senderName"
+          label="Their name"
+          autoCapitalize="words"
+          autoComplete="off"
+        />
         <FormTextField
           control={form.control}
           name="message"
           label="Their message"
           placeholder={'1. Casa Azul - ask for the terrace\n2. The tile museum, if it rains'}
           variant="note"
+          inputStyle={styles.messageInput}
           multiline
         />
         <PasteButton
@@ -88,7 +97,12 @@ export function PasteMessageScreen(): ReactNode {
     >
       <Text>Fix the names, and remove the lines that aren’t tips.</Text>
       {tipKeys.map((key, index) => (
-        <TipFields key={key} control={form.control} index={index} onRemove={() => removeTip(index)} />
+        <TipFields
+          key={key}
+          control={form.control}
+          index={index}
+          onRemove={() => removeTip(index)}
+        />
       ))}
       <TripChoiceField choice={choice} />
     </FormScreen>

@@ -1,7 +1,11 @@
 import { mergeItemEdit, type MergeResult } from '@wayword/contract/item-merge';
 import { respaceCrowdedItems } from '@wayword/contract/item-position';
 import { clampItemDay } from '@wayword/contract/trip';
-import type { ItemEdit, ItemEditResult } from '@wayword/contract/trip-item';
+import {
+  itemEditResultSchema,
+  type ItemEdit,
+  type ItemEditResult,
+} from '@wayword/contract/trip-item';
 
 import type { Queryable } from '../../postgres/database';
 import {
@@ -11,7 +15,6 @@ import {
   type EditableItem,
   type EditTarget,
 } from '../../postgres/trip-item-edits';
-import { mapItem } from '../../postgres/trip-item-row';
 import { listItemPlacements, updateItemPositions } from '../../postgres/trip-items';
 import type { Context } from '../context';
 import { lockTripAsMember } from '../trip/trip-access';
@@ -19,20 +22,25 @@ import { createItemNotFoundError, createItemRemovedError } from './item-errors';
 
 /** Returns undefined, with nothing stored, if the item changed between the read and the write. */
 async function tryEdit(
-  { events }: Context,
+  { events, settings }: Context,
   database: Queryable,
   target: EditTarget,
   edit: ItemEdit,
 ): Promise<MergeResult<EditableItem> | undefined> {
   const { editorId, tripId, itemId } = target;
-  const item = await findEditableItem(database, target);
+  const item = await findEditableItem(database, settings.publicUrl, target);
   if (!item?.memberIds.includes(editorId)) throw createItemNotFoundError();
   if (item.isRemoved) throw createItemRemovedError();
 
   const result = mergeItemEdit(item, edit, { editorId, now: new Date().toISOString() });
   if (!result.applied) return result;
   if (!(await saveEditedItem(database, editorId, result.item))) return undefined;
-  events.publish(database, item.memberIds, { type: 'trip.item.changed', tripId, itemId, actorId: editorId });
+  events.publish(database, item.memberIds, {
+    type: 'trip.item.changed',
+    tripId,
+    itemId,
+    actorId: editorId,
+  });
   return result;
 }
 
@@ -70,7 +78,10 @@ export async function editItem(
   target: EditTarget,
   edit: ItemEdit,
 ): Promise<ItemEditResult> {
-  const unlockedResult = isMove(edit) ? undefined : await tryEdit(context, context.database, target, edit);
+  const unlockedResult = isMove(edit)
+    ? undefined
+    : await tryEdit(context, context.database, target, edit);
   const result = unlockedResult ?? (await editUnderLock(context, target, edit));
-  return { ...result, item: mapItem(context.settings.publicUrl, result.item) };
+  // Parsing drops the fields that only the merge needs.
+  return itemEditResultSchema.parse(result);
 }

@@ -1,18 +1,28 @@
 import type { Trip } from '@wayword/contract/trip';
 
-import { listItems } from '../../postgres/trip-items';
+import { readItemsJson } from '../../postgres/trip-items';
 import { findTripHeader } from '../../postgres/trips';
 import type { Context } from '../context';
+import { SerializedJson } from '../serialized-json';
 import { createTripNotFoundError } from './trip-access';
 
 /** Every member gets every item, but only the sources and profiles that they may see. */
-export async function getTrip(
+export async function getSerializedTrip(
   { database, settings: { publicUrl } }: Context,
   viewerId: string,
   tripId: string,
-): Promise<Trip> {
+): Promise<SerializedJson<Trip>> {
   const header = await findTripHeader(database, publicUrl, viewerId, tripId);
   if (!header) throw createTripNotFoundError();
-  const items = await listItems(database, publicUrl, viewerId, tripId);
-  return { ...header, inviteUrl: `${publicUrl}/i/${header.inviteToken}`, items };
+  const fields: Omit<Trip, 'items'> = {
+    ...header,
+    inviteUrl: `${publicUrl}/i/${header.inviteToken}`,
+  };
+  const fieldsJson = JSON.stringify(fields).slice(1, -1);
+  const itemsJson = await readItemsJson(database, publicUrl, viewerId, tripId);
+  return new SerializedJson(`{${fieldsJson},"items":${itemsJson}}`);
+}
+
+export async function getTrip(context: Context, viewerId: string, tripId: string): Promise<Trip> {
+  return (await getSerializedTrip(context, viewerId, tripId)).parse();
 }

@@ -8,7 +8,7 @@ import { editItem } from '../../domain/trip-item/edit-item';
 import { removeItem } from '../../domain/trip-item/remove-item';
 import { createTrip } from '../../domain/trip/create-trip';
 import { deleteTrip } from '../../domain/trip/delete-trip';
-import { getTrip } from '../../domain/trip/get-trip';
+import { getSerializedTrip } from '../../domain/trip/get-trip';
 import { listTripPosts } from '../../domain/trip/list-trip-posts';
 import { updateTrip } from '../../domain/trip/update-trip';
 import { listTripSummaries } from '../../postgres/trips';
@@ -23,7 +23,9 @@ export function addTripRoutes(app: FastifyInstance, context: Context): void {
 
   addRoute(app, tripEndpoints.createTrip, ({ userId, body }) => createTrip(context, userId, body));
 
-  addRoute(app, tripEndpoints.getTrip, ({ userId, params }) => getTrip(context, userId, params.id));
+  addRoute(app, tripEndpoints.getTrip, ({ userId, params }) =>
+    getSerializedTrip(context, userId, params.id),
+  );
 
   addRoute(app, tripEndpoints.updateTrip, ({ userId, params, body }) =>
     updateTrip(context, userId, params.id, body),
