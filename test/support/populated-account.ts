@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { uploadPhoto } from './photos';
-import { buildSection, createAnswer, createAsk, createGuide, createTip } from './posts';
+import { buildSection, createAnswer, createAsk, createGuide, createTip, updatePost } from './posts';
 import type { TestServer } from './test-server';
 import { addItem, createTrip } from './trips';
 import { generateClientAddressHeader } from './users';
@@ -18,6 +18,7 @@ async function createPosts(user, friend) {
   await user.call('updateAccount', { body: { avatarPhotoId: avatar.id } });
   const privateFields = { body: `${PERSONAL_MARKER} ${PRIVATE_MARKER}`, visibility: 'private' };
   const tip = await createTip(user, { body: PERSONAL_MARKER, photoIds: [photo.id] });
+  await updatePost(user, tip, { category: 'food' });
   const sections = [buildSection({ body: PERSONAL_MARKER, tipId: tip.id })];
   const privateAsk = await createAsk(user, privateFields);
   const friendAsk = await createAsk(friend);

@@ -91,7 +91,7 @@ function changeTrips({ app, history, random, stepNumber }: StepContext) {
 
 function changeTips({ app, history, random, stepNumber }: StepContext) {
   const tip = { app, authorId: app.getState().session.account!.id, body: `Tip ${stepNumber}` };
-  const [tipId] = random.pickOne([...history.tips].filter(([, each]) => each.app === app)) ?? [];
+  const [tipId] = random.pickOne([...history.tips].filter(([id, each]) => each.app === app && app.getPost(id))) ?? [];
   if (!tipId) {
     history.tips.set(app.actions.createPost(buildTip({ body: tip.body })), tip);
   } else if (random.drawBoolean(70)) {

@@ -1,6 +1,7 @@
 import { expect, test, vi } from 'vitest';
 
 import { postQueries } from '@/lib/posts/post-queries';
+import { selectIsTripReadyOffline } from '@/lib/trips/trip-selectors';
 
 import { setUpSharedTrip, type TestApp } from '../../support/device/test-app';
 import type { ApiClient } from '../../support/api-client';
@@ -35,7 +36,7 @@ test('a trip, its saved post and the pictures are stored without being opened', 
 
   expect(app.getPost(tip.id)).toEqual(tip);
   expect([...app.device.disk.images]).toEqual([photo.cardUrl, photo.url]);
-  expect(app.getState().offlineCopies.readyTripIds).toEqual([trip.id]);
+  expect(selectIsTripReadyOffline(app.getState(), trip.id)).toBe(true);
 });
 
 test('a trip is ready offline only after a failed download has been retried', async () => {
@@ -44,10 +45,10 @@ test('a trip is ready offline only after a failed download has been retried', as
   await saveTipWithPhoto(tom, trip);
 
   await clock.advance(600);
-  expect(app.getState().offlineCopies.readyTripIds).toEqual([]);
+  expect(selectIsTripReadyOffline(app.getState(), trip.id)).toBe(false);
   await clock.advance(5000);
 
-  expect(app.getState().offlineCopies.readyTripIds).toEqual([trip.id]);
+  expect(selectIsTripReadyOffline(app.getState(), trip.id)).toBe(true);
 });
 
 test('a deleted post and its pictures leave the device', async () => {

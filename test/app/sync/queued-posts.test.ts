@@ -192,3 +192,15 @@ test('only the last of several offline follows and unfollows is sent', async () 
 
   expect(app.getState().session.account?.followingCount).toBe(1);
 });
+
+test('a create that arrives after its timeout does not revive a deleted tip', async () => {
+  const { app, server, clock } = await setUpSharedTrip();
+  app.faults.inject('createPost', { type: 'delay', delayMs: 40_000 }, 1);
+  const postId = app.actions.createPost(buildTip());
+  await clock.advance(1000);
+
+  app.actions.deletePost(postId);
+  await clock.advance(60_000);
+
+  expect(server.state.posts.size).toBe(0);
+});

@@ -106,11 +106,13 @@ export const postHandlers: Handlers = {
   updatePost(input) {
     const post = requireOwnPost(input);
     const { baseRevisionId = post.revisionId, revisionId = randomUUID(), ...changes } = input.body;
-    if (revisionId === post.revisionId) return post;
+    if (input.state.revisionIds.has(revisionId)) return post;
     if (post.type === 'guide' && baseRevisionId !== post.revisionId) {
       throw new Refusal('guide_conflict', 'This guide was changed on another device.');
     }
-    return savePost(input.state, post, { ...changes, revisionId });
+    const editedPost = savePost(input.state, post, { ...changes, revisionId });
+    input.state.revisionIds.add(revisionId);
+    return editedPost;
   },
   deletePost(input) {
     const { state, params } = input;

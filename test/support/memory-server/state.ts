@@ -77,6 +77,7 @@ export function createServerState(getTime: () => number) {
     posts: new Map<string, PostDetail>(),
     answers: new Map<string, Answer>(),
     trips: new Map<string, StoredTrip>(),
+    revisionIds: new Set<string>(),
     deletedIds: new Set<string>(),
     pointEntries: [] as (PointEntry & { userId: string })[],
     notifications: [] as (Notification & { userId: string })[],

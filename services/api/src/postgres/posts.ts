@@ -107,3 +107,12 @@ export async function findOwnTipIds(
   );
   return new Set(rows.map((row) => row.id));
 }
+
+/** Returns false when the post already had the revision. */
+export async function insertPostRevision(database: Queryable, postId: string, revisionId: string): Promise<boolean> {
+  const rowCount = await database.execute(
+    'INSERT INTO post_revisions (post_id, id) VALUES ($1, $2) ON CONFLICT DO NOTHING',
+    [postId, revisionId],
+  );
+  return rowCount > 0;
+}

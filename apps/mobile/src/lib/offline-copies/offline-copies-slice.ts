@@ -1,21 +1,23 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import { accountSwitched } from '../session/session-slice';
 
-const initialState = { readyTripIds: [] as string[] };
+/** The `listCopyKeys` of every trip that is stored whole. */
+type OfflineCopiesState = Record<string, true>;
+
+const initialState: OfflineCopiesState = {};
 
 export const offlineCopiesSlice = createSlice({
   name: 'offlineCopies',
   initialState,
   reducers: {
-    tripReadinessChanged(state, action: PayloadAction<{ tripId: string; isReady: boolean }>) {
-      const { tripId, isReady } = action.payload;
-      if (isReady === state.readyTripIds.includes(tripId)) return;
-      if (isReady) state.readyTripIds.push(tripId);
-      else state.readyTripIds = state.readyTripIds.filter((id) => id !== tripId);
+    copiesStored(state, action: PayloadAction<string[]>) {
+      const copies = Object.fromEntries(action.payload.map((key) => [key, true as const]));
+      return shallowEqual(state, copies) ? state : copies;
     },
   },
   extraReducers: (builder) => builder.addCase(accountSwitched, () => initialState),
 });
 
-export const { tripReadinessChanged } = offlineCopiesSlice.actions;
+export const { copiesStored } = offlineCopiesSlice.actions;

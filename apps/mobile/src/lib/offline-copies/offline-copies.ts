@@ -7,8 +7,8 @@ import type { Services } from '../runtime/services';
 import type { TaskScheduler } from '../runtime/task-scheduler';
 import { observeStore } from '../store/app-store';
 import { savedPostsFetched } from '../store/replica-slice';
-import { tripReadinessChanged } from './offline-copies-slice';
-import { listImageUrls, listSavedPostIds, sortByOfflinePriority } from './trip-contents';
+import { copiesStored } from './offline-copies-slice';
+import { listCopyKeys, listImageUrls, listSavedPostIds, sortByOfflinePriority } from './trip-contents';
 
 const MAX_SAVED_POSTS = 3000;
 const MAX_IMAGE_BYTES = 500 * 1024 * 1024;
@@ -77,14 +77,17 @@ export function startOfflineCopies(services: Services, scheduler: TaskScheduler)
     }
 
     const { trips, hasLoadedTrips } = store.getState().replica;
+    const storedTrips: Trip[] = [];
     for (const trip of sortByOfflinePriority(Object.values(trips), clock.getTime())) {
-      const isReady = canContinue() && (await storeTrip(trip));
-      if (!canContinue()) return;
-      store.dispatch(tripReadinessChanged({ tripId: trip.id, isReady }));
+      if (canContinue() && (await storeTrip(trip))) storedTrips.push(trip);
     }
+    // A trip is called ready only once the cache that holds it is on disk.
+    await services.flushCache();
+    if (!canContinue()) return;
+    store.dispatch(copiesStored(storedTrips.flatMap(listCopyKeys)));
 
     const hasUnusedImages = !storedImages || [...storedImages.keys()].some((url) => !images.has(url));
-    if (hasLoadedTrips && canContinue()) {
+    if (hasLoadedTrips) {
       if (hasUnusedImages) await imageStore.removeAllExcept([...images.keys()]);
       storedImages = images;
     }

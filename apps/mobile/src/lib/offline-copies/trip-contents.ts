@@ -39,3 +39,8 @@ export function sortByOfflinePriority(trips: Trip[], now: number): Trip[] {
 
   return [...trips].sort((a, b) => getGroup(a) - getGroup(b) || getDistance(a) - getDistance(b));
 }
+
+/** Names the trip and everything that its items refer to. */
+export function listCopyKeys(trip: Trip): string[] {
+  return [trip.id, ...listSavedPostIds(trip), ...trip.items.flatMap((item) => item.imageUrl ?? [])];
+}

@@ -26,6 +26,7 @@ function splitRejectedEdit(
       // Derived, so that repeating the split after a crash overwrites this record.
       id: [op.id, ...conflictingFields].join('.'),
       payload: { ...op.payload, changes: lostChanges },
+      mayBeApplied: false,
       failure: { code: EDIT_CONFLICT, message: CONFLICT_MESSAGE },
     });
   }

@@ -4,7 +4,7 @@ import { listPostPhotos } from '../posts/post-photos';
 import { buildEditedPost } from '../posts/post-preview';
 import type { Services } from '../runtime/services';
 import { findDependentOps } from './op-dependencies';
-import { removeOp, saveOp } from './op-storage';
+import { readOp, removeOp, saveOp } from './op-storage';
 import { getSubjectIds, isPostSave, type PendingOp } from './pending-op';
 
 function omitPhoto<Fields extends PostChanges>(fields: Fields, photoId: string): Fields {
@@ -54,9 +54,18 @@ export function discardOp(services: Services, opId: string): void {
   removeOrphanedUploads(services);
 }
 
-/** Lets a "not synced" thing be deleted: its deletion would otherwise wait for its creation. */
-export function discardFailedOps(services: Services, subjectId: string): void {
-  for (const op of services.store.getState().outbox) {
-    if (op.failure && getSubjectIds(op).every((id) => id === subjectId)) discardOp(services, op.id);
+/**
+ * Discards the unsent and refused ops of a thing that is about to be deleted. One that the server
+ * may have received is sent again instead: a create that arrived after the deletion would revive
+ * the thing, unless the server has seen it and then deleted it.
+ */
+export function prepareDeletion(services: Services, subjectId: string): void {
+  for (const queuedOp of services.store.getState().outbox) {
+    if (getSubjectIds(queuedOp).some((id) => id !== subjectId)) continue;
+    const op = readOp(services, queuedOp.id);
+    // Undo takes a removed item's picture from the server, so an unsent item is still sent.
+    if (!op || (op.kind === 'addItems' && !op.failure)) continue;
+    if (!op.mayBeApplied) discardOp(services, op.id);
+    else if (op.failure) saveOp(services, { ...op, attempts: 0, failure: undefined });
   }
 }

@@ -67,7 +67,7 @@ export function enqueueWrite(services: Services, write: Write): void {
     sequence: Math.max(adapters.clock.getTime(), lastSequence + 1),
     createdAt: serverClock.createTimestamp(),
     attempts: 0,
-    wasSent: false,
+    mayBeApplied: false,
   });
 }
 

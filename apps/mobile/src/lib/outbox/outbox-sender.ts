@@ -61,7 +61,8 @@ export function startOutboxSender(services: Services, onOpEnd: (op: PendingOp) =
 
     const attempts = op.attempts + 1;
     if (isRefusal(error) || attempts >= MAX_ATTEMPTS) {
-      const failedOp = { ...op, attempts, failure: { code: error.code, message: error.message } };
+      const failure = { code: error.code, message: error.message };
+      const failedOp = { ...op, attempts, failure, mayBeApplied: !isRefusal(error) };
       saveOp(services, failedOp);
       onOpEnd(failedOp);
     } else {
@@ -75,8 +76,8 @@ export function startOutboxSender(services: Services, onOpEnd: (op: PendingOp) =
     const storedOp = readOp(services, opId);
     if (!storedOp || storedOp.failure) return loadOps(services);
 
-    const op = { ...storedOp, wasSent: true };
-    if (!storedOp.wasSent) saveOp(services, op);
+    const op = { ...storedOp, mayBeApplied: true };
+    if (!storedOp.mayBeApplied) saveOp(services, op);
     const reply = await sendOp(services, op);
     if (isStopped) return;
     pauseCount = 0;

@@ -47,8 +47,8 @@ export type PendingOp<Kind extends OpKind = OpKind> = Write<Kind> & {
   createdAt: string;
   /** Failed requests made while the server was reachable. */
   attempts: number;
-  /** True once the server may have applied the op. */
-  wasSent: boolean;
+  /** True from the op's first send, unless the server has refused it since. */
+  mayBeApplied: boolean;
   /** Set when the op is "not synced": it waits for the user and is not sent. */
   failure?: { code: string; message: string };
 };

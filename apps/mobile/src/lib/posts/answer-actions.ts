@@ -42,7 +42,7 @@ export async function removeAnswer(services: Services, askId: string, answerId: 
   const { callApi, store } = services;
   const { outbox } = store.getState();
   const op = outbox.find(({ kind, payload }) => kind === 'createAnswer' && payload.input.id === answerId);
-  if (!op || op.wasSent) {
+  if (!op || op.mayBeApplied) {
     await catchErrorCodes(callApi('removeAnswer', { path: { id: askId, answerId } }), ['not_found']);
     confirmChange(services, { kind: 'answer', id: answerId, answer: null });
     store.dispatch(queriesInvalidated(['posts', 'notifications']));

@@ -3,7 +3,7 @@ import { newPostSchema, postChangesSchema, type NewPost, type PostChanges } from
 
 import { createRefusal, parseInput } from '../api/api-error';
 import { filterFields } from '../outbox/changed-fields';
-import { discardOp, removeOrphanedUploads } from '../outbox/discard-op';
+import { prepareDeletion, removeOrphanedUploads } from '../outbox/discard-op';
 import { enqueueWrite, readOp, saveOp } from '../outbox/op-storage';
 import { isPostSave, type PendingOp } from '../outbox/pending-op';
 import { enqueuePhotoUploads } from '../photos/photo-uploads';
@@ -17,9 +17,6 @@ type PostSave = PendingOp<'createPost' | 'editPost'>;
 
 export type PostInput = WithOptionalId<NewPost>;
 
-/** Refusals after which the server is known not to have applied the op. */
-const UNAPPLIED_CODES = ['invalid_request', 'guide_conflict'];
-
 function listQueuedSaves({ store }: Services, postId: string): PostSave[] {
   const saves = store.getState().outbox.filter(isPostSave);
   return saves.filter((op) => op.payload.postId === postId);
@@ -29,11 +26,10 @@ function listQueuedSaves({ store }: Services, postId: string): PostSave[] {
 function findUnappliedSave(services: Services, postId: string): PostSave | undefined {
   const lastSave = listQueuedSaves(services, postId).pop();
   const op = lastSave && readOp(services, lastSave.id);
-  if (!op || !isPostSave(op)) return undefined;
-  if (op.wasSent && !UNAPPLIED_CODES.includes(op.failure?.code ?? '')) return undefined;
+  if (!op || !isPostSave(op) || op.mayBeApplied) return undefined;
   // Further edits may fix an invalid post, but they do not resolve a conflict.
   const failure = op.failure?.code === 'guide_conflict' ? op.failure : undefined;
-  return { ...op, failure, attempts: 0, wasSent: false };
+  return { ...op, failure, attempts: 0 };
 }
 
 export function createPost(services: Services, fields: PostInput): string {
@@ -79,10 +75,10 @@ export function editPost(services: Services, postId: string, fields: PostChanges
   return revisionId;
 }
 
-/** Drops the queued saves and photos too, so a post that is deleted offline is never published. */
+/** A post that is written and deleted offline is never published. */
 export function deletePost(services: Services, postId: string): void {
   const post = findCachedPost(services.store.getState(), postId);
-  for (const op of listQueuedSaves(services, postId)) discardOp(services, op.id);
+  prepareDeletion(services, postId);
   const heading = post ? getPostHeading(post) : '';
   enqueueWrite(services, { kind: 'deletePost', payload: { postId, heading } });
 }

@@ -12,6 +12,18 @@ const migrateCache = createMigrate({});
 /** Keeps serialization away from the tap that caused it, and batches a burst of changes. */
 const WRITE_THROTTLE_MS = 300;
 
+const serializedSlices = new WeakMap<object, string>();
+
+/** Equals `JSON.stringify(state)`, but fetching a feed page does not serialize every trip again. */
+function serializeSlices(state: Record<string, object>): string {
+  const members = Object.entries(state).map(([name, slice]) => {
+    const text = serializedSlices.get(slice) ?? JSON.stringify(slice);
+    serializedSlices.set(slice, text);
+    return `"${name}":${text}`;
+  });
+  return `{${members.join(',')}}`;
+}
+
 export function createCacheConfig(
   storage: AsyncStorage,
   accountId: string | null,
@@ -28,7 +40,7 @@ export function createCacheConfig(
     deserialize: false,
     storage: {
       getItem: async (key: string) => JSON.parse((await storage.get(key)) ?? 'null') as unknown,
-      setItem: (key: string, state: unknown) => storage.set(key, JSON.stringify(state)),
+      setItem: (key: string, state: Record<string, object>) => storage.set(key, serializeSlices(state)),
       removeItem: (key: string) => storage.remove(key),
     },
     transforms: [createTransform(limitQueryCache, null, { whitelist: [queryApi.reducerPath] })],

@@ -5,7 +5,7 @@ import { itemChangesSchema, newItemSchema, type ItemChanges, type NewItem, type 
 
 import { createRefusal, parseInput } from '../api/api-error';
 import { filterFields, hasFields } from '../outbox/changed-fields';
-import { discardFailedOps } from '../outbox/discard-op';
+import { prepareDeletion } from '../outbox/discard-op';
 import { enqueueWrite } from '../outbox/op-storage';
 import type { Services } from '../runtime/services';
 import { buildItemPreview } from './item-preview';
@@ -78,7 +78,7 @@ export function removeItem(services: Services, tripId: string, itemId: string): 
   const trip = requireTrip(services.store.getState(), tripId);
   const item = trip.items.find(({ id }) => id === itemId);
   if (!item) return;
-  discardFailedOps(services, itemId);
+  prepareDeletion(services, itemId);
   enqueueWrite(services, { kind: 'removeItem', payload: { tripId, tripTitle: trip.title, item } });
 }
 

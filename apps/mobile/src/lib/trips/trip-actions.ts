@@ -2,7 +2,7 @@ import { newTripSchema, tripChangesSchema, type NewTrip, type Trip, type TripCha
 
 import { parseInput } from '../api/api-error';
 import { filterFields, hasFields } from '../outbox/changed-fields';
-import { discardFailedOps } from '../outbox/discard-op';
+import { prepareDeletion } from '../outbox/discard-op';
 import { enqueueWrite } from '../outbox/op-storage';
 import type { Services } from '../runtime/services';
 import { requireAccount, toUserSummary } from '../session/session-slice';
@@ -50,7 +50,7 @@ export function editTrip(services: Services, tripId: string, fields: TripChanges
 
 export function deleteTrip(services: Services, tripId: string): void {
   const { title } = requireTrip(services.store.getState(), tripId);
-  discardFailedOps(services, tripId);
+  prepareDeletion(services, tripId);
   enqueueWrite(services, { kind: 'deleteTrip', payload: { tripId, tripTitle: title } });
 }
 

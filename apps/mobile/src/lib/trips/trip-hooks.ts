@@ -10,7 +10,7 @@ import { notFoundError, useReadResult, type ReadResult } from '../queries/query-
 import { useRuntime } from '../runtime/runtime-context';
 import { useAppSelector } from '../store/use-app-selector';
 import { refreshAllTrips, refreshTrip } from './refresh-trips';
-import { selectTrip, selectTripIdsBySourceId, selectTrips } from './trip-selectors';
+import { selectIsTripReadyOffline, selectTrip, selectTripIdsBySourceId, selectTrips } from './trip-selectors';
 
 const offlineError = createLocalError('offline');
 
@@ -83,7 +83,7 @@ export function useSavedTripIds(sourceId: string): string[] {
 
 /** True once the trip's saved posts and pictures are stored on the device. */
 export function useIsTripReadyOffline(tripId: string): boolean {
-  return useAppSelector((state) => state.offlineCopies.readyTripIds.includes(tripId));
+  return useAppSelector((state) => selectIsTripReadyOffline(state, tripId));
 }
 
 export function useInvitePreview(inviteToken: string | undefined): ReadResult<InvitePreview> {

@@ -3,6 +3,7 @@ import type { Trip } from '@wayword/contract/trip';
 import { shallowEqual } from 'react-redux';
 
 import { createRefusal } from '../api/api-error';
+import { listCopyKeys } from '../offline-copies/trip-contents';
 import { isOverlaid, type PendingOp } from '../outbox/pending-op';
 import type { RootState } from '../store/root-reducer';
 import { overlayTrip } from './trip-overlay';
@@ -61,3 +62,9 @@ export const selectTripIdsBySourceId = createSelector([selectTrips], (trips) => 
   }
   return tripIdsBySourceId;
 });
+
+/** False from the moment that an item arrives until its post and picture are stored too. */
+export const selectIsTripReadyOffline = createSelector(
+  [(state: RootState, tripId: string) => state.replica.trips[tripId], (state: RootState) => state.offlineCopies],
+  (trip, copies) => trip !== undefined && listCopyKeys(trip).every((key) => copies[key]),
+);

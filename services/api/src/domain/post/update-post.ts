@@ -6,6 +6,7 @@ import { newPostSchema, type NewPost, type PostChanges } from '@wayword/contract
 import { hasAnswers } from '../../postgres/answers';
 import { setAskClosed } from '../../postgres/asks';
 import type { Queryable } from '../../postgres/database';
+import { insertPostRevision } from '../../postgres/posts';
 import type { Context } from '../context';
 import { createFieldError, DomainError } from '../domain-error';
 import { getPost } from './get-post';
@@ -51,12 +52,13 @@ export async function updatePost(
   await context.database.transaction(async (transaction) => {
     await lockOwnPost(transaction, userId, postId);
     const post = await getPost(context, userId, postId, transaction);
-    if (changes.revisionId === post.revisionId) return;
+    const revisionId = changes.revisionId ?? randomUUID();
+    const isReplay = !(await insertPostRevision(transaction, postId, revisionId));
+    if (isReplay) return;
     if (post.type === 'guide') checkGuideRevision(post, changes);
     if (post.type === 'ask') await checkAskAudience(transaction, post, changes);
 
     if (changes.closed !== undefined) await setAskClosed(transaction, postId, changes.closed);
-    const revisionId = changes.revisionId ?? randomUUID();
     await writePost(transaction, userId, applyChanges(post, changes), revisionId);
   });
   return getPost(context, userId, postId);

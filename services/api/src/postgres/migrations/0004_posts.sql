@@ -138,3 +138,10 @@ CREATE TABLE post_saves (
   PRIMARY KEY (post_id, user_id)
 );
 CREATE INDEX post_saves_by_user ON post_saves (user_id, created_at);
+
+-- The edits that were applied, so that one replayed after a later edit changes nothing.
+CREATE TABLE post_revisions (
+  post_id uuid NOT NULL REFERENCES posts ON DELETE CASCADE,
+  id uuid NOT NULL,
+  PRIMARY KEY (post_id, id)
+);
