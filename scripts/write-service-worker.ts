@@ -4,6 +4,9 @@ import { generateSW } from 'workbox-build';
 
 const MAX_FILE_BYTES = 10 * 1024 * 1024;
 
+/** A global of the service worker, into which Workbox copies the handler below. */
+declare const caches: { match(request: Request, options: object): Promise<Response | undefined> };
+
 /** Lets the web app start offline, and serves the trip pictures that the app has stored. */
 export async function writeServiceWorker(outputDirectory: string): Promise<void> {
   const { warnings } = await generateSW({

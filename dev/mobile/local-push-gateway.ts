@@ -6,7 +6,10 @@ import { readStoredAccount } from '@/lib/session/stored-account';
 
 const EDIT_BURST_MS = 60_000;
 
-function toPushMessage(event: RealtimeEvent, accountId: string | undefined): PushMessage | undefined {
+function toPushMessage(
+  event: RealtimeEvent,
+  accountId: string | undefined,
+): PushMessage | undefined {
   switch (event.type) {
     case 'answer.created':
       return { text: 'Your ask has a new answer.', path: `/posts/${event.postId}` };

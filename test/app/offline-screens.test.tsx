@@ -28,7 +28,9 @@ test('a tip posted offline shows at once, marked, and loses the mark when it syn
   await setConnected(false);
 
   const photo = await actions.storePhoto({ uri: 'file:///picked.jpg', width: 4, height: 3 });
-  act(() => void actions.createPost(buildTip({ placeName: 'The tile museum', photoIds: [photo.id] })));
+  act(
+    () => void actions.createPost(buildTip({ placeName: 'The tile museum', photoIds: [photo.id] })),
+  );
 
   expect(await screen.findByText('The tile museum')).toBeOnTheScreen();
   expect(screen.getByText('Waiting to sync')).toBeOnTheScreen();

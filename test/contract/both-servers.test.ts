@@ -4,9 +4,25 @@ import { beforeAll, describe, expect, test } from 'vitest';
 
 import { createMemoryServer } from '../support/memory-server/memory-server';
 import { buildPhotoForm, createImage } from '../support/photos';
-import { buildAnswer, buildTip, createAsk, createGuide, createTip, updatePost } from '../support/posts';
+import {
+  buildAnswer,
+  buildTip,
+  createAsk,
+  createGuide,
+  createTip,
+  updatePost,
+} from '../support/posts';
 import { setUpTestServer } from '../support/test-server';
-import { addItem, buildItem, buildTrip, createSharedTrip, editItem, getItemParams, listItems, removeItem } from '../support/trips';
+import {
+  addItem,
+  buildItem,
+  buildTrip,
+  createSharedTrip,
+  editItem,
+  getItemParams,
+  listItems,
+  removeItem,
+} from '../support/trips';
 import type { TestUser } from '../support/users';
 
 const servers = { real: setUpTestServer(), 'in-memory': createMemoryServer() };
@@ -32,7 +48,8 @@ describe.each(Object.entries(servers))('the %s server', (_name, server) => {
   });
 
   test('accepts a refresh token again only until its successor is used', async () => {
-    const refresh = ({ refreshToken }) => server.anonymous.request('refreshTokens', { body: { refreshToken } });
+    const refresh = ({ refreshToken }) =>
+      server.anonymous.request('refreshTokens', { body: { refreshToken } });
     const session = await server.signIn();
     await refresh(session);
 
@@ -46,7 +63,10 @@ describe.each(Object.entries(servers))('the %s server', (_name, server) => {
   test('names the field of an invalid request', async () => {
     const { body } = await mia.request('createTrip', { body: buildTrip({ title: ' ' }) });
 
-    expect(body).toMatchObject({ code: 'invalid_request', fields: { title: 'Title is required.' } });
+    expect(body).toMatchObject({
+      code: 'invalid_request',
+      fields: { title: 'Title is required.' },
+    });
   });
 
   test('returns the same trip for a repeated create', async () => {
@@ -84,7 +104,10 @@ describe.each(Object.entries(servers))('the %s server', (_name, server) => {
     const trip = await createSharedTrip(mia);
     await addItem(mia, trip, { day: 5 });
 
-    const { items } = await mia.call('updateTrip', { params: trip, body: { endDate: '2031-05-05' } });
+    const { items } = await mia.call('updateTrip', {
+      params: trip,
+      body: { endDate: '2031-05-05' },
+    });
 
     expect(items).toMatchObject([{ day: null }]);
   });
@@ -93,14 +116,26 @@ describe.each(Object.entries(servers))('the %s server', (_name, server) => {
     const item = await createSharedItem();
     await editItem(tom, item, { title: 'Dinner', updatedAt: getInstantAtHour(3) });
 
-    const result = await editItem(mia, item, { title: 'Brunch', visited: true, updatedAt: getInstantAtHour(2) });
+    const result = await editItem(mia, item, {
+      title: 'Brunch',
+      visited: true,
+      updatedAt: getInstantAtHour(2),
+    });
 
-    expect(result).toMatchObject({ applied: false, conflictingFields: ['title'], item: { title: 'Dinner', visited: false } });
+    expect(result).toMatchObject({
+      applied: false,
+      conflictingFields: ['title'],
+      item: { title: 'Dinner', visited: false },
+    });
   });
 
   test('orders a restamped edit by when it was first made', async () => {
     const item = await createSharedItem();
-    await editItem(mia, item, { title: 'Brunch', editedAt: getInstantAtHour(2), updatedAt: getInstantAtHour(5) });
+    await editItem(mia, item, {
+      title: 'Brunch',
+      editedAt: getInstantAtHour(2),
+      updatedAt: getInstantAtHour(5),
+    });
 
     const result = await editItem(tom, item, { title: 'Dinner', updatedAt: getInstantAtHour(3) });
 
@@ -115,17 +150,26 @@ describe.each(Object.entries(servers))('the %s server', (_name, server) => {
     expect(Date.parse(item.updatedAt)).toBeLessThanOrEqual(Date.now());
   });
 
-  test.each(['addItem', 'editItem'] as const)('refuses %s of a removed item', async (operationId) => {
-    const item = await createSharedItem();
-    await removeItem(tom, item);
+  test.each(['addItem', 'editItem'] as const)(
+    'refuses %s of a removed item',
+    async (operationId) => {
+      const item = await createSharedItem();
+      await removeItem(tom, item);
 
-    const reply = await mia.request(operationId, { params: getItemParams(item), body: buildItem({ id: item.id }) });
+      const reply = await mia.request(operationId, {
+        params: getItemParams(item),
+        body: buildItem({ id: item.id }),
+      });
 
-    expect(reply.body.code).toBe('item_removed');
-  });
+      expect(reply.body.code).toBe('item_removed');
+    },
+  );
 
   test('leaves a removed item out of a replayed batch', async () => {
-    const request = { params: await createSharedTrip(mia), body: { items: [buildItem(), buildItem()] } };
+    const request = {
+      params: await createSharedTrip(mia),
+      body: { items: [buildItem(), buildItem()] },
+    };
     const { items } = await mia.call('addItems', request);
     await removeItem(mia, items[0]);
 
@@ -156,7 +200,9 @@ describe.each(Object.entries(servers))('the %s server', (_name, server) => {
     const body = buildTip({ photoIds: [photoId] });
     expect((await mia.request('createPost', { body })).body.fields).toHaveProperty('photoIds');
 
-    await mia.call('uploadPhoto', { body: buildPhotoForm(await createImage().jpeg().toBuffer(), photoId) });
+    await mia.call('uploadPhoto', {
+      body: buildPhotoForm(await createImage().jpeg().toBuffer(), photoId),
+    });
 
     expect((await mia.call('createPost', { body })).photos).toMatchObject([{ id: photoId }]);
   });
@@ -167,10 +213,15 @@ describe.each(Object.entries(servers))('the %s server', (_name, server) => {
 
     const body = { title: 'From the phone', revisionId: randomUUID(), baseRevisionId: guide.id };
 
-    expect((await mia.request('updatePost', { params: guide, body })).body.code).toBe('guide_conflict');
+    expect((await mia.request('updatePost', { params: guide, body })).body.code).toBe(
+      'guide_conflict',
+    );
   });
 
-  test.each([['tip', createTip], ['guide', createGuide]])('ignores a %s edit that is replayed after a later one', async (_type, createPost) => {
+  test.each([
+    ['tip', createTip],
+    ['guide', createGuide],
+  ])('ignores a %s edit that is replayed after a later one', async (_type, createPost) => {
     const post = await createPost(mia);
     const edit = { body: 'First', revisionId: randomUUID(), baseRevisionId: post.id };
     await updatePost(mia, post, edit);
@@ -186,7 +237,9 @@ describe.each(Object.entries(servers))('the %s server', (_name, server) => {
     await tom.call('createAnswer', request);
     await tom.call('createAnswer', request);
 
-    expect((await asker.call('listNotifications')).items).toMatchObject([{ type: 'answer.created' }]);
+    expect((await asker.call('listNotifications')).items).toMatchObject([
+      { type: 'answer.created' },
+    ]);
   });
 
   test('shows a followed author’s public posts, and only those, in the Following feed', async () => {

@@ -58,7 +58,11 @@ function assertMatchesContract(endpoint: Endpoint, { status, body }: ApiReply) {
 }
 
 /** Creates a client that checks every reply against the contract. */
-export function createApiClient(baseUrl: string, accessToken?: string, fetch = globalThis.fetch): ApiClient {
+export function createApiClient(
+  baseUrl: string,
+  accessToken?: string,
+  fetch = globalThis.fetch,
+): ApiClient {
   async function request(operationId: OperationId, input: ApiInput = {}) {
     const endpoint: Endpoint = endpoints[operationId];
     const hasJsonBody = input.body !== undefined && !(input.body instanceof FormData);

@@ -21,7 +21,10 @@ export type Fault =
 export type FaultSwitch = ReturnType<typeof createFaultSwitch>;
 
 /** Wraps `fetch`, of the in-memory or the real server, so that any call can be made to go wrong. */
-export function createFaultSwitch(fetch: Fetch, setTimer: (callback: () => void, delayMs: number) => unknown) {
+export function createFaultSwitch(
+  fetch: Fetch,
+  setTimer: (callback: () => void, delayMs: number) => unknown,
+) {
   let rules: ((operationId: OperationId) => Fault | undefined)[] = [];
   const calls: OperationId[] = [];
   const waitFor = (delayMs: number) => new Promise<void>((resolve) => setTimer(resolve, delayMs));
@@ -41,11 +44,19 @@ export function createFaultSwitch(fetch: Fetch, setTimer: (callback: () => void,
         throw new TypeError('Network request failed');
       case 'refuse': {
         const { code, message = 'The server refused that.', retryAfterSeconds } = fault;
-        const headers = retryAfterSeconds ? { 'retry-after': String(retryAfterSeconds) } : undefined;
-        return new Response(JSON.stringify({ code, message }), { status: errorStatusByCode[code], headers });
+        const headers = retryAfterSeconds
+          ? { 'retry-after': String(retryAfterSeconds) }
+          : undefined;
+        return new Response(JSON.stringify({ code, message }), {
+          status: errorStatusByCode[code],
+          headers,
+        });
       }
       case 'captivePortal':
-        return new Response('<h1>Hotel Wi-Fi</h1>', { status: fault.status ?? 200, headers: { 'content-type': 'text/html' } });
+        return new Response('<h1>Hotel Wi-Fi</h1>', {
+          status: fault.status ?? 200,
+          headers: { 'content-type': 'text/html' },
+        });
     }
   }
 
@@ -75,7 +86,9 @@ export function createFaultSwitch(fetch: Fetch, setTimer: (callback: () => void,
       const { operationId } = matchEndpoint(request);
       calls.push(operationId);
       return new Promise<Response>((resolve, reject) => {
-        request.signal.addEventListener('abort', () => reject(new Error('The request was aborted.')));
+        request.signal.addEventListener('abort', () =>
+          reject(new Error('The request was aborted.')),
+        );
         applyFault(request, chooseFault(operationId)).then(resolve, reject);
       });
     },

@@ -16,7 +16,12 @@ export function matchEndpoint(request: Request) {
   for (const { operationId, endpoint, pattern } of routes) {
     const match = endpoint.method === method && pattern.exec(pathname);
     if (!match) continue;
-    return { operationId, endpoint, params: { ...match.groups }, query: Object.fromEntries(searchParams) };
+    return {
+      operationId,
+      endpoint,
+      params: { ...match.groups },
+      query: Object.fromEntries(searchParams),
+    };
   }
   throw new Error(`The contract has no endpoint for ${request.method} ${pathname}.`);
 }

@@ -4,9 +4,14 @@ import type { TestApp } from '../../support/device/test-app';
 import type { Fetch } from '../../support/fault-switch';
 import { matchEndpoint } from '../../support/match-endpoint';
 
-export type FieldEdit = { app: TestApp; itemId: string; field: ItemField; value: unknown;
-/** Its author was shown that it lost, and has acted on that. */
-isResolved?: boolean };
+export type FieldEdit = {
+  app: TestApp;
+  itemId: string;
+  field: ItemField;
+  value: unknown;
+  /** Its author was shown that it lost, and has acted on that. */
+  isResolved?: boolean;
+};
 export type History = ReturnType<typeof createHistory>;
 
 /** What the users did, in true order, and which of their values the server ever held. */
@@ -28,10 +33,12 @@ export function createHistory() {
     },
     recordResolution(app: TestApp, itemId: string, changes: ItemChanges) {
       for (const edit of edits) {
-        edit.isResolved ||= edit.app === app && edit.itemId === itemId && changes[edit.field] === edit.value;
+        edit.isResolved ||=
+          edit.app === app && edit.itemId === itemId && changes[edit.field] === edit.value;
       }
     },
-    wasStored: ({ itemId, field, value }: FieldEdit) => storedValues.has(`${itemId} ${field} ${value}`),
+    wasStored: ({ itemId, field, value }: FieldEdit) =>
+      storedValues.has(`${itemId} ${field} ${value}`),
     /** Reads item edits' replies at the server, before a fault can lose them. */
     observeServer(fetch: Fetch): Fetch {
       return async (request) => {

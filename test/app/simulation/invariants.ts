@@ -44,15 +44,21 @@ function isShownToAuthor({ app, itemId, field, value }: FieldEdit) {
 /** Returns how many edits lost. An edit that its own author replaced or removed has not lost. */
 export function expectLosingEditsToBeShown(history: History) {
   const losingEdits = history.edits.filter((edit, index) => {
-    const isByAuthor = (other: Pick<FieldEdit, 'app' | 'itemId'>) => other.app === edit.app && other.itemId === edit.itemId;
-    const isReplaced = history.edits.slice(index + 1).some((later) => isByAuthor(later) && later.field === edit.field);
+    const isByAuthor = (other: Pick<FieldEdit, 'app' | 'itemId'>) =>
+      other.app === edit.app && other.itemId === edit.itemId;
+    const isReplaced = history.edits
+      .slice(index + 1)
+      .some((later) => isByAuthor(later) && later.field === edit.field);
     const isTripDeleted = !history.tripIds.has(history.tripIdsByItemId.get(edit.itemId)!);
     const isWithdrawn = isReplaced || isTripDeleted || history.removals.some(isByAuthor);
     return !history.wasStored(edit) && !edit.isResolved && !isWithdrawn;
   });
 
   const hiddenEdits = losingEdits.filter((edit) => !isShownToAuthor(edit));
-  expect(hiddenEdits.map(({ field, value }) => `${field}: ${value}`), 'edits lost silently').toEqual([]);
+  expect(
+    hiddenEdits.map(({ field, value }) => `${field}: ${value}`),
+    'edits lost silently',
+  ).toEqual([]);
   return losingEdits.length;
 }
 

@@ -19,10 +19,17 @@ test.each(listSeeds('SIMULATION_SCHEDULES', 200))('schedule %i loses nothing', a
 });
 
 test.each<[string, typeof mergeItemEdit]>([
-  ['applies every edit in order of arrival', (item, edit) => ({ item: { ...item, ...edit }, applied: true, conflictingFields: [] })],
+  [
+    'applies every edit in order of arrival',
+    (item, edit) => ({ item: { ...item, ...edit }, applied: true, conflictingFields: [] }),
+  ],
   [
     'drops an older edit without saying so',
-    (item, edit) => ({ item: edit.updatedAt < item.updatedAt ? item : { ...item, ...edit }, applied: true, conflictingFields: [] }),
+    (item, edit) => ({
+      item: edit.updatedAt < item.updatedAt ? item : { ...item, ...edit },
+      applied: true,
+      conflictingFields: [],
+    }),
   ],
 ])('the simulation detects a merge that %s', async (_name, brokenMerge) => {
   vi.mocked(mergeItemEdit).mockImplementation(brokenMerge);

@@ -5,7 +5,14 @@ import { launchSignedInApp, type TestApp } from '../../support/device/test-app';
 import { addItem, createSharedTrip } from '../../support/trips';
 import type { TestUser } from '../../support/users';
 import { createHistory } from './history';
-import { expectDeviceToEqualServer, expectLatestEditsToStand, expectLosingEditsToBeShown, expectNothingDoubledOrRevived, expectTipsPublishedOnce, fetchTrips } from './invariants';
+import {
+  expectDeviceToEqualServer,
+  expectLatestEditsToStand,
+  expectLosingEditsToBeShown,
+  expectNothingDoubledOrRevived,
+  expectTipsPublishedOnce,
+  fetchTrips,
+} from './invariants';
 import { createRandom } from './random';
 import { weightedSteps } from './steps';
 
@@ -49,7 +56,9 @@ export async function runSchedule(seed: number, { clock, server }: Environment) 
   const history = createHistory();
   const environment = { clock, server: { ...server, fetch: history.observeServer(server.fetch) } };
 
-  const users = await Promise.all(Array.from({ length: 3 - (seed % 2) }, () => server.createUser()));
+  const users = await Promise.all(
+    Array.from({ length: 3 - (seed % 2) }, () => server.createUser()),
+  );
   const trip = await createSharedTrip(users[0], ...users.slice(1));
   history.tripIds.add(trip.id);
   for (const user of users) history.tripIdsByItemId.set((await addItem(user, trip)).id, trip.id);
@@ -67,7 +76,9 @@ export async function runSchedule(seed: number, { clock, server }: Environment) 
   }
   await recoverDevices(devices, environment);
 
-  const tripsByUser = new Map(await Promise.all(users.map(async (user) => [user, await fetchTrips(user)] as const)));
+  const tripsByUser = new Map(
+    await Promise.all(users.map(async (user) => [user, await fetchTrips(user)] as const)),
+  );
   const serverTrips = [...tripsByUser.values()].flat();
   expectNothingDoubledOrRevived(history, serverTrips);
   expectLatestEditsToStand(history, serverTrips);
@@ -79,10 +90,13 @@ export async function runSchedule(seed: number, { clock, server }: Environment) 
     for (const change of failedChanges) app.actions.discardChange(change.id);
     // The real server's last events are still in transit in real time.
     await expect
-      .poll(async () => {
-        await clock.advance(5000);
-        expectDeviceToEqualServer(app, tripsByUser.get(user)!);
-      }, { timeout: 10_000 })
+      .poll(
+        async () => {
+          await clock.advance(5000);
+          expectDeviceToEqualServer(app, tripsByUser.get(user)!);
+        },
+        { timeout: 10_000 },
+      )
       .toBeUndefined();
   }
   return lostEditCount;

@@ -74,7 +74,8 @@ function removeItem(context: StepContext) {
   app.actions.removeItem(item.tripId, item.id);
   history.removals.push({ app, itemId: item.id });
   const isUndone = random.drawBoolean(40);
-  if (isUndone) history.tripIdsByItemId.set(app.actions.restoreItem(item.tripId, item), item.tripId);
+  if (isUndone)
+    history.tripIdsByItemId.set(app.actions.restoreItem(item.tripId, item), item.tripId);
 }
 
 function changeTrips({ app, history, random, stepNumber }: StepContext) {
@@ -91,7 +92,9 @@ function changeTrips({ app, history, random, stepNumber }: StepContext) {
 
 function changeTips({ app, history, random, stepNumber }: StepContext) {
   const tip = { app, authorId: app.getState().session.account!.id, body: `Tip ${stepNumber}` };
-  const [tipId] = random.pickOne([...history.tips].filter(([id, each]) => each.app === app && app.getPost(id))) ?? [];
+  const [tipId] =
+    random.pickOne([...history.tips].filter(([id, each]) => each.app === app && app.getPost(id))) ??
+    [];
   if (!tipId) {
     history.tips.set(app.actions.createPost(buildTip({ body: tip.body })), tip);
   } else if (random.drawBoolean(70)) {
@@ -122,7 +125,9 @@ function toggleFaults({ app, random }: StepContext) {
   const faultPercent = random.pickOne([0, 25, 60]);
   const faultRandom = createRandom(String(random.drawInteger(2 ** 32)));
   app.faults.clear();
-  app.faults.addRule(() => (faultRandom.drawBoolean(faultPercent) ? faultRandom.pickOne(faults) : undefined));
+  app.faults.addRule(() =>
+    faultRandom.drawBoolean(faultPercent) ? faultRandom.pickOne(faults) : undefined,
+  );
 }
 
 async function restartApp({ app, random }: StepContext) {
@@ -156,4 +161,6 @@ const stepWeights = new Map<(context: StepContext) => unknown, number>([
   [expireTokens, 1],
 ]);
 
-export const weightedSteps = [...stepWeights].flatMap(([step, weight]) => Array<typeof step>(weight).fill(step));
+export const weightedSteps = [...stepWeights].flatMap(([step, weight]) =>
+  Array<typeof step>(weight).fill(step),
+);

@@ -4,7 +4,10 @@ import { launchApp, setUpSharedTrip } from '../../support/device/test-app';
 
 async function setUpTwoTabs() {
   const context = await setUpSharedTrip();
-  return { ...context, tabs: [context.app, await launchApp(context.environment, context.app.device)] };
+  return {
+    ...context,
+    tabs: [context.app, await launchApp(context.environment, context.app.device)],
+  };
 }
 
 test('each tab shows the other’s queued edits, and each edit is sent once', async () => {

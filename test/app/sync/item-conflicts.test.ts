@@ -69,7 +69,9 @@ describe('when both rename an item', () => {
     const { apps, trip } = await editOffline({ ...renames, firstOnline: 'later' });
 
     expect(apps.earlier.getItems(trip)).toMatchObject([{ title: 'Dinner', note: 'At noon' }]);
-    expect(apps.earlier.getChanges()).toMatchObject([{ status: 'failed', detail: 'Name: Brunch', resolution: 'applyAgain' }]);
+    expect(apps.earlier.getChanges()).toMatchObject([
+      { status: 'failed', detail: 'Name: Brunch', resolution: 'applyAgain' },
+    ]);
   });
 
   test('the loser can apply the edit again', async () => {

@@ -24,7 +24,9 @@ async function saveTipWithPhoto(member: ApiClient, trip: { id: string }) {
 }
 
 function openPost(app: TestApp, postId: string) {
-  return app.services.store.dispatch(postQueries.endpoints.getPost.initiate(postId, { forceRefetch: true }));
+  return app.services.store.dispatch(
+    postQueries.endpoints.getPost.initiate(postId, { forceRefetch: true }),
+  );
 }
 
 test('a trip, its saved post and the pictures are stored without being opened', async () => {
@@ -67,7 +69,10 @@ test('a deleted post and its pictures leave the device', async () => {
 test('at the picture limit, a coming trip is stored in place of a past one', async () => {
   const { app, clock, mia, trip } = await setUpSharedTrip();
   app.device.disk.imageBytes = 250 * 1024 * 1024;
-  await saveTipWithPhoto(mia, await createTrip(mia, { startDate: '2020-01-01', endDate: '2020-01-05' }));
+  await saveTipWithPhoto(
+    mia,
+    await createTrip(mia, { startDate: '2020-01-01', endDate: '2020-01-05' }),
+  );
   await clock.advance(5000);
 
   const { photo } = await saveTipWithPhoto(mia, trip);

@@ -23,7 +23,9 @@ test.each(['createTrip', 'addItem', 'editItem'] as const)(
     await app.restart();
 
     expect(app.getChanges()).toEqual([]);
-    expect(await listItems(mia, { id: tripId })).toMatchObject([{ title: 'Flat keys', note: 'Second bell', day: 2, visited: true }]);
+    expect(await listItems(mia, { id: tripId })).toMatchObject([
+      { title: 'Flat keys', note: 'Second bell', day: 2, visited: true },
+    ]);
   },
 );
 
@@ -140,7 +142,9 @@ test('Undo adds a removed item again under a new id', async () => {
   await clock.advance();
 
   expect(id).not.toBe(item.id);
-  expect(await listItems(mia, trip)).toMatchObject([{ id, title: 'Lunch', position: item.position }]);
+  expect(await listItems(mia, trip)).toMatchObject([
+    { id, title: 'Lunch', position: item.position },
+  ]);
 });
 
 test('invalid input is refused with its field and is not queued', async () => {

@@ -1,7 +1,14 @@
 import { describe, expect, test } from 'vitest';
 
 import { setUpSharedTrip } from '../../support/device/test-app';
-import { buildAsk, buildGuide, buildSection, buildTip, createAsk, updatePost } from '../../support/posts';
+import {
+  buildAsk,
+  buildGuide,
+  buildSection,
+  buildTip,
+  createAsk,
+  updatePost,
+} from '../../support/posts';
 import { listItems } from '../../support/trips';
 
 const DAY_MS = 86_400_000;
@@ -115,20 +122,23 @@ describe('a draft guide', () => {
     expect(server.state.posts.get(postId)).toMatchObject({ title: 'Porto', body: 'Three days.' });
   });
 
-  test.each(['createPost', 'updatePost'] as const)('keeps an autosave made after the reply to %s was lost', async (operationId) => {
-    const { app, server, clock } = await setUpSharedTrip();
-    app.faults.inject(operationId, { type: 'loseReply' }, 1);
-    const postId = app.actions.createPost(buildGuide({ status: 'draft' }));
+  test.each(['createPost', 'updatePost'] as const)(
+    'keeps an autosave made after the reply to %s was lost',
+    async (operationId) => {
+      const { app, server, clock } = await setUpSharedTrip();
+      app.faults.inject(operationId, { type: 'loseReply' }, 1);
+      const postId = app.actions.createPost(buildGuide({ status: 'draft' }));
 
-    for (const title of ['Po', 'Porto']) {
-      await clock.advance();
-      app.actions.editPost(postId, { title });
-    }
-    await clock.advance(5000);
+      for (const title of ['Po', 'Porto']) {
+        await clock.advance();
+        app.actions.editPost(postId, { title });
+      }
+      await clock.advance(5000);
 
-    expect(server.state.posts.get(postId)?.title).toBe('Porto');
-    expect(app.getChanges()).toEqual([]);
-  });
+      expect(server.state.posts.get(postId)?.title).toBe('Porto');
+      expect(app.getChanges()).toEqual([]);
+    },
+  );
 
   test('waits for a linked tip that was written after it', async () => {
     const { app, server, postId } = await setUpDraft();
@@ -179,14 +189,17 @@ test('an answer written offline is sent on reconnect', async () => {
   const answerId = app.actions.createAnswer(ask.id, { tips: [{ placeName: 'The tile museum' }] });
   await app.setConnected(true);
 
-  expect(server.state.answers.get(answerId)?.tips).toMatchObject([{ placeName: 'The tile museum' }]);
+  expect(server.state.answers.get(answerId)?.tips).toMatchObject([
+    { placeName: 'The tile museum' },
+  ]);
 });
 
 test('only the last of several offline follows and unfollows is sent', async () => {
   const { app, tom } = await setUpSharedTrip();
   await app.setConnected(false);
 
-  for (const isFollowing of [true, false, true]) app.actions.setFollowing({ ...tom, avatarUrl: null }, isFollowing);
+  for (const isFollowing of [true, false, true])
+    app.actions.setFollowing({ ...tom, avatarUrl: null }, isFollowing);
   expect(app.getChanges()).toMatchObject([{ title: 'Follow Tom' }]);
   await app.setConnected(true);
 

@@ -90,5 +90,7 @@ test('the local push gateway reports another member’s burst of edits once', as
   for (const member of [mia, tom, tom]) await addItem(member, trip);
   await clock.advance();
 
-  expect(onMessage.mock.calls).toEqual([[{ text: 'Someone changed your trip.', path: `/trips/${trip.id}` }]]);
+  expect(onMessage.mock.calls).toEqual([
+    [{ text: 'Someone changed your trip.', path: `/trips/${trip.id}` }],
+  ]);
 });

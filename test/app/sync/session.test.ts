@@ -159,7 +159,9 @@ test.each(['signOut', 'signOutEverywhere', 'deleteAccount'] as const)(
     await app.actions[action]();
     await clock.advance(60_000);
 
-    expect(JSON.stringify([...disk.values, ...disk.cache])).not.toMatch(new RegExp(`${mia.id}|${trip.id}|${photo.id}`));
+    expect(JSON.stringify([...disk.values, ...disk.cache])).not.toMatch(
+      new RegExp(`${mia.id}|${trip.id}|${photo.id}`),
+    );
     expect([disk.secrets.size, disk.photos.size, disk.images.size]).toEqual([0, 0, 0]);
   },
 );

@@ -10,8 +10,22 @@ async function startWithStoredOp(version: number) {
   const { app, mia, trip, item } = await setUpSharedTrip();
   const id = randomUUID();
   const updatedAt = item.updatedAt;
-  const payload = { tripId: trip.id, tripTitle: 'Lisbon', item, changes: { title: 'Brunch' }, updatedAt };
-  const value = { id, kind: 'editItem', payload, sequence: 1, createdAt: updatedAt, attempts: 0, mayBeApplied: false };
+  const payload = {
+    tripId: trip.id,
+    tripTitle: 'Lisbon',
+    item,
+    changes: { title: 'Brunch' },
+    updatedAt,
+  };
+  const value = {
+    id,
+    kind: 'editItem',
+    payload,
+    sequence: 1,
+    createdAt: updatedAt,
+    attempts: 0,
+    mayBeApplied: false,
+  };
   const key = `wayword/accounts/${mia.id}/ops/${id}`;
 
   await app.restart(() => app.device.disk.values.set(key, JSON.stringify({ version, value })));
@@ -23,5 +37,8 @@ test('an op stored by version 1 is sent', async () => {
 });
 
 test('an op stored by a later release is neither sent nor deleted', async () => {
-  expect(await startWithStoredOp(999)).toMatchObject({ isStored: true, serverItems: [{ title: 'Lunch' }] });
+  expect(await startWithStoredOp(999)).toMatchObject({
+    isStored: true,
+    serverItems: [{ title: 'Lunch' }],
+  });
 });

@@ -1,6 +1,9 @@
 import type { Adapters, AsyncStorage } from '@/lib/adapters';
 
-type StorageAdapters = Pick<Adapters, 'keyValueStorage' | 'cacheStorage' | 'secureStorage' | 'photoFiles' | 'imageStore'>;
+type StorageAdapters = Pick<
+  Adapters,
+  'keyValueStorage' | 'cacheStorage' | 'secureStorage' | 'photoFiles' | 'imageStore'
+>;
 
 export type DeviceDisk = ReturnType<typeof createDeviceDisk>;
 
@@ -40,7 +43,11 @@ export function openDisk(disk: DeviceDisk): StorageAdapters & { detach(): void }
 
   return {
     detach() {
-      current = { ...createDeviceDisk(), values: new Map(disk.values), secrets: new Map(disk.secrets) };
+      current = {
+        ...createDeviceDisk(),
+        values: new Map(disk.values),
+        secrets: new Map(disk.secrets),
+      };
     },
     keyValueStorage: {
       get: (key) => current.values.get(key),
@@ -64,7 +71,8 @@ export function openDisk(disk: DeviceDisk): StorageAdapters & { detach(): void }
     photoFiles: {
       save: async (photoId, sourceUri) => void current.photos.set(photoId, new Blob([sourceUri])),
       read: async (photoId) => current.photos.get(photoId),
-      findUri: async (photoId) => (current.photos.has(photoId) ? `file:///photos/${photoId}.jpg` : undefined),
+      findUri: async (photoId) =>
+        current.photos.has(photoId) ? `file:///photos/${photoId}.jpg` : undefined,
       remove: async (photoId) => void current.photos.delete(photoId),
     },
     imageStore: {

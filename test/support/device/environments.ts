@@ -59,9 +59,14 @@ export function createRealEnvironment(server: TestServer): Environment {
       fetch: (request) => trackWork(fetchWholeReply(request)),
       openSocket(url, handlers) {
         const socket = new WebSocket(url);
-        socket.on('open', handlers.onOpen).on('close', handlers.onClose).on('error', handlers.onClose);
+        socket
+          .on('open', handlers.onOpen)
+          .on('close', handlers.onClose)
+          .on('error', handlers.onClose);
         socket.on('message', (data) => handlers.onMessage(String(data)));
-        void trackWork(new Promise((resolve) => socket.once('message', resolve).once('close', resolve)));
+        void trackWork(
+          new Promise((resolve) => socket.once('message', resolve).once('close', resolve)),
+        );
         return socket;
       },
       expireAccessTokens: (keptSessions) =>

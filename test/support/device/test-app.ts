@@ -12,7 +12,10 @@ import { createTestDevice } from './test-device';
 export type TestApp = Awaited<ReturnType<typeof launchApp>>;
 
 /** Starts the app's real data layer, without screens. Pass an app's `device` to open a second tab. */
-export async function launchApp({ server, clock }: Environment, device = createTestDevice(server, clock)) {
+export async function launchApp(
+  { server, clock }: Environment,
+  device = createTestDevice(server, clock),
+) {
   let runtime = createRuntime(device.createAdapters());
   let stopRuntime = await runtime.start();
   const getState = () => runtime.services.store.getState();

@@ -1,7 +1,10 @@
 type Timer = { dueAt: number; callback: () => void };
 
 /** A clock that moves only in `advance`, which lets all other work finish between timers. */
-export function createVirtualClock(waitForIdle: () => Promise<void>, onTick?: (time: number) => void) {
+export function createVirtualClock(
+  waitForIdle: () => Promise<void>,
+  onTick?: (time: number) => void,
+) {
   const timers = new Set<Timer>();
   let time = Date.now();
 

@@ -1,6 +1,15 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
-import { buildPage, generateToken, MEMORY_SERVER_URL, Refusal, sumPoints, type Handlers, type ServerState, type StoredSession } from './state';
+import {
+  buildPage,
+  generateToken,
+  MEMORY_SERVER_URL,
+  Refusal,
+  sumPoints,
+  type Handlers,
+  type ServerState,
+  type StoredSession,
+} from './state';
 
 export function getAccount(state: ServerState, userId: string) {
   const user = state.users.get(userId)!;
@@ -18,7 +27,13 @@ function findOrCreateUserId(state: ServerState, email: string) {
   if (existingUser) return existingUser.id;
   const id = randomUUID();
   const profile = { handle: null, displayName: null, avatarUrl: null, bio: '', homeCity: null };
-  state.users.set(id, { id, email, ...profile, emailOnAnswers: true, createdAt: state.getInstant() });
+  state.users.set(id, {
+    id,
+    email,
+    ...profile,
+    emailOnAnswers: true,
+    createdAt: state.getInstant(),
+  });
   return id;
 }
 
@@ -68,8 +83,10 @@ export const accountHandlers: Handlers = {
     Object.assign(session, tokens, { previousRefreshToken: refreshToken, isAccessExpired: false });
     return tokens;
   },
-  signOut: ({ state, body }) => endSessions(state, (session) => session.refreshToken === body.refreshToken),
-  signOutEverywhere: ({ state, userId }) => endSessions(state, (session) => session.userId === userId),
+  signOut: ({ state, body }) =>
+    endSessions(state, (session) => session.refreshToken === body.refreshToken),
+  signOutEverywhere: ({ state, userId }) =>
+    endSessions(state, (session) => session.userId === userId),
 
   getAccount: ({ state, userId }) => getAccount(state, userId),
   updateAccount({ state, userId, body: { avatarPhotoId, ...changes } }) {
@@ -79,7 +96,8 @@ export const accountHandlers: Handlers = {
       throw new Refusal('handle_taken', message, { handle: message });
     }
     const user = Object.assign(state.users.get(userId)!, changes);
-    if (avatarPhotoId !== undefined) user.avatarUrl = state.photos.get(avatarPhotoId)?.cardUrl ?? null;
+    if (avatarPhotoId !== undefined)
+      user.avatarUrl = state.photos.get(avatarPhotoId)?.cardUrl ?? null;
     return getAccount(state, userId);
   },
   deleteAccount({ state, userId }) {
@@ -97,10 +115,14 @@ export const accountHandlers: Handlers = {
     return { ...buildPage(entries, query.cursor), balance: sumPoints(entries) };
   },
   listNotifications({ state, userId, query }) {
-    const isInvited = (tripId: string) => state.trips.get(tripId)?.invitedUserIds.has(userId) ?? false;
+    const isInvited = (tripId: string) =>
+      state.trips.get(tripId)?.invitedUserIds.has(userId) ?? false;
     const notifications = state.notifications
       .filter((each) => each.userId === userId)
-      .map((each) => ({ ...each, invitationPending: each.type === 'trip.invited' && isInvited(each.tripId!) }));
+      .map((each) => ({
+        ...each,
+        invitationPending: each.type === 'trip.invited' && isInvited(each.tripId!),
+      }));
     const unreadCount = notifications.filter(({ read }) => !read).length;
     return { ...buildPage(notifications, query.cursor), unreadCount };
   },

@@ -20,7 +20,9 @@ function listPosts({ state, userId, query }: HandlerInput) {
 }
 
 function listFollowedPosts(input: HandlerInput) {
-  return listPosts(input).filter((post) => input.state.follows.has(`${input.userId} ${post.authorId}`));
+  return listPosts(input).filter((post) =>
+    input.state.follows.has(`${input.userId} ${post.authorId}`),
+  );
 }
 
 /** Matches by substring and orders by time: ranking and typo correction are the real server's. */
@@ -43,14 +45,21 @@ export const discoveryHandlers: Handlers = {
       .filter(isPublic)
       .filter((post) => containsText([post.title, post.placeName, post.body, post.city], q))
       .filter((post) => containsText([post.city], place?.split(',')[0]));
-    const people = q && !cursor ? listPeople(input, (user) => containsText([user.handle, user.displayName], q)) : [];
+    const people =
+      q && !cursor
+        ? listPeople(input, (user) => containsText([user.handle, user.displayName], q))
+        : [];
     return { ...buildPage(posts, cursor), people, correctedQuery: null };
   },
   listCities(input) {
     const cities = new Map<string, City>();
     for (const { city, country } of listPosts(input).filter(isPublic)) {
       if (!foldText(city).startsWith(foldText(input.query.q ?? ''))) continue;
-      cities.set(city, { city, country: country!, postCount: (cities.get(city)?.postCount ?? 0) + 1 });
+      cities.set(city, {
+        city,
+        country: country!,
+        postCount: (cities.get(city)?.postCount ?? 0) + 1,
+      });
     }
     return buildPage([...cities.values()].sort((a, b) => b.postCount - a.postCount));
   },

@@ -3,12 +3,22 @@ import { mergeItemEdit } from '@wayword/contract/item-merge';
 import { getLastPosition } from '@wayword/contract/item-position';
 import type { NewItem } from '@wayword/contract/trip-item';
 
-import { Refusal, type HandlerInput, type Handlers, type StoredItem, type StoredTrip } from './state';
+import {
+  Refusal,
+  type HandlerInput,
+  type Handlers,
+  type StoredItem,
+  type StoredTrip,
+} from './state';
 import { buildItemView, findSource, requireTrip } from './trip-views';
 
 const ITEM_REMOVED_MESSAGE = 'This was removed from the trip.';
 
-function publishItemChange({ state, userId }: HandlerInput, trip: StoredTrip, itemId: string | null) {
+function publishItemChange(
+  { state, userId }: HandlerInput,
+  trip: StoredTrip,
+  itemId: string | null,
+) {
   const event = { type: 'trip.item.changed', tripId: trip.id, itemId, actorId: userId } as const;
   state.realtime.emit(trip.memberIds, event);
 }
@@ -45,11 +55,14 @@ function addItems(input: HandlerInput, newItems: NewItem[]) {
   const trip = requireTrip(input);
   const items = new Map(trip.items);
   for (const newItem of newItems) {
-    if (!items.has(newItem.id)) items.set(newItem.id, buildStoredItem(input, { ...trip, items }, newItem));
+    if (!items.has(newItem.id))
+      items.set(newItem.id, buildStoredItem(input, { ...trip, items }, newItem));
   }
   if (items.size > trip.items.size) publishItemChange(input, trip, null);
   trip.items = items;
-  return newItems.map(({ id }) => buildItemView(input, items.get(id)!)).filter((item) => !item.isRemoved);
+  return newItems
+    .map(({ id }) => buildItemView(input, items.get(id)!))
+    .filter((item) => !item.isRemoved);
 }
 
 export const itemHandlers: Handlers = {

@@ -14,7 +14,13 @@ import { discoveryHandlers } from './discovery-handlers';
 import { itemHandlers } from './item-handlers';
 import { peopleHandlers } from './people-handlers';
 import { addAnswer, postHandlers } from './post-handlers';
-import { createServerState, MEMORY_SERVER_URL, Refusal, type HandlerInput, type Handlers } from './state';
+import {
+  createServerState,
+  MEMORY_SERVER_URL,
+  Refusal,
+  type HandlerInput,
+  type Handlers,
+} from './state';
 import { tripHandlers } from './trip-handlers';
 
 export type MemoryServer = ReturnType<typeof createMemoryServer>;
@@ -56,7 +62,9 @@ export function createMemoryServer(getTime: () => number = () => Date.now()) {
 
     const json = endpoint.body && JSON.parse(await request.text());
     const form = endpoint.uploadFields && (await request.formData());
-    const userId = state.authenticate(request.headers.get('authorization')?.replace('Bearer ', ''))!;
+    const userId = state.authenticate(
+      request.headers.get('authorization')?.replace('Bearer ', ''),
+    )!;
     if (endpoint.access !== 'public' && !userId) throw new Refusal('unauthenticated');
     if (endpoint.access === 'profile' && !getAccount(state, userId).profileComplete) {
       throw new Refusal('profile_incomplete');
@@ -71,7 +79,9 @@ export function createMemoryServer(getTime: () => number = () => Date.now()) {
     });
     if (endpoint.response) return createJsonResponse(endpoint.response.parse(result));
     if (!endpoint.downloadTypes) return new Response(null, { status: 204 });
-    return new Response(String(result), { headers: { 'content-type': endpoint.downloadTypes[0]! } });
+    return new Response(String(result), {
+      headers: { 'content-type': endpoint.downloadTypes[0]! },
+    });
   }
 
   async function handleRequest(request: Request) {
@@ -88,7 +98,9 @@ export function createMemoryServer(getTime: () => number = () => Date.now()) {
   }
 
   function createClient(accessToken?: string) {
-    return createApiClient(MEMORY_SERVER_URL, accessToken, (url, init) => handleRequest(new Request(String(url), init)));
+    return createApiClient(MEMORY_SERVER_URL, accessToken, (url, init) =>
+      handleRequest(new Request(String(url), init)),
+    );
   }
 
   async function signIn(email = `${randomUUID()}@example.test`): Promise<TestSession> {
@@ -115,7 +127,9 @@ export function createMemoryServer(getTime: () => number = () => Date.now()) {
     /** Expires every access token except those of `keptSessions`. */
     async expireAccessTokens(keptSessions: TestSession[] = []) {
       for (const session of state.sessions) {
-        session.isAccessExpired = !keptSessions.some((kept) => kept.accessToken === session.accessToken);
+        session.isAccessExpired = !keptSessions.some(
+          (kept) => kept.accessToken === session.accessToken,
+        );
       }
     },
     /** Answers the ask as someone without an account does on its web page. */

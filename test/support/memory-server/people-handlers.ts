@@ -1,10 +1,27 @@
 import { getAccount } from './account-handlers';
-import { buildPage, getUserSummary, isBlockedPair, notifyUser, Refusal, setPointsHeld, type HandlerInput, type Handlers, type StoredUser } from './state';
+import {
+  buildPage,
+  getUserSummary,
+  isBlockedPair,
+  notifyUser,
+  Refusal,
+  setPointsHeld,
+  type HandlerInput,
+  type Handlers,
+  type StoredUser,
+} from './state';
 
-export function listPeople({ state, userId }: HandlerInput, isListed: (user: StoredUser) => boolean) {
+export function listPeople(
+  { state, userId }: HandlerInput,
+  isListed: (user: StoredUser) => boolean,
+) {
   return [...state.users.values()]
     .filter((user) => user.handle && !isBlockedPair(state, userId, user.id) && isListed(user))
-    .map((user) => ({ ...user, isFollowing: state.follows.has(`${userId} ${user.id}`), reason: null }));
+    .map((user) => ({
+      ...user,
+      isFollowing: state.follows.has(`${userId} ${user.id}`),
+      reason: null,
+    }));
 }
 
 function requirePerson(input: HandlerInput) {
@@ -36,7 +53,12 @@ export const peopleHandlers: Handlers = {
     if (isFollowing) return;
     state.follows.add(`${userId} ${id}`);
     setPointsHeld(state, id, 'follower_gained', userId);
-    notifyUser(state, id, { type: 'follower.added', userId }, { actor: getUserSummary(state, userId) });
+    notifyUser(
+      state,
+      id,
+      { type: 'follower.added', userId },
+      { actor: getUserSummary(state, userId) },
+    );
   },
   unfollowUser: ({ state, userId, params }) => state.follows.delete(`${userId} ${params.id}`),
   blockUser({ state, userId, params }) {

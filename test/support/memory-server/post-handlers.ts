@@ -4,14 +4,30 @@ import { getResponderName, type Answer, type NewAnswer } from '@wayword/contract
 import type { PostDetail } from '@wayword/contract/post';
 import type { PostChanges } from '@wayword/contract/post-input';
 
-import { buildPage, generateToken, getUserSummary, isBlockedPair, MEMORY_SERVER_URL, notifyUser, Refusal, setPointsHeld, type HandlerInput, type Handlers, type ServerState } from './state';
+import {
+  buildPage,
+  generateToken,
+  getUserSummary,
+  isBlockedPair,
+  MEMORY_SERVER_URL,
+  notifyUser,
+  Refusal,
+  setPointsHeld,
+  type HandlerInput,
+  type Handlers,
+  type ServerState,
+} from './state';
 
 export function isPublic(post: PostDetail) {
   return post.visibility === 'public' && post.status === 'published';
 }
 
 /** The post as `viewerId` may read it. */
-export function findVisiblePost(state: ServerState, viewerId: string, postId: string | null | undefined): PostDetail | undefined {
+export function findVisiblePost(
+  state: ServerState,
+  viewerId: string,
+  postId: string | null | undefined,
+): PostDetail | undefined {
   const post = state.posts.get(postId!);
   if (!post || post.authorId === viewerId) return post;
   if (!isPublic(post) || isBlockedPair(state, viewerId, post.authorId)) return undefined;
@@ -39,10 +55,15 @@ function requirePhotos(state: ServerState, photoIds: string[] = []) {
 }
 
 function updatePublishingPoints(state: ServerState, post: PostDetail, isHeld: boolean) {
-  if (post.type !== 'ask') setPointsHeld(state, post.authorId, `${post.type}_published`, post.id, isHeld);
+  if (post.type !== 'ask')
+    setPointsHeld(state, post.authorId, `${post.type}_published`, post.id, isHeld);
 }
 
-function savePost(state: ServerState, previous: PostDetail, { photoIds, sections, ...fields }: PostChanges) {
+function savePost(
+  state: ServerState,
+  previous: PostDetail,
+  { photoIds, sections, ...fields }: PostChanges,
+) {
   const post = { ...previous, ...fields, updatedAt: state.getInstant() } as PostDetail;
   if (photoIds) post.photos = requirePhotos(state, photoIds);
   if (sections) {
@@ -60,7 +81,12 @@ function savePost(state: ServerState, previous: PostDetail, { photoIds, sections
   return post;
 }
 
-export function addAnswer(state: ServerState, askId: string, input: NewAnswer, responder: Pick<Answer, 'author' | 'guestName'>) {
+export function addAnswer(
+  state: ServerState,
+  askId: string,
+  input: NewAnswer,
+  responder: Pick<Answer, 'author' | 'guestName'>,
+) {
   const ask = state.posts.get(askId)!;
   if (ask.closed) throw new Refusal('ask_closed', 'This ask is closed.');
   const answer: Answer = {
@@ -78,7 +104,11 @@ export function addAnswer(state: ServerState, askId: string, input: NewAnswer, r
 
   if (answer.authorId) setPointsHeld(state, answer.authorId, 'answer_given', askId);
   const event = { type: 'answer.created', postId: askId, answerId: answer.id } as const;
-  notifyUser(state, ask.authorId, event, { actor: answer.author, actorName: getResponderName(answer), subjectName: ask.city });
+  notifyUser(state, ask.authorId, event, {
+    actor: answer.author,
+    actorName: getResponderName(answer),
+    subjectName: ask.city,
+  });
   return answer;
 }
 

@@ -18,7 +18,10 @@ import { createRealtimeEmitter } from './realtime-emitter';
 
 export const MEMORY_SERVER_URL = 'http://wayword.test';
 
-export type StoredUser = Omit<Account, 'points' | 'followerCount' | 'followingCount' | 'profileComplete'>;
+export type StoredUser = Omit<
+  Account,
+  'points' | 'followerCount' | 'followingCount' | 'profileComplete'
+>;
 export type StoredItem = TripItem & MergeableItem & { isRemoved: boolean };
 export type StoredTrip = TripSummary & {
   inviteToken: string;
@@ -37,7 +40,13 @@ export type StoredSession = {
 };
 
 export type ServerState = ReturnType<typeof createServerState>;
-export type HandlerInput = { state: ServerState; userId: string; params: any; query: any; body: any };
+export type HandlerInput = {
+  state: ServerState;
+  userId: string;
+  params: any;
+  query: any;
+  body: any;
+};
 export type Handlers = Partial<Record<OperationId, (input: HandlerInput) => unknown>>;
 
 /** Becomes the error reply with `code`. */
@@ -109,8 +118,16 @@ export function sumPoints(entries: PointEntry[]) {
 }
 
 /** Adds the entry, if any, after which the user holds (or does not hold) the points for `refId`. */
-export function setPointsHeld(state: ServerState, userId: string, reason: PointReason, refId: string, isHeld = true) {
-  const entries = state.pointEntries.filter((entry) => entry.userId === userId && entry.reason === reason && entry.refId === refId);
+export function setPointsHeld(
+  state: ServerState,
+  userId: string,
+  reason: PointReason,
+  refId: string,
+  isHeld = true,
+) {
+  const entries = state.pointEntries.filter(
+    (entry) => entry.userId === userId && entry.reason === reason && entry.refId === refId,
+  );
   const amount = (isHeld ? pointAmounts[reason] : 0) - sumPoints(entries);
   if (amount === 0) return;
   const entry = { id: randomUUID(), userId, reason, refId, amount, subject: null };

@@ -1,7 +1,16 @@
 import { clampItemDay } from '@wayword/contract/trip';
 
 import { findVisiblePost } from './post-handlers';
-import { buildPage, generateToken, getUserSummary, notifyUser, Refusal, type HandlerInput, type Handlers, type StoredTrip } from './state';
+import {
+  buildPage,
+  generateToken,
+  getUserSummary,
+  notifyUser,
+  Refusal,
+  type HandlerInput,
+  type Handlers,
+  type StoredTrip,
+} from './state';
 import { buildTripView, requireTrip } from './trip-views';
 
 function requireOwnTrip(input: HandlerInput) {
@@ -101,5 +110,6 @@ export const tripHandlers: Handlers = {
     const trip = input.state.trips.get(input.params.id);
     return addMember(input, trip?.invitedUserIds.has(input.userId) ? trip : requireTrip(input));
   },
-  declineInvitation: ({ state, userId, params }) => state.trips.get(params.id)?.invitedUserIds.delete(userId),
+  declineInvitation: ({ state, userId, params }) =>
+    state.trips.get(params.id)?.invitedUserIds.delete(userId),
 };

@@ -4,7 +4,15 @@ import { compareItemPositions } from '@wayword/contract/item-position';
 import type { ItemChanges, NewItem, TripItem } from '@wayword/contract/trip-item';
 
 import { findVisiblePost } from './post-handlers';
-import { getUserSummary, isBlockedPair, MEMORY_SERVER_URL, Refusal, type HandlerInput, type StoredItem, type StoredTrip } from './state';
+import {
+  getUserSummary,
+  isBlockedPair,
+  MEMORY_SERVER_URL,
+  Refusal,
+  type HandlerInput,
+  type StoredItem,
+  type StoredTrip,
+} from './state';
 
 type SourceView = { defaults: ItemChanges; fields: Partial<TripItem> };
 
@@ -14,18 +22,33 @@ export function requireTrip({ state, userId, params }: HandlerInput) {
   return trip;
 }
 
-export function findSource({ state, userId }: HandlerInput, { sourceId }: Pick<NewItem, 'sourceId'>): SourceView | undefined {
+export function findSource(
+  { state, userId }: HandlerInput,
+  { sourceId }: Pick<NewItem, 'sourceId'>,
+): SourceView | undefined {
   const post = findVisiblePost(state, userId, sourceId);
   if (post) {
-    const recommendations = [{ name: post.author.displayName, userId: post.authorId, text: post.body }];
-    const source = { postId: post.id, postType: post.type, budgetBand: post.budgetBand, recommendations };
-    return { defaults: getPostItemDefaults(post), fields: { source, imageUrl: post.photos[0]?.cardUrl ?? null } };
+    const recommendations = [
+      { name: post.author.displayName, userId: post.authorId, text: post.body },
+    ];
+    const source = {
+      postId: post.id,
+      postType: post.type,
+      budgetBand: post.budgetBand,
+      recommendations,
+    };
+    return {
+      defaults: getPostItemDefaults(post),
+      fields: { source, imageUrl: post.photos[0]?.cardUrl ?? null },
+    };
   }
   for (const answer of state.answers.values()) {
     const tip = answer.tips.find(({ id }) => id === sourceId);
     if (!tip) continue;
     const postId = findVisiblePost(state, userId, answer.askId)?.id ?? null;
-    const recommendations = [{ name: getResponderName(answer), userId: answer.authorId, text: tip.note }];
+    const recommendations = [
+      { name: getResponderName(answer), userId: answer.authorId, text: tip.note },
+    ];
     const source = { postId, postType: 'ask' as const, budgetBand: null, recommendations };
     return { defaults: getAnswerTipItemDefaults(tip), fields: { source, url: tip.url } };
   }

@@ -52,7 +52,8 @@ async function storeSession(device: TestDevice, { email }: TestSession) {
 
 /** Renders the app's real routes at `url`, over a real store and the in-memory server. */
 export async function renderApp(url = '/', options: RenderOptions = {}) {
-  const server = options.server ?? (options.device?.backend as MemoryServer) ?? createMemoryServer();
+  const server =
+    options.server ?? (options.device?.backend as MemoryServer) ?? createMemoryServer();
   const device = options.device ?? createTestDevice(server, globalClock);
   const needsNewUser = options.user === undefined && !options.device;
   const user = needsNewUser ? await server.createUser({ displayName: 'Sam Lee' }) : options.user;

@@ -18,7 +18,10 @@ function formatChangeCount(count: number): string {
   return count === 1 ? '1 change' : `${count} changes`;
 }
 
-function describeSyncState(isOnline: boolean, { waitingCount, failedCount }: PendingCounts): string {
+function describeSyncState(
+  isOnline: boolean,
+  { waitingCount, failedCount }: PendingCounts,
+): string {
   const sentences = [
     !isOnline && 'You’re offline.',
     !isOnline && waitingCount > 0 && `${formatChangeCount(waitingCount)} will sync later.`,

@@ -6,7 +6,11 @@ import { usePhotoUri } from '@/lib/photos/use-photo-uri';
 type PhotoImageProps = Omit<ImageProps, 'source'> & { url: string };
 
 /** Shows a server photo, from its offline copy if there is one, or a photo that is still queued. */
-export function PhotoImage({ url, accessibilityLabel = '', ...imageProps }: PhotoImageProps): ReactNode {
+export function PhotoImage({
+  url,
+  accessibilityLabel = '',
+  ...imageProps
+}: PhotoImageProps): ReactNode {
   const uri = usePhotoUri(url);
   return (
     <Image

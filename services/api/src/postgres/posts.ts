@@ -109,7 +109,11 @@ export async function findOwnTipIds(
 }
 
 /** Returns false when the post already had the revision. */
-export async function insertPostRevision(database: Queryable, postId: string, revisionId: string): Promise<boolean> {
+export async function insertPostRevision(
+  database: Queryable,
+  postId: string,
+  revisionId: string,
+): Promise<boolean> {
   const rowCount = await database.execute(
     'INSERT INTO post_revisions (post_id, id) VALUES ($1, $2) ON CONFLICT DO NOTHING',
     [postId, revisionId],

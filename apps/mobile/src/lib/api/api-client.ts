@@ -28,7 +28,11 @@ export function createApiClient(options: ApiClientOptions): CallApi {
     const accessToken = await tokenStore.getAccessToken(accountId);
     const reply = await sendRequest(name, request, accessToken).catch(async (error: unknown) => {
       if (toApiError(error).status !== 401) throw error;
-      return sendRequest(name, request, await tokenStore.refreshAccessToken(accountId, accessToken));
+      return sendRequest(
+        name,
+        request,
+        await tokenStore.refreshAccessToken(accountId, accessToken),
+      );
     });
     if (reply !== undefined && getAccountId() !== accountId) throw createSignedOutError();
     return reply;

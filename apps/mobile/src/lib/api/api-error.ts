@@ -46,7 +46,10 @@ export function createSignedOutError(): ApiError {
 
 export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
-  const apiError = new ApiError({ code: 'unexpected', message: 'Something went wrong. Try again.' });
+  const apiError = new ApiError({
+    code: 'unexpected',
+    message: 'Something went wrong. Try again.',
+  });
   apiError.cause = error;
   return apiError;
 }

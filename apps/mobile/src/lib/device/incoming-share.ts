@@ -8,7 +8,9 @@ export function takeIncomingShare(): string {
   const texts = payloads.filter(({ shareType }) => shareType === 'text').map(({ value }) => value);
   // On iOS a link can arrive both inside the text and as a payload of its own.
   const links = payloads
-    .filter(({ shareType, value }) => shareType === 'url' && !texts.some((text) => text.includes(value)))
+    .filter(
+      ({ shareType, value }) => shareType === 'url' && !texts.some((text) => text.includes(value)),
+    )
     .map(({ value }) => value);
   return removeUnprintableCharacters([...texts, ...links].join('\n')).trim();
 }

@@ -10,7 +10,8 @@ const { useListNotificationsInfiniteQuery } = queryApi.injectEndpoints({
   endpoints: (build) => ({
     listNotifications: build.infiniteQuery<QueryReply<NotificationsPage>, void, string>({
       infiniteQueryOptions: cursorPagination,
-      query: (page) => (callApi) => callApi('listNotifications', { query: { cursor: page.pageParam } }),
+      query: (page) => (callApi) =>
+        callApi('listNotifications', { query: { cursor: page.pageParam } }),
     }),
   }),
 });

@@ -8,7 +8,12 @@ import type { TaskScheduler } from '../runtime/task-scheduler';
 import { observeStore } from '../store/app-store';
 import { savedPostsFetched } from '../store/replica-slice';
 import { copiesStored } from './offline-copies-slice';
-import { listCopyKeys, listImageUrls, listSavedPostIds, sortByOfflinePriority } from './trip-contents';
+import {
+  listCopyKeys,
+  listImageUrls,
+  listSavedPostIds,
+  sortByOfflinePriority,
+} from './trip-contents';
 
 const MAX_SAVED_POSTS = 3000;
 const MAX_IMAGE_BYTES = 500 * 1024 * 1024;
@@ -86,7 +91,8 @@ export function startOfflineCopies(services: Services, scheduler: TaskScheduler)
     if (!canContinue()) return;
     store.dispatch(copiesStored(storedTrips.flatMap(listCopyKeys)));
 
-    const hasUnusedImages = !storedImages || [...storedImages.keys()].some((url) => !images.has(url));
+    const hasUnusedImages =
+      !storedImages || [...storedImages.keys()].some((url) => !images.has(url));
     if (hasLoadedTrips) {
       if (hasUnusedImages) await imageStore.removeAllExcept([...images.keys()]);
       storedImages = images;
@@ -95,7 +101,9 @@ export function startOfflineCopies(services: Services, scheduler: TaskScheduler)
   }
 
   function schedulePass(): void {
-    scheduler.debounce('offline-copies', START_DELAY_MS, () => locks.runExclusive(IMAGES_LOCK, storeAllTrips));
+    scheduler.debounce('offline-copies', START_DELAY_MS, () =>
+      locks.runExclusive(IMAGES_LOCK, storeAllTrips),
+    );
   }
 
   const subscriptions = [

@@ -41,7 +41,10 @@ function splitRejectedEdit(
   }
 }
 
-function omitFields<Op extends PendingOp<'editItem' | 'editTrip'>>(op: Op, fields: object): Op | null {
+function omitFields<Op extends PendingOp<'editItem' | 'editTrip'>>(
+  op: Op,
+  fields: object,
+): Op | null {
   const changes = filterFields(op.payload.changes, (field) => !(field in fields));
   return hasFields(changes) ? { ...op, payload: { ...op.payload, changes } } : null;
 }

@@ -17,7 +17,8 @@ function describeItemChanges(changes: ItemChanges): string {
   return joinLines([
     title !== undefined && `Name: ${title}`,
     note !== undefined && (note ? `Note: ${note}` : 'Note removed'),
-    category !== undefined && (category ? `Category: ${categoryLabels[category]}` : 'Category removed'),
+    category !== undefined &&
+      (category ? `Category: ${categoryLabels[category]}` : 'Category removed'),
     lat !== undefined && (lat === null ? 'Pin removed' : 'Pin placed on the map'),
     day !== undefined && (day === null ? 'Taken off its day' : `Moved to day ${day}`),
     day === undefined && position !== undefined && 'Moved in the list',
@@ -46,7 +47,10 @@ export function describeOp({ kind, payload }: Write): OpDescription {
       const { previews, tripTitle } = payload;
       const [item] = previews;
       if (item && previews.length === 1) {
-        return { title: `Add “${item.title}” to ${tripTitle}`, detail: joinLines([item.note, item.url]) };
+        return {
+          title: `Add “${item.title}” to ${tripTitle}`,
+          detail: joinLines([item.note, item.url]),
+        };
       }
       return { title: `Add ${formatCount(previews.length)} places to ${tripTitle}`, detail: '' };
     }
@@ -68,7 +72,9 @@ export function describeOp({ kind, payload }: Write): OpDescription {
       return { title: `Delete “${payload.heading || 'Untitled'}”`, detail: '' };
     case 'createAnswer': {
       const { body, tips } = payload.input;
-      const tipLines = tips.map(({ placeName, note }) => (note ? `${placeName}: ${note}` : placeName));
+      const tipLines = tips.map(({ placeName, note }) =>
+        note ? `${placeName}: ${note}` : placeName,
+      );
       return { title: 'Answer an ask', detail: joinLines([body, ...tipLines]) };
     }
     case 'setFollowing': {

@@ -12,7 +12,10 @@ function omitPhoto<Fields extends PostChanges>(fields: Fields, photoId: string):
   return {
     ...fields,
     photoIds: omitId(fields.photoIds),
-    sections: fields.sections?.map((section) => ({ ...section, photoIds: omitId(section.photoIds) })),
+    sections: fields.sections?.map((section) => ({
+      ...section,
+      photoIds: omitId(section.photoIds),
+    })),
   };
 }
 

@@ -1,7 +1,13 @@
 import { listPostPhotos } from '../posts/post-photos';
 import { getParentId, getSubjectIds, type OpKind, type PendingOp } from './pending-op';
 
-const creatingKinds: OpKind[] = ['createTrip', 'addItems', 'createPost', 'createAnswer', 'uploadPhoto'];
+const creatingKinds: OpKind[] = [
+  'createTrip',
+  'addItems',
+  'createPost',
+  'createAnswer',
+  'uploadPhoto',
+];
 
 export function getCreatedIds(op: PendingOp): string[] {
   if (op.kind === 'editPost') return [op.payload.preview.revisionId];
@@ -16,7 +22,10 @@ function getRequiredIds({ kind, payload }: PendingOp): (string | null | undefine
     case 'leaveTrip':
       return [payload.tripId];
     case 'addItems':
-      return [payload.tripId, ...payload.inputs.flatMap((input) => [input.sourceId, input.restoresItemId])];
+      return [
+        payload.tripId,
+        ...payload.inputs.flatMap((input) => [input.sourceId, input.restoresItemId]),
+      ];
     case 'editItem':
     case 'removeItem':
       return [payload.tripId, payload.item.id];
@@ -66,7 +75,10 @@ function mustFollow(op: PendingOp, earlierOp: PendingOp): boolean {
 }
 
 /** The first op in queue order that has not failed, is due, and depends on no other op. */
-export function findSendableOp(ops: PendingOp[], isDue: (op: PendingOp) => boolean): PendingOp | undefined {
+export function findSendableOp(
+  ops: PendingOp[],
+  isDue: (op: PendingOp) => boolean,
+): PendingOp | undefined {
   const uncreatedIds = new Set(ops.flatMap(getCreatedIds));
   return ops.find(
     (op, index) =>

@@ -3,7 +3,14 @@ import { shallowEqual } from 'react-redux';
 
 import { useIsOnline } from '../connectivity/use-is-online';
 import { useAppSelector } from '../store/use-app-selector';
-import { selectPendingChanges, selectPendingCounts, selectSyncStatus, type PendingChange, type PendingCounts, type SyncStatus } from './outbox-selectors';
+import {
+  selectPendingChanges,
+  selectPendingCounts,
+  selectSyncStatus,
+  type PendingChange,
+  type PendingCounts,
+  type SyncStatus,
+} from './outbox-selectors';
 
 const WAITING_MARK_DELAY_MS = 1500;
 

@@ -33,7 +33,9 @@ function getResolution(op: PendingOp): Resolution | undefined {
     return 'applyAgain';
   }
   const isGuideEdit = op.kind === 'editPost' && op.payload.preview.type === 'guide';
-  return isGuideEdit && (code === 'guide_conflict' || code === 'not_found') ? 'keepAsCopy' : 'retry';
+  return isGuideEdit && (code === 'guide_conflict' || code === 'not_found')
+    ? 'keepAsCopy'
+    : 'retry';
 }
 
 export const selectPendingChanges = createSelector([selectOps], (ops): PendingChange[] =>

@@ -19,7 +19,10 @@ const MAX_BACKOFF_MS = 60_000;
  * Sends the signed-in account's ops one at a time, from one browser tab at a time. An op leaves
  * the queue only on a valid reply, and an attempt counts only while our server is reachable.
  */
-export function startOutboxSender(services: Services, onOpEnd: (op: PendingOp) => void): Unsubscribe {
+export function startOutboxSender(
+  services: Services,
+  onOpEnd: (op: PendingOp) => void,
+): Unsubscribe {
   const { adapters, store, healthCheck } = services;
   /** For each op that is backing off, the function that cancels its timer. */
   const backoffs = new Map<string, () => void>();

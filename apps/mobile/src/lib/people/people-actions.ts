@@ -19,7 +19,14 @@ function listFollowOpIds({ store }: Services, userId: string): string[] {
 function confirmBlock(services: Services, userId: string, isBlocked: boolean): void {
   confirmChange(services, { kind: 'block', id: userId, isBlocked });
   services.store.dispatch(
-    queriesInvalidated(['answers', 'followingFeed', 'notifications', 'people', 'posts', 'profiles']),
+    queriesInvalidated([
+      'answers',
+      'followingFeed',
+      'notifications',
+      'people',
+      'posts',
+      'profiles',
+    ]),
   );
   // If these fail, they run again when the event socket next connects.
   void Promise.allSettled([refreshAccount(services), refreshAllTrips(services)]);
@@ -45,6 +52,9 @@ export async function unblockUser(services: Services, userId: string): Promise<v
   confirmBlock(services, userId, false);
 }
 
-export async function reportContent({ adapters, callApi }: Services, report: Omit<NewReport, 'id'> & { id?: string }): Promise<void> {
+export async function reportContent(
+  { adapters, callApi }: Services,
+  report: Omit<NewReport, 'id'> & { id?: string },
+): Promise<void> {
   await callApi('createReport', { body: { ...report, id: report.id ?? adapters.createId() } });
 }

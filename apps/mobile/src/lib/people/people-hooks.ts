@@ -3,7 +3,13 @@ import type { PointEntry } from '@wayword/contract/points';
 import type { Person, Profile, UserSummary } from '@wayword/contract/user';
 import { useMemo } from 'react';
 
-import { useListResult, useReadResult, type ListResult, type PageOverlay, type ReadResult } from '../queries/query-results';
+import {
+  useListResult,
+  useReadResult,
+  type ListResult,
+  type PageOverlay,
+  type ReadResult,
+} from '../queries/query-results';
 import { findLastChange, listChangesSince, selectSocialChanges } from '../queries/social-changes';
 import { useAccount } from '../session/session-hooks';
 import { toUserSummary } from '../session/session-slice';

@@ -14,12 +14,18 @@ export const peopleQueries = queryApi.injectEndpoints({
     listFollowers: build.infiniteQuery<PeoplePageReply, string, string>({
       infiniteQueryOptions: cursorPagination,
       query: (page) => (callApi) =>
-        callApi('listFollowers', { path: { id: page.queryArg }, query: { cursor: page.pageParam } }),
+        callApi('listFollowers', {
+          path: { id: page.queryArg },
+          query: { cursor: page.pageParam },
+        }),
     }),
     listFollowing: build.infiniteQuery<PeoplePageReply, string, string>({
       infiniteQueryOptions: cursorPagination,
       query: (page) => (callApi) =>
-        callApi('listFollowing', { path: { id: page.queryArg }, query: { cursor: page.pageParam } }),
+        callApi('listFollowing', {
+          path: { id: page.queryArg },
+          query: { cursor: page.pageParam },
+        }),
     }),
     listSuggestedPeople: build.infiniteQuery<PeoplePageReply, void, string>({
       infiniteQueryOptions: cursorPagination,
@@ -27,7 +33,8 @@ export const peopleQueries = queryApi.injectEndpoints({
     }),
     listBlockedUsers: build.infiniteQuery<QueryReply<Page<UserSummary>>, void, string>({
       infiniteQueryOptions: cursorPagination,
-      query: (page) => (callApi) => callApi('listBlockedUsers', { query: { cursor: page.pageParam } }),
+      query: (page) => (callApi) =>
+        callApi('listBlockedUsers', { query: { cursor: page.pageParam } }),
     }),
     listPoints: build.infiniteQuery<QueryReply<PointsPage>, void, string>({
       infiniteQueryOptions: cursorPagination,

@@ -3,7 +3,12 @@ import type { Photo } from '@wayword/contract/photo';
 import { createLocalError, createRefusal } from '../api/api-error';
 import type { Services } from '../runtime/services';
 import { requireAccount } from '../session/session-slice';
-import { getAccountPrefix, listKeysWithPrefix, openRecords, type RecordStorage } from '../storage/record-storage';
+import {
+  getAccountPrefix,
+  listKeysWithPrefix,
+  openRecords,
+  type RecordStorage,
+} from '../storage/record-storage';
 import { createLocalPhotoUrl } from './local-photo-url';
 
 const UNUSED_PHOTO_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
@@ -57,7 +62,9 @@ export async function uploadLocalPhoto(services: Services, photoId: string): Pro
 export async function removeLocalPhotos(services: Services, photoIds: string[]): Promise<void> {
   const { photoFiles } = services.adapters;
   const records = openLocalPhotos(services);
-  const localPhotos = photoIds.flatMap((id) => records.read(id) ?? []).filter(({ hasFile }) => hasFile);
+  const localPhotos = photoIds
+    .flatMap((id) => records.read(id) ?? [])
+    .filter(({ hasFile }) => hasFile);
   for (const record of localPhotos) records.write(record.photo.id, { ...record, hasFile: false });
   // `removeUnusedPhotos` deletes a file that is left behind.
   await Promise.allSettled(localPhotos.map(({ photo }) => photoFiles.remove(photo.id)));

@@ -7,7 +7,11 @@ import type { Services } from '../runtime/services';
 import { openLocalPhotos } from './local-photos';
 
 /** Queues an upload of each photo of `post` that has a local file, except `skippedPhotos`. */
-export function enqueuePhotoUploads(services: Services, post: PostDetail, skippedPhotos: Photo[] = []): void {
+export function enqueuePhotoUploads(
+  services: Services,
+  post: PostDetail,
+  skippedPhotos: Photo[] = [],
+): void {
   const localPhotos = openLocalPhotos(services);
   for (const { id } of listPostPhotos(post)) {
     if (!localPhotos.read(id)?.hasFile || skippedPhotos.some((photo) => photo.id === id)) continue;

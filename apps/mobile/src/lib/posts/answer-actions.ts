@@ -38,12 +38,20 @@ export function createAnswer(services: Services, askId: string, fields: AnswerIn
 }
 
 /** Needs a connection, unless the answer has not been sent yet. */
-export async function removeAnswer(services: Services, askId: string, answerId: string): Promise<void> {
+export async function removeAnswer(
+  services: Services,
+  askId: string,
+  answerId: string,
+): Promise<void> {
   const { callApi, store } = services;
   const { outbox } = store.getState();
-  const op = outbox.find(({ kind, payload }) => kind === 'createAnswer' && payload.input.id === answerId);
+  const op = outbox.find(
+    ({ kind, payload }) => kind === 'createAnswer' && payload.input.id === answerId,
+  );
   if (!op || op.mayBeApplied) {
-    await catchErrorCodes(callApi('removeAnswer', { path: { id: askId, answerId } }), ['not_found']);
+    await catchErrorCodes(callApi('removeAnswer', { path: { id: askId, answerId } }), [
+      'not_found',
+    ]);
     confirmChange(services, { kind: 'answer', id: answerId, answer: null });
     store.dispatch(queriesInvalidated(['posts', 'notifications']));
   }

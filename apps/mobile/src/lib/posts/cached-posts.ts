@@ -12,7 +12,12 @@ import { postQueries } from './post-queries';
 
 type EndpointName = keyof typeof postQueries.endpoints;
 
-const postListNames: EndpointName[] = ['getFeed', 'search', 'listUserPosts', 'listFollowedCityTips'];
+const postListNames: EndpointName[] = [
+  'getFeed',
+  'search',
+  'listUserPosts',
+  'listFollowedCityTips',
+];
 
 function listCachedData<Data>(state: RootState, endpointNames: EndpointName[]): Data[] {
   return Object.values(state.queryCache.queries)
@@ -20,7 +25,10 @@ function listCachedData<Data>(state: RootState, endpointNames: EndpointName[]): 
     .map((entry) => entry?.data as Data);
 }
 
-function listCachedPages<Item>(state: RootState, endpointNames: EndpointName[]): Snapshot<Item[]>[] {
+function listCachedPages<Item>(
+  state: RootState,
+  endpointNames: EndpointName[],
+): Snapshot<Item[]>[] {
   return listCachedData<InfiniteData<QueryReply<Page<Item>>, string>>(state, endpointNames)
     .flatMap((data) => data.pages)
     .map(({ value, sequence }) => ({ value: value?.items ?? [], sequence }));
@@ -48,7 +56,10 @@ function findInPages(pages: Snapshot<Post[]>[], postId: string): Snapshot<Post> 
  * The best copy of a post on this device, with the user's own changes applied: as it was opened,
  * as a trip saved it, or as a list or guide showed it. Null means that it is known to be gone.
  */
-export function findCachedPost(state: RootState, postId: string): Post | PostDetail | null | undefined {
+export function findCachedPost(
+  state: RootState,
+  postId: string,
+): Post | PostDetail | null | undefined {
   const snapshot =
     postQueries.endpoints.getPost.select(postId)(state).data ??
     findInPages(Object.values(state.replica.savedPostsByTripId), postId) ??

@@ -1,5 +1,10 @@
 import { getPostHeading } from '@wayword/contract/post';
-import { newPostSchema, postChangesSchema, type NewPost, type PostChanges } from '@wayword/contract/post-input';
+import {
+  newPostSchema,
+  postChangesSchema,
+  type NewPost,
+  type PostChanges,
+} from '@wayword/contract/post-input';
 
 import { createRefusal, parseInput } from '../api/api-error';
 import { filterFields } from '../outbox/changed-fields';

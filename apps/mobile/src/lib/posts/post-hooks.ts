@@ -6,7 +6,13 @@ import { useCallback, useMemo } from 'react';
 
 import type { ListQuery } from '../api/operation-types';
 import { overlayPeople } from '../people/people-overlay';
-import { useListResult, useReadResult, type ListResult, type PageOverlay, type ReadResult } from '../queries/query-results';
+import {
+  useListResult,
+  useReadResult,
+  type ListResult,
+  type PageOverlay,
+  type ReadResult,
+} from '../queries/query-results';
 import { listChangesSince, selectSocialChanges } from '../queries/social-changes';
 import { useAppSelector } from '../store/use-app-selector';
 import { findCachedPost, toPostDetail } from './cached-posts';
@@ -14,26 +20,32 @@ import { listNewAnswers, omitHiddenAnswers, overlayPost, overlayPosts } from './
 import { postQueries } from './post-queries';
 
 export type SearchFilters = ListQuery<'search'>;
-export type SearchResult = ListResult<Post> & Pick<SearchPage, 'people' | 'correctedQuery' | 'correctedPlace'>;
+export type SearchResult = ListResult<Post> &
+  Pick<SearchPage, 'people' | 'correctedQuery' | 'correctedPlace'>;
 
 function isPublic(post: Post): boolean {
   return post.visibility === 'public' && post.status === 'published';
 }
 
-const overlayPublicPosts: PageOverlay<Post> = (posts, changes) => overlayPosts(posts, changes).filter(isPublic);
+const overlayPublicPosts: PageOverlay<Post> = (posts, changes) =>
+  overlayPosts(posts, changes).filter(isPublic);
 
 /** Skips the request for a post that the server does not have yet, or that the user deleted. */
 function useServerPostId(postId: string | undefined): string | typeof skipToken {
   return useAppSelector((state) => {
     if (!postId) return skipToken;
-    const isUnsent = state.outbox.some((op) => op.kind === 'createPost' && op.payload.postId === postId);
+    const isUnsent = state.outbox.some(
+      (op) => op.kind === 'createPost' && op.payload.postId === postId,
+    );
     const ownChanges = listChangesSince(selectSocialChanges(state), 0);
     return isUnsent || overlayPost(postId, undefined, ownChanges) === null ? skipToken : postId;
   });
 }
 
 /** An ask has no `answerUrl` until the server has it. */
-export function usePost(postId: string | undefined): ReadResult<PostDetail> & { isFetching: boolean } {
+export function usePost(
+  postId: string | undefined,
+): ReadResult<PostDetail> & { isFetching: boolean } {
   const query = postQueries.useGetPostQuery(useServerPostId(postId));
   const post = useAppSelector((state) => (postId ? findCachedPost(state, postId) : undefined));
   const detail = useMemo(() => post && toPostDetail(post), [post]);
@@ -76,21 +88,31 @@ export function useSearch(filters: SearchFilters | undefined): SearchResult {
   const socialChanges = useAppSelector(selectSocialChanges);
   const people = useMemo(() => {
     if (!firstPage?.value) return [];
-    return overlayPeople(firstPage.value.people, listChangesSince(socialChanges, firstPage.sequence));
+    return overlayPeople(
+      firstPage.value.people,
+      listChangesSince(socialChanges, firstPage.sequence),
+    );
   }, [firstPage, socialChanges]);
 
   return {
     ...useListResult(query, 'discovery', overlayPublicPosts),
     people,
     correctedQuery: firstPage?.value?.correctedQuery ?? null,
- correctedPlace: firstPage?.value?.correctedPlace,
+    correctedPlace: firstPage?.value?.correctedPlace,
   };
 }
 
-export function useUserPosts(userId: string | undefined, { type }: ListQuery<'listUserPosts'> = {}): ListResult<Post> {
+export function useUserPosts(
+  userId: string | undefined,
+  { type }: ListQuery<'listUserPosts'> = {},
+): ListResult<Post> {
   const overlayPage = useCallback<PageOverlay<Post>>(
     (posts, changes, isFirstPage) =>
-      overlayPosts(posts, changes, (post) => isFirstPage && post.authorId === userId && (!type || post.type === type)),
+      overlayPosts(
+        posts,
+        changes,
+        (post) => isFirstPage && post.authorId === userId && (!type || post.type === type),
+      ),
     [type, userId],
   );
   const query = postQueries.useListUserPostsInfiniteQuery(userId ? { userId, type } : skipToken);
@@ -98,7 +120,13 @@ export function useUserPosts(userId: string | undefined, { type }: ListQuery<'li
 }
 
 /** Tips that followed people posted for a destination. An empty `city` makes no request. */
-export function useFollowedCityTips({ city, country }: { city: string; country?: string | null }): ListResult<Post> {
+export function useFollowedCityTips({
+  city,
+  country,
+}: {
+  city: string;
+  country?: string | null;
+}): ListResult<Post> {
   const query = postQueries.useListFollowedCityTipsInfiniteQuery(
     city.trim() ? { city, country: country ?? undefined } : skipToken,
   );

@@ -22,7 +22,9 @@ export function buildEditedPost(
   const localPhotos = openLocalPhotos(services);
 
   function findPhotos(ids: string[] = []): Photo[] {
-    return ids.flatMap((id) => knownPhotos.find((photo) => photo.id === id) ?? localPhotos.read(id)?.photo ?? []);
+    return ids.flatMap(
+      (id) => knownPhotos.find((photo) => photo.id === id) ?? localPhotos.read(id)?.photo ?? [],
+    );
   }
 
   function buildSection(section: GuideSectionInput, position: number): GuideSection {
@@ -44,7 +46,11 @@ export function buildEditedPost(
 }
 
 /** The post as the server will return it, apart from an ask's `answerUrl`. */
-export function buildNewPost(services: Services, input: NewPost, knownPhotos: Photo[] = []): PostDetail {
+export function buildNewPost(
+  services: Services,
+  input: NewPost,
+  knownPhotos: Photo[] = [],
+): PostDetail {
   const author = toUserSummary(requireAccount(services.store.getState()));
   const createdAt = services.serverClock.createTimestamp();
   const emptyPost: PostDetail = {

@@ -25,12 +25,14 @@ export const postQueries = queryApi.injectEndpoints({
     }),
     getFeed: build.infiniteQuery<PostPageReply, ListQuery<'getFeed'>, string>({
       infiniteQueryOptions: rankedPagination,
-      query: (page) => (callApi) => callApi('getFeed', { query: { ...page.queryArg, cursor: page.pageParam } }),
+      query: (page) => (callApi) =>
+        callApi('getFeed', { query: { ...page.queryArg, cursor: page.pageParam } }),
     }),
     search: build.infiniteQuery<QueryReply<SearchPage>, ListQuery<'search'>, string>({
       infiniteQueryOptions: rankedPagination,
       keepUnusedDataFor: 60,
-      query: (page) => (callApi) => callApi('search', { query: { ...page.queryArg, cursor: page.pageParam } }),
+      query: (page) => (callApi) =>
+        callApi('search', { query: { ...page.queryArg, cursor: page.pageParam } }),
     }),
     listUserPosts: build.infiniteQuery<PostPageReply, UserPostsQuery, string>({
       infiniteQueryOptions: cursorPagination,

@@ -1,12 +1,25 @@
 import type { Services } from '../runtime/services';
 import { selectAccountId } from '../session/session-slice';
-import { DEVICE_PREFIX, getAccountPrefix, openRecords, type RecordStorage } from '../storage/record-storage';
-import { defaultPreferences, preferencesChanged, type PreferenceName, type Preferences } from './preferences-slice';
+import {
+  DEVICE_PREFIX,
+  getAccountPrefix,
+  openRecords,
+  type RecordStorage,
+} from '../storage/record-storage';
+import {
+  defaultPreferences,
+  preferencesChanged,
+  type PreferenceName,
+  type Preferences,
+} from './preferences-slice';
 
 /** These are needed before sign-in. Every other preference belongs to one account. */
 const devicePreferenceNames: PreferenceName[] = ['appearance', 'resumeLink'];
 
-function openPreferenceRecords({ adapters, store }: Services, name: PreferenceName): RecordStorage<unknown> | undefined {
+function openPreferenceRecords(
+  { adapters, store }: Services,
+  name: PreferenceName,
+): RecordStorage<unknown> | undefined {
   const storage = adapters.keyValueStorage;
   if (devicePreferenceNames.includes(name)) return openRecords(storage, DEVICE_PREFIX);
   const accountId = selectAccountId(store.getState());
@@ -21,7 +34,11 @@ export function loadPreferences(services: Services): void {
   services.store.dispatch(preferencesChanged(Object.fromEntries(entries)));
 }
 
-export function setPreference<Name extends PreferenceName>(services: Services, name: Name, value: Preferences[Name]): void {
+export function setPreference<Name extends PreferenceName>(
+  services: Services,
+  name: Name,
+  value: Preferences[Name],
+): void {
   openPreferenceRecords(services, name)?.write(name, value);
   services.store.dispatch(preferencesChanged({ [name]: value }));
 }

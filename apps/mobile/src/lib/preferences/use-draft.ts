@@ -13,7 +13,11 @@ export type Draft<Values> = {
   clearDraft(): void;
 };
 
-function openDraft<Values>({ adapters, store }: Services, accountId: string | undefined, key: string): Draft<Values> {
+function openDraft<Values>(
+  { adapters, store }: Services,
+  accountId: string | undefined,
+  key: string,
+): Draft<Values> {
   /** A form that saves as it unmounts must not write after its account has signed out. */
   function openDraftRecords(): RecordStorage<Values> | undefined {
     if (!accountId || accountId !== selectAccountId(store.getState())) return undefined;

@@ -29,7 +29,11 @@ export function parseEvent(text: string): RealtimeEvent | undefined {
 }
 
 /** Keeps one authenticated socket open while the server is reachable. */
-export function startEventSocket(services: Services, accountId: string, { onEvent, onConnectFailure }: EventHandlers): Unsubscribe {
+export function startEventSocket(
+  services: Services,
+  accountId: string,
+  { onEvent, onConnectFailure }: EventHandlers,
+): Unsubscribe {
   const { adapters, store, tokenStore } = services;
   const url = `${adapters.apiUrl.replace(/^http/, 'ws')}/events`;
   const reconnectTimer = createRestartableTimer(adapters.clock, () => void openConnection());

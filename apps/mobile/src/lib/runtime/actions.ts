@@ -34,9 +34,13 @@ type Bound<Action> = Action extends (services: Services, ...args: infer Args) =>
  * offline; one that returns a promise needs the server, except `storePhoto` and `signOut`. Both
  * kinds throw `ApiError`.
  */
-export type Actions = { [Name in keyof typeof unboundActions]: Bound<(typeof unboundActions)[Name]> };
+export type Actions = {
+  [Name in keyof typeof unboundActions]: Bound<(typeof unboundActions)[Name]>;
+};
 
 export function bindActions(services: Services): Actions {
   const entries = Object.entries<(services: Services, ...args: never[]) => unknown>(unboundActions);
-  return Object.fromEntries(entries.map(([name, action]) => [name, action.bind(undefined, services)])) as Actions;
+  return Object.fromEntries(
+    entries.map(([name, action]) => [name, action.bind(undefined, services)]),
+  ) as Actions;
 }

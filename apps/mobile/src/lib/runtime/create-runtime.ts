@@ -68,7 +68,9 @@ export function createRuntime(adapters: Adapters): Runtime {
     store.dispatch(healthChecked(isReachable));
   });
   // Pending ops, drafts and photos stay stored until the same account signs in again.
-  const tokenStore = createTokenStore(adapters, sendRequest, (accountId) => replaceAccount(services, accountId, null));
+  const tokenStore = createTokenStore(adapters, sendRequest, (accountId) =>
+    replaceAccount(services, accountId, null),
+  );
   const callApi = createApiClient({
     sendRequest,
     tokenStore,
@@ -78,7 +80,15 @@ export function createRuntime(adapters: Adapters): Runtime {
     },
   });
   const { store, cacheLoaded, flushCache } = createAppStore(adapters, callApi);
-  const services: Services = { adapters, store, callApi, tokenStore, serverClock, healthCheck, flushCache };
+  const services: Services = {
+    adapters,
+    store,
+    callApi,
+    tokenStore,
+    serverClock,
+    healthCheck,
+    flushCache,
+  };
 
   return {
     services,

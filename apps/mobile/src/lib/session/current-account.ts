@@ -26,7 +26,11 @@ export function switchAccount(services: Services, account: Account): void {
 }
 
 /** Updates or removes the stored account, unless another tab has already switched from it. */
-export function replaceAccount(services: Services, accountId: string, account: Account | null): void {
+export function replaceAccount(
+  services: Services,
+  accountId: string,
+  account: Account | null,
+): void {
   const storage = services.adapters.keyValueStorage;
   if (readStoredAccount(storage)?.id === accountId) writeStoredAccount(storage, account);
   loadAccount(services);

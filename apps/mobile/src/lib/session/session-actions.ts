@@ -41,11 +41,19 @@ export async function requestCode({ callApi }: Services, email: string): Promise
   await callApi('requestCode', { body: { email } });
 }
 
-export async function verifyCode(services: Services, email: string, code: string): Promise<Account> {
+export async function verifyCode(
+  services: Services,
+  email: string,
+  code: string,
+): Promise<Account> {
   return startSession(services, await services.callApi('verifyCode', { body: { email, code } }));
 }
 
-export async function signInWithProvider(services: Services, provider: string, token: string): Promise<Account> {
+export async function signInWithProvider(
+  services: Services,
+  provider: string,
+  token: string,
+): Promise<Account> {
   const result = await services.callApi('signInWithProvider', { body: { provider, token } });
   return startSession(services, result);
 }

@@ -40,7 +40,11 @@ export function createTokenStore(
 
   /** New tokens are used only once stored, because their first use invalidates the old ones. */
   async function writeTokens(accountId: string, tokens: Tokens): Promise<void> {
-    const stored = { accountId, accessToken: tokens.accessToken, refreshToken: tokens.refreshToken };
+    const stored = {
+      accountId,
+      accessToken: tokens.accessToken,
+      refreshToken: tokens.refreshToken,
+    };
     const write = (): Promise<void> => secureStorage.set(TOKENS_KEY, encodeRecord(stored));
     // A sign-in code works once, so a transient keychain failure gets a second try.
     await write().catch(write);

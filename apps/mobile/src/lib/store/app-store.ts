@@ -59,7 +59,11 @@ export function createAppStore(adapters: Adapters, callApi: CallApi): PersistedS
 }
 
 /** Calls `listener` whenever the value that `select` returns changes. */
-export function observeStore(store: AppStore, select: (state: RootState) => unknown, listener: () => void): Unsubscribe {
+export function observeStore(
+  store: AppStore,
+  select: (state: RootState) => unknown,
+  listener: () => void,
+): Unsubscribe {
   let lastValue = select(store.getState());
   return store.subscribe(() => {
     const value = select(store.getState());

@@ -40,7 +40,8 @@ export function createCacheConfig(
     deserialize: false,
     storage: {
       getItem: async (key: string) => JSON.parse((await storage.get(key)) ?? 'null') as unknown,
-      setItem: (key: string, state: Record<string, object>) => storage.set(key, serializeSlices(state)),
+      setItem: (key: string, state: Record<string, object>) =>
+        storage.set(key, serializeSlices(state)),
       removeItem: (key: string) => storage.remove(key),
     },
     transforms: [createTransform(limitQueryCache, null, { whitelist: [queryApi.reducerPath] })],

@@ -3,7 +3,10 @@ import { changeConfirmed } from './replica-slice';
 import type { Confirmation, ServerChange } from './server-change';
 
 /** The sequence follows the device's clock, so that browser tabs agree on its order. */
-export function createConfirmation({ adapters, store }: Services, change: ServerChange): Confirmation {
+export function createConfirmation(
+  { adapters, store }: Services,
+  change: ServerChange,
+): Confirmation {
   const sequence = Math.max(adapters.clock.getTime(), store.getState().replica.sequence + 1);
   return { sequence, change };
 }

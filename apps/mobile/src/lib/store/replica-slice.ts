@@ -25,7 +25,9 @@ export type ReplicaState = {
 };
 
 export const changeConfirmed = createAction<Confirmation>('replica/changeConfirmed');
-export const tripFetched = createAction<{ tripId: string; trip: Trip | null }>('replica/tripFetched');
+export const tripFetched = createAction<{ tripId: string; trip: Trip | null }>(
+  'replica/tripFetched',
+);
 export const allTripsFetched = createAction('replica/allTripsFetched');
 export const savedPostsFetched = createAction<{ tripId: string; posts: Snapshot<PostDetail[]> }>(
   'replica/savedPostsFetched',
@@ -66,7 +68,10 @@ function storeConfirmation(state: ReplicaState, { sequence, change }: Confirmati
 }
 
 /** A plain reducer, so that a trip's 2,000 items are not proxied and frozen by Immer. */
-export function reduceReplica(state: ReplicaState = createEmptyReplica(null), action: UnknownAction): ReplicaState {
+export function reduceReplica(
+  state: ReplicaState = createEmptyReplica(null),
+  action: UnknownAction,
+): ReplicaState {
   if (accountSwitched.match(action)) return createEmptyReplica(action.payload?.id ?? null);
   if (changeConfirmed.match(action)) return storeConfirmation(state, action.payload);
   if (tripFetched.match(action)) return storeTripChange(state, { kind: 'trip', ...action.payload });

@@ -17,7 +17,9 @@ function shareUnchangedParts(previous: Trip | undefined, trip: Trip): Trip {
   const { items: nextItems, ...nextFields } = trip;
   const previousItemsById = indexItems(previousItems);
   const fields = copyWithStructuralSharing(previousFields, nextFields);
-  const items = nextItems.map((item) => copyWithStructuralSharing(previousItemsById.get(item.id), item));
+  const items = nextItems.map((item) =>
+    copyWithStructuralSharing(previousItemsById.get(item.id), item),
+  );
   const hasSameItems =
     items.length === previousItems.length &&
     items.every((item) => item === previousItemsById.get(item.id));

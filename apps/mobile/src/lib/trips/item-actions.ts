@@ -1,7 +1,13 @@
 import { getLastPosition, POSITION_STEP } from '@wayword/contract/item-position';
 import { countLimits } from '@wayword/contract/limits';
 import { formatCount } from '@wayword/contract/text';
-import { itemChangesSchema, newItemSchema, type ItemChanges, type NewItem, type TripItem } from '@wayword/contract/trip-item';
+import {
+  itemChangesSchema,
+  newItemSchema,
+  type ItemChanges,
+  type NewItem,
+  type TripItem,
+} from '@wayword/contract/trip-item';
 
 import { createRefusal, parseInput } from '../api/api-error';
 import { filterFields, hasFields } from '../outbox/changed-fields';
@@ -12,7 +18,8 @@ import { buildItemPreview } from './item-preview';
 import { requireTrip } from './trip-selectors';
 
 /** `imageUrl` and `source` are not sent: they are shown until the server has replied. */
-export type ItemInput = Omit<NewItem, 'id' | 'updatedAt'> & Partial<Pick<TripItem, 'id' | 'imageUrl' | 'source'>>;
+export type ItemInput = Omit<NewItem, 'id' | 'updatedAt'> &
+  Partial<Pick<TripItem, 'id' | 'imageUrl' | 'source'>>;
 
 /** Adds the items in one request. One without a `position` goes to the end. Returns their ids. */
 export function addItems(services: Services, tripId: string, items: ItemInput[]): string[] {
@@ -36,7 +43,10 @@ export function addItems(services: Services, tripId: string, items: ItemInput[])
       updatedAt,
     });
     inputs.push(input);
-    previews.push({ ...buildItemPreview(state, trip, input), ...filterFields({ imageUrl, source }) });
+    previews.push({
+      ...buildItemPreview(state, trip, input),
+      ...filterFields({ imageUrl, source }),
+    });
   }
 
   const payload = { tripId, tripTitle: trip.title, inputs, previews };
@@ -55,7 +65,12 @@ export function addItem(services: Services, tripId: string, item: ItemInput): st
  * of its id: a field that the user left alone then cannot undo another member's edit, and the
  * edit is kept for its author even if the item was removed in the meantime.
  */
-export function editItem(services: Services, tripId: string, target: string | TripItem, fields: ItemChanges): void {
+export function editItem(
+  services: Services,
+  tripId: string,
+  target: string | TripItem,
+  fields: ItemChanges,
+): void {
   const trip = requireTrip(services.store.getState(), tripId);
   const itemId = typeof target === 'string' ? target : target.id;
   const currentItem = trip.items.find(({ id }) => id === itemId);

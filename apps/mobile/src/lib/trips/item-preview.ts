@@ -1,5 +1,9 @@
 import { getResponderName } from '@wayword/contract/answer';
-import { buildItemFields, getAnswerTipItemDefaults, getPostItemDefaults } from '@wayword/contract/item-creation';
+import {
+  buildItemFields,
+  getAnswerTipItemDefaults,
+  getPostItemDefaults,
+} from '@wayword/contract/item-creation';
 import type { Trip } from '@wayword/contract/trip';
 import type { NewItem, TripItem } from '@wayword/contract/trip-item';
 
@@ -12,7 +16,9 @@ const uncachedSourceFields = { title: 'Saved tip' };
 function findPostFields(state: RootState, postId: string): Partial<TripItem> {
   const post = findCachedPost(state, postId);
   if (!post) return uncachedSourceFields;
-  const recommendations = [{ name: post.author.displayName, userId: post.authorId, text: post.body }];
+  const recommendations = [
+    { name: post.author.displayName, userId: post.authorId, text: post.body },
+  ];
   return {
     ...getPostItemDefaults(post),
     imageUrl: post.photos[0]?.cardUrl,
@@ -24,7 +30,9 @@ function findAnswerTipFields(state: RootState, tipId: string): Partial<TripItem>
   for (const answer of findCachedAnswers(state)) {
     const tip = answer.tips.find(({ id }) => id === tipId);
     if (!tip) continue;
-    const recommendations = [{ name: getResponderName(answer), userId: answer.authorId, text: tip.note }];
+    const recommendations = [
+      { name: getResponderName(answer), userId: answer.authorId, text: tip.note },
+    ];
     return {
       ...getAnswerTipItemDefaults(tip),
       url: tip.url,
@@ -36,7 +44,9 @@ function findAnswerTipFields(state: RootState, tipId: string): Partial<TripItem>
 
 function findSourceFields(state: RootState, { sourceType, sourceId }: NewItem): Partial<TripItem> {
   if (!sourceId) return {};
-  return sourceType === 'post' ? findPostFields(state, sourceId) : findAnswerTipFields(state, sourceId);
+  return sourceType === 'post'
+    ? findPostFields(state, sourceId)
+    : findAnswerTipFields(state, sourceId);
 }
 
 /** The item as the server will return it, as far as the cache knows its source. */

@@ -20,12 +20,20 @@ export function resetInviteLink(services: Services, tripId: string): Promise<Tri
   );
 }
 
-export async function removeMember(services: Services, tripId: string, userId: string): Promise<void> {
+export async function removeMember(
+  services: Services,
+  tripId: string,
+  userId: string,
+): Promise<void> {
   await services.callApi('removeMember', { path: { id: tripId, userId } });
   await refreshTrip(services, tripId);
 }
 
-export async function inviteToTrip(services: Services, tripId: string, userId: string): Promise<void> {
+export async function inviteToTrip(
+  services: Services,
+  tripId: string,
+  userId: string,
+): Promise<void> {
   await services.callApi('inviteFollower', { path: { id: tripId, userId } });
   await refreshTrip(services, tripId);
 }

@@ -6,7 +6,11 @@ import { allTripsFetched, tripFetched } from '../store/replica-slice';
 const CONCURRENT_REQUESTS = 4;
 
 /** A trip's reads and writes never overlap, so an older reply cannot replace a newer one. */
-export function runWithTripLock<Result>({ adapters }: Services, tripId: string, task: () => Promise<Result>): Promise<Result> {
+export function runWithTripLock<Result>(
+  { adapters }: Services,
+  tripId: string,
+  task: () => Promise<Result>,
+): Promise<Result> {
   return adapters.locks.runExclusive(`trips/${tripId}`, task);
 }
 

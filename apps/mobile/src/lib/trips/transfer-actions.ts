@@ -16,6 +16,10 @@ export function importPlaces({ callApi }: Services, file: Blob): Promise<ImportR
 }
 
 /** Returns the file's text. */
-export function exportTrip({ callApi }: Services, tripId: string, format: ExportFormat): Promise<string> {
+export function exportTrip(
+  { callApi }: Services,
+  tripId: string,
+  format: ExportFormat,
+): Promise<string> {
   return callApi('exportTrip', { path: { id: tripId }, query: { format } });
 }

@@ -1,4 +1,10 @@
-import { newTripSchema, tripChangesSchema, type NewTrip, type Trip, type TripChanges } from '@wayword/contract/trip';
+import {
+  newTripSchema,
+  tripChangesSchema,
+  type NewTrip,
+  type Trip,
+  type TripChanges,
+} from '@wayword/contract/trip';
 
 import { parseInput } from '../api/api-error';
 import { filterFields, hasFields } from '../outbox/changed-fields';

@@ -10,7 +10,12 @@ import { notFoundError, useReadResult, type ReadResult } from '../queries/query-
 import { useRuntime } from '../runtime/runtime-context';
 import { useAppSelector } from '../store/use-app-selector';
 import { refreshAllTrips, refreshTrip } from './refresh-trips';
-import { selectIsTripReadyOffline, selectTrip, selectTripIdsBySourceId, selectTrips } from './trip-selectors';
+import {
+  selectIsTripReadyOffline,
+  selectTrip,
+  selectTripIdsBySourceId,
+  selectTrips,
+} from './trip-selectors';
 
 const offlineError = createLocalError('offline');
 
@@ -23,7 +28,11 @@ const { usePreviewInviteQuery } = queryApi.injectEndpoints({
 });
 
 /** The state of reading `data` from the replica, which `refresh` fills. */
-function useReplicaRead<Data>(data: Data | undefined, refresh: () => Promise<void>, shouldFetch: boolean): ReadResult<Data> {
+function useReplicaRead<Data>(
+  data: Data | undefined,
+  refresh: () => Promise<void>,
+  shouldFetch: boolean,
+): ReadResult<Data> {
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const [outcome, setOutcome] = useState<{ refresh: unknown; errorIfMissing: ApiError }>();
@@ -78,7 +87,10 @@ export function useTrip(tripId: string | undefined): ReadResult<Trip> {
 
 /** The ids of the trips that hold the post or answer tip `sourceId`. */
 export function useSavedTripIds(sourceId: string): string[] {
-  return useAppSelector((state) => selectTripIdsBySourceId(state).get(sourceId) ?? [], shallowEqual);
+  return useAppSelector(
+    (state) => selectTripIdsBySourceId(state).get(sourceId) ?? [],
+    shallowEqual,
+  );
 }
 
 /** True once the trip's saved posts and pictures are stored on the device. */

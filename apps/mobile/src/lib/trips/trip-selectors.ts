@@ -65,6 +65,9 @@ export const selectTripIdsBySourceId = createSelector([selectTrips], (trips) => 
 
 /** False from the moment that an item arrives until its post and picture are stored too. */
 export const selectIsTripReadyOffline = createSelector(
-  [(state: RootState, tripId: string) => state.replica.trips[tripId], (state: RootState) => state.offlineCopies],
+  [
+    (state: RootState, tripId: string) => state.replica.trips[tripId],
+    (state: RootState) => state.offlineCopies,
+  ],
   (trip, copies) => trip !== undefined && listCopyKeys(trip).every((key) => copies[key]),
 );
