@@ -20,7 +20,7 @@ export function seedPictures(
   subject: string,
   pictures: SamplePicture[] = [],
 ): Promise<string[]> {
-  const size = createRandom(subject).pick(pictureSizes);
+  const size = createRandom(subject).pick<{ width: number; height: number }>(pictureSizes);
   return Promise.all(
     pictures.map(async ([scene, palette], index) => {
       const id = deriveSampleId('photo', subject, index);
