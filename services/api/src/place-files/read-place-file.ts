@@ -8,8 +8,8 @@ import { readGeoJson } from './read-geojson';
 import { readXml } from './read-xml';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
-/** These come along when a list is copied from a chat. */
-const CODE_FENCES = /^```\w*$/gm;
+/** These surround a list that was copied from a chat. */
+const CODE_FENCES = /^\s*```\w*|\n```\s*$/g;
 const ZIP_MESSAGE =
   'This is a zip file. Unzip it and bring the CSV, JSON, KML or GPX file inside. For a KMZ or a ' +
   'spreadsheet, export it again as KML or CSV.';

@@ -1,6 +1,7 @@
 import { parseChatMessage } from '@wayword/contract/chat-message';
 import { linkSchema } from '@wayword/contract/link';
 import { parseSharedLink, type SharedLink } from '@wayword/contract/shared-text';
+import type { Trip } from '@wayword/contract/trip';
 import { router } from 'expo-router';
 import Link from 'lucide-react-native/icons/link';
 import { useState, type ReactNode } from 'react';
@@ -17,7 +18,7 @@ import { FormScreen } from '@/ui/form-screen';
 import { Notice } from '@/ui/notice';
 import { TextField } from '@/ui/text-field';
 
-import { buildLinkItem, hasLink } from './link-item';
+import { buildLinkItem } from './link-item';
 import { LinkPreviewCard } from './link-preview-card';
 import { buildPasteMessageHref } from './paste-message-href';
 
@@ -32,13 +33,14 @@ type SaveLinkFormProps = {
 export function SaveLinkForm({ sharedLink, sharedText, tripId }: SaveLinkFormProps): ReactNode {
   const runAction = useRunAction();
   const openTrip = useOpenTrip();
-  const choice = useTripChoice(tripId);
   const [typedText, setTypedText] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const link = sharedLink ?? parseSharedLink({ text: typedText });
   const previewState = useLinkPreview(link?.url);
+  const hasLink = ({ items }: Trip): boolean => items.some((item) => item.url === link?.url);
+  const choice = useTripChoice(tripId, hasLink);
   const { selectedTrip: trip } = choice;
-  const isSaved = Boolean(trip && link && hasLink(trip, link.url));
+  const isSaved = trip !== undefined && hasLink(trip);
   const linkError = isSubmitted && !link ? linkSchema.safeParse(typedText).error : undefined;
 
   function saveLink(): void {
@@ -82,7 +84,7 @@ export function SaveLinkForm({ sharedLink, sharedText, tripId }: SaveLinkFormPro
       {link && <LinkPreviewCard link={link} {...previewState} />}
       <TripChoiceField
         choice={choice}
-        getNote={(listedTrip) => (link && hasLink(listedTrip, link.url) ? 'already saved' : null)}
+        getNote={(listedTrip) => (hasLink(listedTrip) ? 'already saved' : null)}
       />
     </FormScreen>
   );
