@@ -31,13 +31,21 @@ beforeEach(async () => {
   server = createMemoryServer();
   user = await server.createUser();
   trip = await createTrip(user);
-  server.setHandler('unfurlLink', () => ({ title: PAGE_TITLE, imageUrl: null, photoId: null, lat: null, lng: null }));
+  server.setHandler('unfurlLink', () => ({
+    title: PAGE_TITLE,
+    imageUrl: null,
+    photoId: null,
+    lat: null,
+    lng: null,
+  }));
 });
 
 /** Leaves a share for the app as the system does, and returns the route that it opens. */
 function deliverShare(shareType, value) {
   jest.mocked(getSharedPayloads).mockReturnValue([{ shareType, value }]);
-  jest.mocked(clearSharedPayloads).mockImplementation(() => jest.mocked(getSharedPayloads).mockReturnValue([]));
+  jest
+    .mocked(clearSharedPayloads)
+    .mockImplementation(() => jest.mocked(getSharedPayloads).mockReturnValue([]));
   return redirectSystemPath({ path: 'wayword://expo-sharing' });
 }
 
@@ -55,7 +63,9 @@ describe('an incoming share', () => {
     fireEvent.press(screen.getByRole('radio', { name: /Porto/ }));
     await pressButton('Save to Porto');
 
-    expect(await listItems(user, chosenTrip)).toMatchObject([{ sourceType: 'web', url: PAGE_URL, title: PAGE_TITLE }]);
+    expect(await listItems(user, chosenTrip)).toMatchObject([
+      { sourceType: 'web', url: PAGE_URL, title: PAGE_TITLE },
+    ]);
   });
 
   test('is read only once', () => {
@@ -64,7 +74,10 @@ describe('an incoming share', () => {
   });
 
   test('that is delivered again at a restart makes one item, even offline', async () => {
-    const { device, setConnected } = await renderApp(deliverShare('url', PAGE_URL), { server, user });
+    const { device, setConnected } = await renderApp(deliverShare('url', PAGE_URL), {
+      server,
+      user,
+    });
     await advanceTime(5000);
     await setConnected(false);
     await pressButton('Save to Lisbon');
@@ -131,9 +144,13 @@ describe('an incoming link', () => {
 });
 
 test('a picked file’s ticked places are added to the trip', async () => {
-  const result = Object.assign(new Blob(['Name\nMarket\nZoo']), { name: 'Porto.csv' });
+  const result = new Blob(['Name\nMarket\nZoo']);
   jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ result, canceled: false });
-  server.setHandler('importPlaces', () => ({ items: [{ title: 'Market' }, { title: 'Zoo' }], skipped: 0, skippedReasons: [] }));
+  server.setHandler('importPlaces', () => ({
+    items: [{ title: 'Market' }, { title: 'Zoo' }],
+    skipped: 0,
+    skippedReasons: [],
+  }));
   await renderApp(`/trips/${trip.id}/import`, { server, user });
 
   await pressButton('Choose a file');
@@ -154,5 +171,9 @@ test('an export is handed to the share sheet as a file', async () => {
 
   const [uri, { mimeType }] = jest.mocked(shareAsync).mock.lastCall;
   const file = new File(uri);
-  expect([file.name, mimeType, file.textSync()]).toEqual(['Lisbon.gpx', 'application/gpx+xml', '<gpx/>']);
+  expect([file.name, mimeType, file.textSync()]).toEqual([
+    'Lisbon.gpx',
+    'application/gpx+xml',
+    '<gpx/>',
+  ]);
 });

@@ -19,10 +19,14 @@ export type TripChoice = {
  * The trip that a screen saves into: `fixedTripId` or the user's pick, else the first one that
  * `isPreferred`, else their next trip.
  */
-export function useTripChoice(fixedTripId: string | undefined, isPreferred: (trip: Trip) => boolean = () => false): TripChoice {
+export function useTripChoice(
+  fixedTripId: string | undefined,
+  isPreferred: (trip: Trip) => boolean = () => false,
+): TripChoice {
   const trips = sortTrips(useTrips().items, useToday());
   const [selectedId, selectTrip] = useState(fixedTripId);
-  const selectedTrip = trips.find((trip) => trip.id === selectedId) ?? trips.find(isPreferred) ?? trips[0];
+  const selectedTrip =
+    trips.find((trip) => trip.id === selectedId) ?? trips.find(isPreferred) ?? trips[0];
   const isFixed = fixedTripId !== undefined && selectedTrip?.id === fixedTripId;
   return { trips, selectedTrip, isFixed, selectTrip };
 }

@@ -1,6 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { countLimits } from '@wayword/contract/limits';
-import { excludeSavedPlaces, type ImportedPlace } from '@wayword/contract/place-import';
+import {
+  excludeSavedPlaces,
+  type ImportedPlace,
+  type ImportResult,
+} from '@wayword/contract/place-import';
 import { formatQuantity } from '@wayword/contract/text';
 import type { Trip } from '@wayword/contract/trip';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
@@ -18,9 +22,8 @@ import { Screen } from '@/ui/screen';
 import { useStyles } from './import-preview.styles';
 import { ImportedPlaceRow } from './imported-place-row';
 import { SkippedPlaces } from './skipped-places';
-import type { PlaceFile } from './use-place-file';
 
-type ImportPreviewProps = { trip: Trip; file: PlaceFile; onBack: () => void };
+type ImportPreviewProps = { trip: Trip; file: ImportResult; onBack: () => void };
 
 function buildPlaceItem(place: ImportedPlace): ItemInput {
   return { ...place, sourceType: place.url ? 'web' : 'note' };
@@ -84,7 +87,7 @@ export function ImportPreview({ trip, file, onBack }: ImportPreviewProps): React
       header={
         <Header
           title="Import places"
-          subtitle={file.name}
+          subtitle={`${formatQuantity(places.length, 'new place')} for ${trip.title}`}
           onBack={onBack}
           actions={places.length > 0 && selectAllButton}
         />

@@ -8,12 +8,13 @@ import { useActions } from '@/lib/runtime/use-actions';
 
 export const FILE_SIZE_LABEL = `${byteLimits.importFile / 2 ** 20} MB`;
 
-export type PlaceFile = ImportResult & { name: string };
-
-type PlaceFileState = { file?: PlaceFile; errorMessage?: string; isReading?: boolean };
+type PlaceFileState = { file?: ImportResult; errorMessage?: string; isReading?: boolean };
 
 /** Lets the user pick a file, and has the server read the places in it. */
-export function usePlaceFile(): PlaceFileState & { chooseFile: () => Promise<void>; clearFile: () => void } {
+export function usePlaceFile(): PlaceFileState & {
+  chooseFile: () => Promise<void>;
+  clearFile: () => void;
+} {
   const actions = useActions();
   const [state, setState] = useState<PlaceFileState>({});
 
@@ -25,7 +26,7 @@ export function usePlaceFile(): PlaceFileState & { chooseFile: () => Promise<voi
         return setState({ errorMessage: `The file can be at most ${FILE_SIZE_LABEL}.` });
       }
       setState({ isReading: true });
-      setState({ file: { ...(await actions.importPlaces(pickedFile)), name: pickedFile.name } });
+      setState({ file: await actions.importPlaces(pickedFile) });
     } catch (error) {
       setState({ errorMessage: describeError(error) });
     }

@@ -58,7 +58,14 @@ export function SaveLinkForm({ sharedLink, sharedText, tripId }: SaveLinkFormPro
       title="Save from web"
       fallbackHref="/trips"
       banner={<OfflineBanner />}
-      footer={trip && <Button label={isSaved ? `Open ${trip.title}` : `Save to ${trip.title}`} onPress={saveLink} />}
+      footer={
+        trip && (
+          <Button
+            label={isSaved ? `Open ${trip.title}` : `Save to ${trip.title}`}
+            onPress={saveLink}
+          />
+        )
+      }
     >
       {sharedLink === null && (
         <TextField
@@ -78,7 +85,10 @@ export function SaveLinkForm({ sharedLink, sharedText, tripId }: SaveLinkFormPro
       {parseChatMessage(sharedText).tips.length > 1 && (
         <Notice
           message="This message has several lines. Each can be a tip of its own."
-          action={{ label: 'Split it', onPress: () => router.replace(buildPasteMessageHref(sharedText, tripId)) }}
+          action={{
+            label: 'Split it',
+            onPress: () => router.replace(buildPasteMessageHref(sharedText, tripId)),
+          }}
         />
       )}
       {link && <LinkPreviewCard link={link} {...previewState} />}

@@ -1,7 +1,5 @@
-import type { PickedFile } from './pick-file';
-
 /** Resolves to null if the user cancels. */
-export function pickFile(): Promise<PickedFile | null> {
+export function pickFile(): Promise<Blob | null> {
   return new Promise((resolve) => {
     const input = document.createElement('input');
     input.type = 'file';
