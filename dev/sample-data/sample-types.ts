@@ -1,9 +1,10 @@
 import type { BudgetBand, Category } from '@wayword/contract/fields';
 import type { PosterPalette, PosterScene } from '@wayword/tokens/posters';
 
+import type { Dish } from './draw-meal';
 import type { TravellerKey } from './travellers';
 
-export type SamplePicture = [scene: PosterScene, palette: PosterPalette];
+export type SamplePicture = [scene: PosterScene, palette: PosterPalette] | [dish: Dish];
 export type SamplePin = [lat: number, lng: number];
 
 /** Venues are made up. `placeName` is unique, and guides and trips refer to a tip by it. */

@@ -4,6 +4,7 @@ import sharp from 'sharp';
 
 import type { Context } from '../../services/api/src/domain/context';
 import { storePhoto } from '../../services/api/src/domain/photo/store-photo';
+import { drawMeal, isDish } from './draw-meal';
 import type { SamplePicture } from './sample-types';
 import { deriveSampleId } from './sample-values';
 
@@ -24,7 +25,9 @@ export function seedPictures(
   return Promise.all(
     pictures.map(async ([scene, palette], index) => {
       const id = deriveSampleId('photo', subject, index);
-      const svg = drawPoster({ seed: id, scene, palette, ...size });
+      const svg = isDish(scene)
+        ? drawMeal(scene, id, size)
+        : drawPoster({ seed: id, scene, palette, ...size });
       const bytes = await sharp(Buffer.from(svg)).png({ compressionLevel: 0 }).toBuffer();
       await storePhoto(context, ownerId, bytes, id);
       return id;

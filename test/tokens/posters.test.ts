@@ -14,7 +14,6 @@ const scenes: PosterScene[] = [
   'desert',
   'fields',
   'island',
-  'table',
   'terrace',
 ];
 

@@ -29,10 +29,7 @@ export const kyoto: SampleCity = {
       category: 'stay',
       budgetBand: 4,
       pin: [35.0131, 135.6776],
-      pictures: [
-        ['lake', 'dawn'],
-        ['table', 'dawn'],
-      ],
+      pictures: [['lake', 'dawn'], ['noodles']],
       body: 'Book one night, not three, and arrive at three sharp to get all of it: cedar bath, nine courses in your room, a heron in the river at breakfast.',
     },
     {

@@ -80,10 +80,7 @@ export const lisbon: SampleCity = {
       category: 'food',
       budgetBand: 3,
       pin: [38.6868, -9.1478],
-      pictures: [
-        ['table', 'noon'],
-        ['coast', 'golden'],
-      ],
+      pictures: [['fish'], ['coast', 'golden']],
       body: 'Ten minutes on the boat for the best seafood rice I have had. It is meant for two and feeds three. Book a table on the quay and clear the afternoon.',
     },
     {
@@ -118,7 +115,7 @@ export const lisbon: SampleCity = {
         {
           heading: 'Lunch where the napkins are paper',
           body: 'Look for a handwritten menu taped to the window. A half portion is enough for anyone.',
-          pictures: [['table', 'golden']],
+          pictures: [['fish']],
         },
         {
           heading: 'Skip the lift',

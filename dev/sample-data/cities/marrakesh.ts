@@ -87,7 +87,7 @@ export const marrakesh: SampleCity = {
           heading: 'Noon',
           body: 'Eat what the craftsmen eat, when they eat it.',
           tip: 'Chez Ba Driss',
-          pictures: [['table', 'morning']],
+          pictures: [['pastries']],
         },
         {
           heading: 'The hot hours',

@@ -11,7 +11,7 @@ export const naples: SampleCity = {
       category: 'food',
       budgetBand: 1,
       pin: [40.8581, 14.2503],
-      pictures: [['table', 'sunset']],
+      pictures: [['pizza']],
       body: 'Order the marinara. With no cheese there is nowhere to hide, and they don’t need to. Give your name to the man at the door and stay where he can see you.',
     },
     {

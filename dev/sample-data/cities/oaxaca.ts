@@ -11,7 +11,7 @@ export const oaxaca: SampleCity = {
       category: 'food',
       budgetBand: 1,
       pin: [17.0578, -96.7341],
-      pictures: [['table', 'morning']],
+      pictures: [['tortillas']],
       body: 'Deep in the big market, past the baskets. Follow the smoke. Get two with beans and fresh cheese, and respect the dark salsa.',
     },
     {

@@ -24,7 +24,7 @@ export const saoPaulo: SampleCity = {
       category: 'food',
       budgetBand: 2,
       pin: [-23.5557, -46.6893],
-      pictures: [['table', 'golden']],
+      pictures: [['pastries']],
       body: 'Arrive at one, share a pot between three, and stay put. The musicians at the next table start around four, and by six the street is closed.',
     },
     {

@@ -8,8 +8,8 @@ import {
   drawMountain,
 } from './scenes/landscapes';
 import { palettes } from './scenes/palettes';
-import { CANVAS_SIZE } from './scenes/shapes';
-import { drawTable, drawTerrace } from './scenes/still-lifes';
+import { buildSvgDocument, CANVAS_SIZE } from './scenes/shapes';
+import { drawTerrace } from './scenes/terrace';
 import { drawCafe, drawCanal, drawHillTown, drawPaintedTown, drawSkyline } from './scenes/towns';
 
 const sceneRenderers = {
@@ -24,7 +24,6 @@ const sceneRenderers = {
   desert: drawDesert,
   fields: drawFields,
   island: drawIsland,
-  table: drawTable,
   terrace: drawTerrace,
 };
 
@@ -75,5 +74,5 @@ export function drawPoster(options: PosterOptions): string {
   );
   const drawScene = sceneRenderers[options.scene ?? countryScene?.scene ?? seededScene];
   const shapes = drawScene(random, palettes[options.palette ?? seededPalette]);
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}" preserveAspectRatio="xMidYMid slice">${shapes}</svg>`;
+  return buildSvgDocument(shapes, { width, height });
 }

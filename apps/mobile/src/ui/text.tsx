@@ -2,6 +2,7 @@ import type { ColorName, FontWeight, TypeVariant } from '@wayword/tokens';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { styles } from './text.styles';
 import { getTextStyle } from './theme/text-style';
 import { useTheme } from './theme/theme';
 
@@ -33,6 +34,7 @@ export function Text({
     <NativeText
       {...textProps}
       style={[
+        styles.text,
         getTextStyle(variant, weight),
         {
           color: colors[color ?? defaultColors[variant] ?? 'textStrong'],

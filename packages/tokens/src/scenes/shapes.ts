@@ -52,3 +52,10 @@ export function drawHills(random: Random, y: number, amplitude: number, fill: st
   const endY = y + random.nextInteger(-amplitude, amplitude) / 2;
   return drawPath(`M0 ${y}Q${middleX / 2} ${y + offset} ${middleX} ${y}T400 ${endY}V400H0z`, fill);
 }
+
+export type ImageSize = { width: number; height: number };
+
+/** Crops the square canvas so that it covers `width` by `height`. */
+export function buildSvgDocument(shapes: string, { width, height }: ImageSize): string {
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}" preserveAspectRatio="xMidYMid slice">${shapes}</svg>`;
+}

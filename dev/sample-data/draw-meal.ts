@@ -1,8 +1,8 @@
-import type { Random } from '../random';
-import { drawSky, drawWater } from './motifs';
-import { inks, type Palette } from './palettes';
+import { createRandom } from '@wayword/tokens/random';
+import { inks } from '@wayword/tokens/scenes/palettes';
 import {
   applyOpacity,
+  buildSvgDocument,
   drawBand,
   drawCircle,
   drawGroup,
@@ -10,15 +10,9 @@ import {
   drawRect,
   drawStroke,
   repeatShape,
-} from './shapes';
-
-function drawCitrusSlice(x: number, y: number): string {
-  return drawGroup(x, y, 1, [
-    drawCircle(0, 0, 17, inks.gold),
-    drawCircle(0, 0, 13, inks.yellow),
-    drawStroke('M-11 0h22M-6-10L6 10M6-10L-6 10', inks.cream, 2),
-  ]);
-}
+  type ImageSize,
+} from '@wayword/tokens/scenes/shapes';
+import { drawCitrusSlice } from '@wayword/tokens/scenes/terrace';
 
 function drawFishDish(): string {
   const fish = [
@@ -61,10 +55,50 @@ function drawPastryDish(): string {
   return drawGroup(200, 154, 1, tart) + drawGroup(160, 224, 1, tart) + drawGroup(240, 224, 1, tart);
 }
 
-export function drawTable(random: Random, palette: Palette): string {
-  const drawDish = random.pick([drawFishDish, drawNoodleDish, drawPastryDish]);
-  const cloth = random.pick([inks.terracotta, inks.blue, inks.gold, palette.middle]);
+function drawPizzaDish(): string {
   return [
+    drawCircle(200, 200, 94, inks.orange),
+    drawCircle(200, 200, 80, inks.terracotta),
+    drawStroke(
+      'M170 160h6M228 158l4 4M250 210v4M212 250h-6M156 224l-2-6M198 202h4',
+      inks.cream,
+      26,
+    ),
+    drawStroke('M196 146l6 12M222 216l10 10M160 192l14-2M178 240l6-10M238 186l12-4', inks.leaf, 10),
+  ].join('');
+}
+
+function drawTortillaDish(): string {
+  const tortilla = [
+    drawCircle(0, 0, 44, inks.yellow),
+    drawCircle(0, 0, 34, inks.brown),
+    drawStroke('M-20-8l10-8M2-22l12 6M-16 14l12 6M10 12l12-8M-6 0l10-2', inks.white, 5),
+    drawStroke('M-22 4h1M16-6h1M4 23h1', inks.leaf, 9),
+  ];
+  return (
+    drawGroup(168, 168, 1, tortilla) + drawGroup(232, 232, 1, tortilla) + drawCitrusSlice(246, 156)
+  );
+}
+
+const dishRenderers = {
+  fish: drawFishDish,
+  noodles: drawNoodleDish,
+  pastries: drawPastryDish,
+  pizza: drawPizzaDish,
+  tortillas: drawTortillaDish,
+};
+
+export type Dish = keyof typeof dishRenderers;
+
+export function isDish(subject: string): subject is Dish {
+  return subject in dishRenderers;
+}
+
+/** Returns an SVG document of `dish` on a laid table, varied by `seed`. */
+export function drawMeal(dish: Dish, seed: string, size: ImageSize): string {
+  const random = createRandom(seed);
+  const cloth = random.pick([inks.terracotta, inks.blue, inks.gold, inks.leaf]);
+  const shapes = [
     drawBand(0, inks.cream),
     applyOpacity(
       0.4,
@@ -86,42 +120,12 @@ export function drawTable(random: Random, palette: Palette): string {
     drawCircle(200, 200, 114, inks.white),
     drawCircle(200, 200, 104, inks.blue),
     drawCircle(200, 200, 100, inks.white),
-    drawDish(),
+    dishRenderers[dish](),
     drawStroke('M62 150V280M52 150v26q10 16 20 0v-26M338 280V150q14 26 2 62', inks.navy, 5),
     drawCircle(310, 62, 34, inks.white),
     drawCircle(310, 62, 25, random.pick([inks.wine, inks.brown])),
     drawCircle(104, 348, 36, inks.terracotta),
     drawStroke('M90 338l5-3M112 336l5 3M94 358l4 4M114 358l4-4', inks.leaf, 13),
-  ].join('');
-}
-
-export function drawTerrace(random: Random, palette: Palette): string {
-  const glass = [
-    applyOpacity(0.75, drawPath('M-26-112H26Q40-52 0-48Q-40-52-26-112z', inks.white)),
-    drawPath(
-      'M-25-90H25Q28-55 0-53Q-28-55-25-90z',
-      random.pick([inks.wine, inks.terracotta, inks.gold]),
-    ),
-    drawStroke('M0-48V0M-18 1h36', inks.white, 5),
   ];
-  const x = random.nextInteger(120, 150);
-  return [
-    drawSky(random, palette, 176),
-    drawWater(random, palette, 196),
-    drawStroke('M0 20Q200 100 400 20', inks.navy, 2),
-    repeatShape(7, (index) =>
-      drawCircle(50 + index * 50, 67 - 2.5 * (index - 3) ** 2, 7, inks.gold),
-    ),
-    drawStroke(`M0 262H400${repeatShape(11, (index) => `M${index * 40} 262V400`)}`, inks.navy, 5),
-    drawRect(20, 306, 360, 130, inks.ochre, 40),
-    drawCitrusSlice(x - 26, 216),
-    drawGroup(x, 328, 1, glass),
-    drawGroup(x + 74, 342, 1, glass),
-    drawGroup(x + 156, 336, 1, [
-      drawPath('M-24 0V-96Q-24-112-8-122V-164H8V-122Q24-112 24-96V0z', inks.pine),
-      drawRect(-24, -78, 48, 46, inks.cream),
-      drawCircle(0, -55, 11, inks.terracotta),
-      drawRect(-9, -168, 18, 20, inks.terracotta, 2),
-    ]),
-  ].join('');
+  return buildSvgDocument(shapes.join(''), size);
 }
