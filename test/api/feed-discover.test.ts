@@ -68,7 +68,7 @@ test.each([{ category: 'stay' }, { budgetBand: 4 }])(
     await savePosts(mia, [await createTip(sam, fields)]);
     const similar = await createTip(jo, { ...kyoto, ...fields });
     const newer = await createTip(tom, { city: 'Oslo', country: 'NO', budgetBand: 1 });
-    expect(getIds(await readFirstPage()).slice(-2)).toEqual([similar.id, newer.id]);
+    expect(getIds(await readFirstPage()).slice(0, 2)).toEqual([similar.id, newer.id]);
   },
 );
 
@@ -81,6 +81,13 @@ test('a post that others saved is lifted', async () => {
   const tip = await createTip(jo);
   await savePosts(sam, [tip]);
   expect(await isRankedAboveNewerTip(tip)).toBe(true);
+});
+
+test('a post that I have saved comes last', async () => {
+  const tips = await createTips(jo, 3);
+  const saved = await createTip(sam, kyoto);
+  await savePosts(mia, [saved]);
+  expect(getIds(await readFirstPage())).toEqual(getIds([saved, ...tips]).reverse());
 });
 
 test.each([false, true])(

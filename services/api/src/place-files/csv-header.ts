@@ -42,7 +42,11 @@ function applyTakeoutLayout(columns: CsvColumns, keys: string[]): CsvColumns {
 }
 
 function matchColumns(line: string, delimiter: string): CsvColumns {
-  const [cells = []] = parse(line, { delimiter, relax_quotes: true, skip_records_with_error: true });
+  const [cells = []] = parse(line, {
+    delimiter,
+    relax_quotes: true,
+    skip_records_with_error: true,
+  });
   const keys = cells.map(createNameKey);
   const findColumn = (names: string[]): number =>
     names.map((name) => keys.indexOf(name)).find((index) => index !== -1) ?? -1;

@@ -38,7 +38,9 @@ export function convertEntry(entry: PlaceEntry): ImportedPlace | SkipReason {
   // Text that does not fit its own field is kept in the note.
   const overlongName = countCodePoints(name) > textLimits.title ? name : undefined;
   const unusableLink = url ? undefined : entry.link;
-  const paragraphs = [overlongName, ...entry.notes, unusableLink].flatMap((text) => text?.trim() || []);
+  const paragraphs = [overlongName, ...entry.notes, unusableLink].flatMap(
+    (text) => text?.trim() || [],
+  );
   const note = sanitizeText([...new Set(paragraphs)].join('\n'), textLimits.itemNote);
   return { title, ...(note && { note }), ...(url && { url }), ...pin };
 }

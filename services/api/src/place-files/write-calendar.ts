@@ -9,7 +9,11 @@ import { describeItem } from './describe-item';
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Days count from 1. The dates are UTC midnights, and the end is exclusive, as iCalendar needs. */
-function buildAllDaySpan(startDate: CalendarDate, firstDay: number, lastDay: number): ICalEventData {
+function buildAllDaySpan(
+  startDate: CalendarDate,
+  firstDay: number,
+  lastDay: number,
+): ICalEventData {
   const startTime = Date.parse(startDate);
   return {
     allDay: true,
@@ -31,7 +35,8 @@ export function writeCalendar(trip: Trip, startDate: CalendarDate): string {
     id: trip.id,
     summary: trip.title,
     location: trip.destination,
-    description: unplannedTitles.length > 0 ? `Not on a day yet:\n${unplannedTitles.join('\n')}` : null,
+    description:
+      unplannedTitles.length > 0 ? `Not on a day yet:\n${unplannedTitles.join('\n')}` : null,
   });
   for (const item of trip.items) {
     if (item.day === null) continue;

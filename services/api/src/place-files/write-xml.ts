@@ -32,7 +32,10 @@ export function writeGpx(trip: Trip): string {
   for (const item of trip.items) {
     const pin = getCoordinates(item);
     if (!pin) continue;
-    const waypoint = root.ele('wpt', { lat: degreesFormat.format(pin.lat), lon: degreesFormat.format(pin.lng) });
+    const waypoint = root.ele('wpt', {
+      lat: degreesFormat.format(pin.lat),
+      lon: degreesFormat.format(pin.lng),
+    });
     addText(waypoint, 'name', item.title);
     addText(waypoint, 'desc', describeItem(item));
     if (item.url) waypoint.ele('link', { href: escapeAmpersands(item.url) });
@@ -48,10 +51,15 @@ export function writeKml(trip: Trip): string {
     const placemark = document.ele('Placemark');
     addText(placemark, 'name', item.title);
     addText(placemark, 'description', convertTextToHtml(describeItem(item)));
-    if (item.url) addText(placemark.ele('ExtendedData').ele('Data', { name: 'url' }), 'value', item.url);
+    if (item.url)
+      addText(placemark.ele('ExtendedData').ele('Data', { name: 'url' }), 'value', item.url);
     const pin = getCoordinates(item);
     if (!pin) continue;
-    addText(placemark.ele('Point'), 'coordinates', `${degreesFormat.format(pin.lng)},${degreesFormat.format(pin.lat)}`);
+    addText(
+      placemark.ele('Point'),
+      'coordinates',
+      `${degreesFormat.format(pin.lng)},${degreesFormat.format(pin.lat)}`,
+    );
   }
   return root.end({ prettyPrint: true });
 }

@@ -19,13 +19,17 @@ export interface AccessTokenRow {
   writeCount?: number;
 }
 
+// OFFSET 0 keeps the lookup on the hash. Statistics older than a token's lifetime show no valid
+// token, and the planner would then scan every valid one by its expiry for each request.
 const tokenLookupSql = `
   SELECT request.position - 1 AS index, request.is_write AS "isWrite", token.id AS "tokenId",
     session.id AS "sessionId", session.user_id AS "userId",
     users.handle IS NOT NULL AS "hasProfile",
     token.parent_id IS NOT DISTINCT FROM session.current_token_id AS "isFirstUse"
   FROM unnest($1::bytea[], $2::boolean[]) WITH ORDINALITY AS request (hash, is_write, position)
-  JOIN session_tokens token ON token.access_token_hash = request.hash
+  CROSS JOIN LATERAL (
+    SELECT * FROM session_tokens WHERE access_token_hash = request.hash OFFSET 0
+  ) token
   JOIN sessions session ON session.id = token.session_id
   JOIN users ON users.id = session.user_id
   WHERE token.access_expires_at > now()`;

@@ -66,7 +66,11 @@ export async function recordLinkAnswerTime(transaction: Queryable, askId: string
   await transaction.execute(prependLinkAnswerTime, [askId, countLimits.linkAnswersPerHour]);
 }
 
-export function findVisibleAskByToken(database: Queryable, viewerId: string, answerToken: string): Promise<{ postId: string } | undefined> {
+export function findVisibleAskByToken(
+  database: Queryable,
+  viewerId: string,
+  answerToken: string,
+): Promise<{ postId: string } | undefined> {
   return database.queryOne(
     `SELECT post.id AS "postId" FROM asks JOIN posts post ON post.id = asks.post_id
      WHERE asks.answer_token = $2 AND ${buildPostVisibleSql('post', '$1')}`,

@@ -8,6 +8,9 @@ import { StartupError } from '../startup-error';
 /** Shorter than the app's 15 s request timeout, so that the caller receives the 503. */
 export const RESPONSE_TIMEOUT_MS = 10_000;
 
+/** JIT compilation is off, because it takes longer than any of our queries runs. */
+export const SESSION_OPTIONS = '-c TimeZone=UTC -c DateStyle=ISO -c jit=off';
+
 /** Options for every connection. As in psql, the role defaults to the operating system user. */
 export function buildConnectionConfig(databaseUrl: string): pg.ClientConfig {
   const url = new URL(databaseUrl);
@@ -20,8 +23,7 @@ export function buildConnectionConfig(databaseUrl: string): pg.ClientConfig {
     connectionTimeoutMillis: RESPONSE_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
-    // JIT compilation takes longer than any of our queries runs.
-    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+    options: SESSION_OPTIONS,
   };
 }
 

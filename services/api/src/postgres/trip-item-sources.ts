@@ -4,7 +4,10 @@ import type { Post } from '@wayword/contract/post';
 import { prepareStatement, type Queryable } from './database';
 import { buildPostVisibleSql, buildUserHiddenSql } from './visibility';
 
-export type SourcePost = Pick<Post, 'id' | 'type' | 'placeName' | 'city' | 'category' | 'lat' | 'lng'>;
+export type SourcePost = Pick<
+  Post,
+  'id' | 'type' | 'placeName' | 'city' | 'category' | 'lat' | 'lng'
+>;
 export type SourceAnswerTip = Pick<AnswerTip, 'id' | 'placeName' | 'url'>;
 
 const selectPosts = prepareStatement(`
@@ -54,6 +57,11 @@ export async function listTripPostIds(
   tripId: string,
   { afterId, limit }: { afterId: string | null; limit: number },
 ): Promise<string[]> {
-  const rows = await database.query<{ id: string }>(selectTripPostIds, [viewerId, tripId, afterId, limit]);
+  const rows = await database.query<{ id: string }>(selectTripPostIds, [
+    viewerId,
+    tripId,
+    afterId,
+    limit,
+  ]);
   return rows.map((row) => row.id);
 }

@@ -17,7 +17,11 @@ function isPublicAddress(address: Address): boolean {
 }
 
 /** Allows the web ports of a public IP address, and any port inside the CIDRs `allowedNetworks`. */
-export function isConnectionAllowed(ipAddress: string, port: number, allowedNetworks: string[]): boolean {
+export function isConnectionAllowed(
+  ipAddress: string,
+  port: number,
+  allowedNetworks: string[],
+): boolean {
   // `process` converts an IPv4-mapped IPv6 address to the IPv4 address that it reaches.
   const address = ipaddr.process(ipAddress);
   if (allowedNetworks.some((cidr) => isInNetwork(address, cidr))) return true;

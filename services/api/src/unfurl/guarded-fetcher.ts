@@ -28,7 +28,8 @@ function createGuardedConnector(allowedNetworks: string[]): buildConnector.conne
   return (options, callback) => {
     const { hostname, protocol } = options;
     const port = Number(options.port || (protocol === 'https:' ? 443 : 80));
-    const isAllowed = (ipAddress: string): boolean => isConnectionAllowed(ipAddress, port, allowedNetworks);
+    const isAllowed = (ipAddress: string): boolean =>
+      isConnectionAllowed(ipAddress, port, allowedNetworks);
     // An IP literal is never looked up, so the lookup's check would not see it.
     if (isIP(hostname) && !isAllowed(hostname)) return callback(createRefusal(hostname), null);
     const connect = buildConnector({

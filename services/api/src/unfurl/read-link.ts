@@ -52,7 +52,11 @@ async function followRedirects(
 }
 
 /** A preview is still useful without its picture, so a failure gives null. */
-async function fetchImage(fetcher: WebFetcher, url: string, signal: AbortSignal): Promise<Buffer | null> {
+async function fetchImage(
+  fetcher: WebFetcher,
+  url: string,
+  signal: AbortSignal,
+): Promise<Buffer | null> {
   try {
     const { response } = await followRedirects(fetcher, url, { ...IMAGE_OPTIONS, signal });
     const isComplete = response !== undefined && response.body.length < IMAGE_OPTIONS.maxBytes;
@@ -78,9 +82,17 @@ export async function readLink(
 
   const contentType = response.headers.get('content-type')?.toLowerCase() ?? 'text/html';
   if (!contentType.includes('html')) {
-    return { title: null, pin: null, imageBytes: contentType.startsWith('image/') ? response.body : null };
+    return {
+      title: null,
+      pin: null,
+      imageBytes: contentType.startsWith('image/') ? response.body : null,
+    };
   }
   const { title, imageReference } = parsePageMetadata(response.body, contentType);
   const imageUrl = resolveLink(imageReference, url);
-  return { title, pin: null, imageBytes: imageUrl === null ? null : await fetchImage(fetcher, imageUrl, signal) };
+  return {
+    title,
+    pin: null,
+    imageBytes: imageUrl === null ? null : await fetchImage(fetcher, imageUrl, signal),
+  };
 }

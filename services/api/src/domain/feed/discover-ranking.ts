@@ -13,6 +13,7 @@ const CITY_REPEAT_PENALTY = 0.25;
 /** Every author's best two posts come before anyone's third, whatever their scores. */
 const POSTS_PER_AUTHOR_ROUND = 2;
 const AUTHOR_ROUND_PENALTY = 1000;
+const SAVED_PENALTY = 1_000_000;
 
 const sourceBonuses: Record<CandidateSource, number> = {
   justPublished: 10,
@@ -27,6 +28,7 @@ const sourceBonuses: Record<CandidateSource, number> = {
 
 /** Popularity and freshness, plus the share of the viewer's saves that `candidate` resembles. */
 function scoreCandidate(candidate: DiscoverCandidate, saves: Interests['saves']): number {
+  if (candidate.isSaved) return -SAVED_PENALTY;
   let score =
     SAVE_WEIGHT * Math.log1p(candidate.saveCount) -
     Math.min(candidate.ageDays * AGE_PENALTY_PER_DAY, MAX_AGE_PENALTY);
@@ -38,7 +40,7 @@ function scoreCandidate(candidate: DiscoverCandidate, saves: Interests['saves'])
   return score;
 }
 
-/** Returns the distinct listing ids of `candidates`, the best for the viewer first. */
+/** Returns the distinct listing ids of `candidates`, the best first and those already saved last. */
 export function rankDiscoverCandidates(
   candidates: DiscoverCandidate[],
   saves: Interests['saves'],

@@ -14,10 +14,18 @@ export interface FetchedPreview {
   photo: Photo | null;
 }
 
-export const previewRateLimit: RateLimit = { name: 'link_previews', maxCount: 120, windowSeconds: 10 * 60 };
+export const previewRateLimit: RateLimit = {
+  name: 'link_previews',
+  maxCount: 120,
+  windowSeconds: 10 * 60,
+};
 
 /** A picture that is refused as a photo is left out of the preview. */
-async function storePicture(context: Context, userId: string, bytes: Buffer): Promise<Photo | null> {
+async function storePicture(
+  context: Context,
+  userId: string,
+  bytes: Buffer,
+): Promise<Photo | null> {
   try {
     return await storePhoto(context, userId, bytes);
   } catch (error) {
@@ -30,7 +38,11 @@ async function storePicture(context: Context, userId: string, bytes: Buffer): Pr
  * Every fetch counts against `userId`, and a site's picture is served only as our own re-encoded
  * copy. Throws `UnfurlError` or `RateLimitError`.
  */
-export async function fetchLinkPreview(context: Context, userId: string, url: string): Promise<FetchedPreview> {
+export async function fetchLinkPreview(
+  context: Context,
+  userId: string,
+  url: string,
+): Promise<FetchedPreview> {
   await consumeRateLimit(context.database, previewRateLimit, userId, 'That’s a lot of links.');
   const { title, pin, imageBytes } = await readLink(context.webFetcher, url);
   return { title, pin, photo: imageBytes && (await storePicture(context, userId, imageBytes)) };

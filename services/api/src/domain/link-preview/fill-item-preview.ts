@@ -15,7 +15,11 @@ const RETRY_DELAYS_MINUTES = [1, 10, 60, 24 * 60];
 /** Jobs with a lower number run first, so slow sites cannot hold up e-mail. */
 const PREVIEW_PRIORITY = 1;
 
-function enqueuePreview(database: Queryable, request: PreviewRequest, delayMs: number): Promise<void> {
+function enqueuePreview(
+  database: Queryable,
+  request: PreviewRequest,
+  delayMs: number,
+): Promise<void> {
   return enqueueJob(database, fillItemPreviewJob, request, { delayMs, priority: PREVIEW_PRIORITY });
 }
 
@@ -25,7 +29,11 @@ async function fillItemPreview(context: Context, itemId: string): Promise<void> 
   const link = await findItemLink(database, itemId);
   if (!link) return;
   const { title, pin, photo } = await fetchLinkPreview(context, link.addedBy, link.url);
-  const item = await applyItemPreview(database, itemId, { title, pin, imageKey: photo?.storageKey ?? null });
+  const item = await applyItemPreview(database, itemId, {
+    title,
+    pin,
+    imageKey: photo?.storageKey ?? null,
+  });
   if (!item) return;
   const { tripId, memberIds } = item;
   events.publish(database, memberIds, { type: 'trip.item.changed', tripId, itemId, actorId: null });
@@ -47,7 +55,10 @@ async function runPreviewRequest(context: Context, request: PreviewRequest): Pro
   }
 }
 
-export const fillItemPreviewJob: Job<PreviewRequest> = { name: 'fill_item_preview', run: runPreviewRequest };
+export const fillItemPreviewJob: Job<PreviewRequest> = {
+  name: 'fill_item_preview',
+  run: runPreviewRequest,
+};
 
 export function requestItemPreview(transaction: Queryable, itemId: string): Promise<void> {
   return enqueuePreview(transaction, { itemId, failureCount: 0 }, 0);

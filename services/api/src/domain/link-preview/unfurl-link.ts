@@ -6,7 +6,11 @@ import { DomainError } from '../domain-error';
 import { fetchLinkPreview } from './fetch-link-preview';
 
 /** Every failure gets the same reply, so that it reveals nothing about the server's network. */
-export async function unfurlLink(context: Context, userId: string, url: string): Promise<LinkPreview> {
+export async function unfurlLink(
+  context: Context,
+  userId: string,
+  url: string,
+): Promise<LinkPreview> {
   try {
     const { title, pin, photo } = await fetchLinkPreview(context, userId, url);
     return {

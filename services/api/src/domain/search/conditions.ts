@@ -48,13 +48,6 @@ export function buildWordConditions(word: string, isFinished: boolean): LexemeCo
   return [{ lexemes: /^.{2,}[^s]s$/.test(word) ? [word.slice(0, -1)] : [], prefix: word }];
 }
 
-/** Each word of `text` must begin a word of the name or handle. */
-export function buildNameConditions(text: string): LexemeCondition[] {
-  return [...new Set(splitQueryWords(text))].flatMap((word) =>
-    isUnspaced(word) ? buildUnspacedConditions(word) : { lexemes: [], prefix: word },
-  );
-}
-
 export function buildFilterConditions(
   { type, budget, category }: SearchFilters,
   place: Place | undefined,

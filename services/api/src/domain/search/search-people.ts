@@ -1,6 +1,7 @@
 import { handleSchema, type Person } from '@wayword/contract/user';
 
 import type { Queryable } from '../../postgres/database';
+import { isUnspaced, splitBigrams, splitQueryWords } from '../../postgres/search/lexemes';
 import {
   findPeopleByName,
   findPlaceAuthors,
@@ -9,7 +10,6 @@ import {
 import type { Place } from '../../postgres/search/place';
 import type { Context } from '../context';
 import { describeTips, mapPerson } from '../people/person';
-import { buildNameConditions } from './conditions';
 
 async function findPeople(
   database: Queryable,
@@ -18,11 +18,13 @@ async function findPeople(
   place: Place | undefined,
 ): Promise<FoundPersonRow[]> {
   if (text === '') return place ? findPlaceAuthors(database, viewerId, place) : [];
-  const conditions = buildNameConditions(text);
-  if (conditions.length === 0) return [];
+  const prefixes = splitQueryWords(text).flatMap((word) =>
+    isUnspaced(word) ? splitBigrams(word) : word,
+  );
+  if (prefixes.length === 0) return [];
   return findPeopleByName(database, viewerId, {
     handle: handleSchema.safeParse(text).data,
-    conditions,
+    prefixes,
     cityKey: place?.cityKey ?? null,
   });
 }

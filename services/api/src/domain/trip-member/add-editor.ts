@@ -22,5 +22,8 @@ export async function addEditor(
   if (trip.memberIds.includes(userId)) return;
   assertBelowMemberLimit(trip);
   await insertEditor(transaction, trip.id, userId);
-  events.publish(transaction, [...trip.memberIds, userId], { type: 'trip.changed', tripId: trip.id });
+  events.publish(transaction, [...trip.memberIds, userId], {
+    type: 'trip.changed',
+    tripId: trip.id,
+  });
 }

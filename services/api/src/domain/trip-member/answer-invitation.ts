@@ -8,7 +8,11 @@ import { getTrip } from '../trip/get-trip';
 import { addEditor } from './add-editor';
 
 /** A block with the owner voids the invitation. Accepting again returns the trip. */
-export async function acceptInvitation(context: Context, userId: string, tripId: string): Promise<Trip> {
+export async function acceptInvitation(
+  context: Context,
+  userId: string,
+  tripId: string,
+): Promise<Trip> {
   await context.database.transaction(async (transaction) => {
     const trip = await lockTrip(transaction, tripId);
     if (trip?.memberIds.includes(userId)) return;

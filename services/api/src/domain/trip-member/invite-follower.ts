@@ -17,7 +17,10 @@ export function inviteFollower(
     if (trip.memberIds.includes(userId)) return;
     const invitation = { tripId, userId, invitedBy };
     if (!(await isInvitable(transaction, invitation))) {
-      throw new DomainError('forbidden', 'This traveller doesn’t follow you, or can’t join this trip.');
+      throw new DomainError(
+        'forbidden',
+        'This traveller doesn’t follow you, or can’t join this trip.',
+      );
     }
     assertBelowMemberLimit(trip);
     if (!(await insertInvitation(transaction, invitation))) return;

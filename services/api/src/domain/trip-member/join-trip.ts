@@ -23,7 +23,11 @@ export async function previewInvite(
 }
 
 /** Only the trip's current link admits an editor, even while it is being replaced. */
-export async function joinTrip(context: Context, userId: string, inviteToken: string): Promise<Trip> {
+export async function joinTrip(
+  context: Context,
+  userId: string,
+  inviteToken: string,
+): Promise<Trip> {
   const { id } = await context.database.transaction(async (transaction) => {
     const tripId = await lockTripIdByInviteToken(transaction, inviteToken, userId);
     const trip = tripId && (await lockTrip(transaction, tripId));

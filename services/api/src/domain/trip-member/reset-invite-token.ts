@@ -7,7 +7,11 @@ import { getTrip } from '../trip/get-trip';
 import { assertTripOwner, lockTripAsMember } from '../trip/trip-access';
 
 /** The old link stops working at once. Members and in-app invitations are unaffected. */
-export async function resetInviteToken(context: Context, userId: string, tripId: string): Promise<Trip> {
+export async function resetInviteToken(
+  context: Context,
+  userId: string,
+  tripId: string,
+): Promise<Trip> {
   await context.database.transaction(async (transaction) => {
     const trip = await lockTripAsMember(transaction, userId, tripId);
     assertTripOwner(trip, userId, 'reset its link');

@@ -23,7 +23,10 @@ export async function listTripPosts(
   const memberIds = await listMemberIds(database, tripId);
   if (!memberIds.includes(viewerId)) throw createTripNotFoundError();
 
-  const postIds = await listTripPostIds(database, viewerId, tripId, { afterId, limit: PAGE_SIZE + 1 });
+  const postIds = await listTripPostIds(database, viewerId, tripId, {
+    afterId,
+    limit: PAGE_SIZE + 1,
+  });
   const pageIds = postIds.slice(0, PAGE_SIZE);
   return {
     items: await readPostDetails(database, settings.publicUrl, viewerId, pageIds),

@@ -10,7 +10,11 @@ import { consumeRateLimit } from '../rate-limit';
 const importRateLimit: RateLimit = { name: 'imports', maxCount: 200, windowSeconds: 60 * 60 };
 
 /** Stores nothing. The app adds the places that the user ticks as one batch of items. */
-export async function previewImport({ database }: Context, userId: string, bytes: Buffer): Promise<ImportResult> {
+export async function previewImport(
+  { database }: Context,
+  userId: string,
+  bytes: Buffer,
+): Promise<ImportResult> {
   await consumeRateLimit(database, importRateLimit, userId, 'That’s a lot of files.');
   try {
     return readPlaceFile(bytes);

@@ -6,5 +6,7 @@ import { unfurlLink } from '../../domain/link-preview/unfurl-link';
 import { addRoute } from '../add-route';
 
 export function addLinkPreviewRoutes(app: FastifyInstance, context: Context): void {
-  addRoute(app, tripEndpoints.unfurlLink, ({ userId, body }) => unfurlLink(context, userId, body.url));
+  addRoute(app, tripEndpoints.unfurlLink, ({ userId, body }) =>
+    unfurlLink(context, userId, body.url),
+  );
 }

@@ -27,7 +27,9 @@ export function addPostRoutes(app: FastifyInstance, context: Context): void {
     deletePost(context, userId, params.id),
   );
 
-  addRoute(app, postEndpoints.resolveAnswerLink, ({ userId, params }) => resolveAnswerLink(context, userId, params.token));
+  addRoute(app, postEndpoints.resolveAnswerLink, ({ userId, params }) =>
+    resolveAnswerLink(context, userId, params.token),
+  );
 
   addRoute(app, postEndpoints.listAnswers, ({ userId, params, query }) =>
     listAnswers(context, userId, params.id, query.cursor),

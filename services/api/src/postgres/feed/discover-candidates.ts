@@ -26,6 +26,8 @@ export interface DiscoverCandidate {
   budgetBand: BudgetBand | null;
   saveCount: number;
   ageDays: number;
+  /** True if the viewer has saved the post. */
+  isSaved: boolean;
 }
 
 export interface CandidateQuery {
@@ -44,7 +46,7 @@ function buildSourceSql(
 ): string {
   return `(
     SELECT '${source}' AS source, id, author_id, city_key, category_mask, budget_band, save_count,
-      created_at
+      created_at, post_id
     FROM listings WHERE category_mask & $2 <> 0 AND ${condition}
     ORDER BY ${order} DESC LIMIT ${limit}
   )`;
@@ -72,20 +74,20 @@ const sourcesSql = [
     1,
   ),
   buildRepeatedSourceSql(
-    'unnest((SELECT $4::text[]), (SELECT $5::text[])) AS trip (city_key, country)',
+    'unnest($4::text[], $5::text[]) AS trip (city_key, country)',
     buildSourceSql(
       'tripCity',
-      'city_key = trip.city_key AND (trip.country IS NULL OR country = trip.country)',
+      'city_key = trip.city_key AND coalesce(country = trip.country, true)',
       'score',
       20,
     ),
   ),
   buildRepeatedSourceSql(
-    '(SELECT DISTINCT unnest((SELECT $5::text[])) AS country) trip',
+    '(SELECT DISTINCT unnest($5::text[]) AS country) trip',
     buildSourceSql('tripCountry', 'country = trip.country', 'score', 10),
   ),
   buildRepeatedSourceSql(
-    'unnest((SELECT $6::text[])) AS home (city_key)',
+    'unnest($6::text[]) AS home (city_key)',
     buildSourceSql(
       'homeAsk',
       `type = 'ask' AND city_key = home.city_key AND author_id <> $1
@@ -109,7 +111,8 @@ const selectCandidates = prepareStatement(`
   FROM (
     SELECT source, id, author_id AS "authorId", city_key AS "cityKey",
       category_mask AS "categoryMask", budget_band AS "budgetBand", save_count AS "saveCount",
-      current_date - created_at::date AS "ageDays"
+      current_date - created_at::date AS "ageDays",
+      post_id IN (SELECT post_id FROM post_saves WHERE user_id = $1) AS "isSaved"
     FROM (${sourcesSql}) listing
     WHERE NOT ${buildBlockedSql('author_id', '$1')}
   ) candidate`);

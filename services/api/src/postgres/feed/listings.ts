@@ -1,8 +1,10 @@
 import type { Category } from '@wayword/contract/fields';
 
 import { prepareStatement, type Queryable } from '../database';
+import { PAGE_QUERY_LIMIT } from '../keyset';
 import type { PostRow } from '../post-row';
 import { createFilterMask } from '../search/category-mask';
+import { buildBlockedSql } from '../visibility';
 import {
   buildListingPageSql,
   buildPostPageSql,
@@ -20,7 +22,7 @@ const selectRankedPosts = prepareStatement(
   buildPostPageSql({
     entries: `
       SELECT ranked.rank, (SELECT post_id FROM listings WHERE id = ranked.id)
-      FROM unnest((SELECT $2::bigint[])) WITH ORDINALITY AS ranked (id, rank) ORDER BY rank`,
+      FROM unnest($2::bigint[]) WITH ORDINALITY AS ranked (id, rank) ORDER BY rank`,
     order: 'entry.rank',
     columns: ['entry.rank'],
   }),
@@ -28,9 +30,12 @@ const selectRankedPosts = prepareStatement(
 
 const selectNewestPosts = prepareStatement(
   buildListingPageSql(`
-    SELECT post_id, spread_at AS sorted_at, id AS listing_id FROM listings
-    WHERE (spread_at, id) < ($2, $3) AND id <= $4 AND id <> ALL ($5::bigint[])
-      AND category_mask & $6 <> 0`),
+    SELECT post_id, spread_at AS sorted_at, id AS listing_id FROM (
+      SELECT * FROM listings
+      WHERE (spread_at, id) < ($2, $3) AND id <= $4 AND id <> ALL ($5::bigint[])
+        AND category_mask & $6 <> 0 AND NOT ${buildBlockedSql('author_id', '$1')}
+      ORDER BY spread_at DESC, id DESC LIMIT ${PAGE_QUERY_LIMIT}
+    ) newest`),
 );
 
 /** Reads one page of the visible posts among `listingIds`, in that order. */

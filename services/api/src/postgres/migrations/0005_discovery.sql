@@ -67,6 +67,7 @@ CREATE TABLE author_cities (
   tip_count integer NOT NULL,
   PRIMARY KEY (author_id, city_key, country, city)
 );
+CREATE INDEX author_cities_by_author ON author_cities (author_id, tip_count) WHERE tip_count > 0;
 CREATE INDEX author_cities_by_city ON author_cities (city_key, tip_count) WHERE tip_count > 0;
 CREATE INDEX author_cities_by_country ON author_cities (country, tip_count) WHERE tip_count > 0;
 

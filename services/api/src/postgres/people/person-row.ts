@@ -24,14 +24,20 @@ export const personColumnsSql = `${buildUserSummaryColumnsSql('person')}, ${isFo
 export const personVisibleSql = `person.handle IS NOT NULL AND person.suspended_at IS NULL
   AND NOT ${buildBlockedSql('person.id', '$1')}`;
 
-/** The `TipTally` of the city with most of the person's tips, among those that meet `condition`. */
-export function buildTopCitySql(condition = 'true'): string {
+/** The key of the city with most of the person's tips. */
+export const mainCityKeySql = `(
+  SELECT city_key FROM author_cities WHERE author_id = person.id AND tip_count > 0
+  ORDER BY tip_count DESC LIMIT 1
+)`;
+
+/** The person's `TipTally` in the city with the SQL expression `cityKey`, or NULL for no tips. */
+export function buildTipTallySql(cityKey: string): string {
   return `(
     SELECT json_build_object(
       'tipCount', sum(tip_count), 'country', country,
       'city', (array_agg(city ORDER BY tip_count DESC))[1]
     )
-    FROM author_cities WHERE author_id = person.id AND tip_count > 0 AND ${condition}
-    GROUP BY city_key, country ORDER BY sum(tip_count) DESC, city_key LIMIT 1
+    FROM author_cities WHERE author_id = person.id AND city_key = ${cityKey}
+    GROUP BY country HAVING sum(tip_count) > 0 ORDER BY sum(tip_count) DESC LIMIT 1
   )`;
 }

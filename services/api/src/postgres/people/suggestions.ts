@@ -2,8 +2,9 @@ import { prepareStatement, type Queryable } from '../database';
 import { friendsFollowsSql } from '../feed/interests';
 import type { Place } from '../search/place';
 import {
-  buildTopCitySql,
+  buildTipTallySql,
   isFollowingSql,
+  mainCityKeySql,
   personColumnsSql,
   personVisibleSql,
   type PersonRow,
@@ -24,10 +25,10 @@ export interface SuggestionRow extends PersonRow {
 const selectSuggestions = prepareStatement(`
   WITH candidate (source, user_id, weight, city_key, friend_ids) AS (
     SELECT 'destination', author_id, tip_count::bigint, author.city_key, NULL::uuid[]
-    FROM unnest((SELECT $2::text[]), (SELECT $3::text[])) AS place (city_key, country), LATERAL (
+    FROM unnest($2::text[], $3::text[]) AS place (city_key, country), LATERAL (
       (
         SELECT author_id, tip_count, city_key FROM author_cities
-        WHERE city_key = place.city_key AND (place.country IS NULL OR country = place.country)
+        WHERE city_key = place.city_key AND coalesce(country = place.country, true)
           AND tip_count > 0
         ORDER BY tip_count DESC LIMIT 4
       ) UNION ALL (
@@ -59,8 +60,8 @@ const selectSuggestions = prepareStatement(`
       LIMIT 1
     ) AS "friendName",
     CASE
-      WHEN suggestion.source = 'destination' THEN ${buildTopCitySql('city_key = suggestion.city_key')}
-      WHEN suggestion.source IN ('popular', 'active') THEN ${buildTopCitySql()}
+      WHEN suggestion.source = 'destination' THEN ${buildTipTallySql('suggestion.city_key')}
+      WHEN suggestion.source IN ('popular', 'active') THEN ${buildTipTallySql(mainCityKeySql)}
     END AS tips
   FROM (SELECT * FROM ranked ORDER BY priority, weight DESC, user_id) suggestion, LATERAL (
     SELECT * FROM users person

@@ -3,27 +3,29 @@ import type { City } from '@wayword/contract/discovery';
 import { prepareStatement, type PreparedStatement, type Queryable } from '../database';
 import { buildBlockedIdsSql } from '../visibility';
 import { buildPrefixSql } from './lexemes';
-import { buildDistanceSql, buildSimilarSql, listSpellingValues } from './spelling';
+import { buildSimilarRowsSql, listSpellingValues } from './spelling';
 
 export interface CityRow extends City {
   cityKey: string;
 }
 
 /**
- * Selects the most used cities that meet `condition`, each under its most used spelling. Posts by
- * people in a block with the viewer `$1` add neither a city, a spelling nor a count.
+ * Selects the closest and most used cities of `rowsSql`, which yields rows of `cities` with a
+ * `distance`. Each appears under its most used spelling. Posts by people in a block with the viewer
+ * `$1` add neither a city, a spelling nor a count.
  */
-function prepareCityQuery(condition: string, order = '"postCount" DESC'): PreparedStatement {
+function prepareCityQuery(rowsSql: string): PreparedStatement {
   return prepareStatement(`
     WITH hidden AS MATERIALIZED (
       SELECT city_key, country, city, sum(post_count) AS post_count FROM author_cities
       WHERE author_id = ANY (${buildBlockedIdsSql('$1')}) GROUP BY 1, 2, 3
     ), spelling AS (
-      SELECT city_key, country, city, used.post_count - coalesce(hidden.post_count, 0) AS post_count
+      SELECT city_key, country, city, distance,
+        used.post_count - coalesce(hidden.post_count, 0) AS post_count
       FROM (
-        SELECT DISTINCT city_key, country FROM (
-          SELECT city_key, country FROM cities WHERE ${condition} ORDER BY post_count DESC LIMIT 40
-        ) most_used
+        SELECT city_key, country, min(distance) AS distance
+        FROM (${rowsSql} ORDER BY distance, post_count DESC LIMIT 40) most_used
+        GROUP BY city_key, country
       ) candidate
       CROSS JOIN LATERAL (
         SELECT city, post_count FROM cities
@@ -35,16 +37,17 @@ function prepareCityQuery(condition: string, order = '"postCount" DESC'): Prepar
       (array_agg(city ORDER BY post_count DESC, city IN (lower(city), upper(city)),
         octet_length(city) DESC))[1] AS city
     FROM spelling WHERE post_count > 0
-    GROUP BY city_key, country ORDER BY ${order}, city_key, country LIMIT 12`);
+    GROUP BY city_key, country ORDER BY min(distance), "postCount" DESC, city_key, country LIMIT 12`);
 }
 
-const selectMostUsed = prepareCityQuery('true');
-const selectByPrefix = prepareCityQuery(buildPrefixSql('city_key', '$2'));
-const selectByKeys = prepareCityQuery('city_key = ANY (ARRAY(SELECT unnest($2::text[])))');
-const selectSimilar = prepareCityQuery(
-  buildSimilarSql('city_key'),
-  `${buildDistanceSql('city_key')}, "postCount" DESC`,
+const allCitiesSql = 'SELECT *, 0 AS distance FROM cities';
+
+const selectMostUsed = prepareCityQuery(allCitiesSql);
+const selectByPrefix = prepareCityQuery(
+  `${allCitiesSql} WHERE ${buildPrefixSql('city_key', '$2')}`,
 );
+const selectByKeys = prepareCityQuery(`${allCitiesSql} WHERE city_key = ANY ($2)`);
+const selectSimilar = prepareCityQuery(buildSimilarRowsSql('cities', 'city_key'));
 
 export function findCitiesByPrefix(
   database: Queryable,

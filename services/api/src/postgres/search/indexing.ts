@@ -1,7 +1,7 @@
 import { prepareStatement, type Queryable } from '../database';
 import { createCategoryMask } from './category-mask';
-import { extractLexemes } from './lexemes';
 import { buildPostDocument, type IndexedPost } from './post-document';
+import { buildProfileDocument } from './profile-document';
 
 const selectIndexedPost = prepareStatement(`
   SELECT post.type, post.city, post.city_key AS "cityKey", post.country,
@@ -62,11 +62,6 @@ export async function indexPost(transaction: Queryable, postId: string): Promise
     createCategoryMask(post.categories),
     buildPostDocument(post),
   ]);
-}
-
-/** The lexemes of a profile. The handle "ana_silva" is also found as "anasilva". */
-export function buildProfileDocument(handle: string, displayName: string): string[] {
-  return extractLexemes(`${handle} ${handle.replaceAll('_', '')} ${displayName}`);
 }
 
 /** Makes people search match the stored user. Call it in the transaction that wrote the user. */

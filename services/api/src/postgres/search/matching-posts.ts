@@ -1,4 +1,4 @@
-import { prepareStatement, type Queryable } from '../database';
+import { prepareStatement, type PreparedStatement, type Queryable } from '../database';
 import {
   buildListingPageSql,
   listRangeValues,
@@ -7,9 +7,12 @@ import {
 } from '../feed/post-page';
 import { PAGE_QUERY_LIMIT } from '../keyset';
 import type { LexemeCounts } from './lexeme-counts';
-import { planSearch } from './search-plan';
+import { formatTsquery, type LexemeCondition } from './lexemes';
+import { MAX_WINDOW_MONTHS, planSearch, type SearchPlan } from './search-plan';
 
 const MAX_SCANNED_DOCUMENTS = 5000;
+/** With fewer matches a month, filling a page would take most of the windows. */
+const MIN_MATCHES_PER_MONTH = 1;
 
 const unseenSql = 'listing_id <= $4 AND listing_id <> ALL ($5::bigint[])';
 
@@ -25,15 +28,51 @@ const scanNewestDocuments = prepareStatement(
     WHERE document @@ $6::tsquery AND ${unseenSql}`),
 );
 
-const searchDocumentIndex = prepareStatement(
-  buildListingPageSql(`
-    SELECT * FROM (
-      SELECT post_id, created_at AS sorted_at, listing_id FROM post_documents
-      WHERE document @@ (SELECT $7::tsquery)
-        AND (document @@ $6::tsquery AND (created_at, listing_id) < ($2, $3) AND ${unseenSql}) IS TRUE
-      OFFSET 0
-    ) matched`),
-);
+const indexSearchesByKeyCount: PreparedStatement[] = [];
+
+/** The statement that intersects `keyCount` tsqueries, from `$7` on, in the GIN index. */
+function prepareIndexSearch(keyCount: number): PreparedStatement {
+  const keys = Array.from(
+    { length: keyCount },
+    (_value, index) => `document @@ $${7 + index}::tsquery`,
+  );
+  return prepareStatement(
+    buildListingPageSql(`
+      SELECT * FROM (
+        SELECT post_id, created_at AS sorted_at, listing_id FROM post_documents
+        WHERE ${keys.join(' AND ')} AND (
+          document @@ $6::tsquery AND (created_at, listing_id) < ($2, $3) AND ${unseenSql}
+        ) IS TRUE
+        OFFSET 0
+      ) matched`),
+  );
+}
+
+async function readIndexedMatches(
+  database: Queryable,
+  values: unknown[],
+  { indexedConditions, windows }: SearchPlan,
+): Promise<ListingRow[]> {
+  function searchIndex(conditions: LexemeCondition[]): Promise<ListingRow[]> {
+    // GIN skips ahead between separate tsqueries, but not between the operands of one.
+    const keys = conditions.map((condition) => formatTsquery([condition]));
+    const statement = (indexSearchesByKeyCount[keys.length] ??= prepareIndexSearch(keys.length));
+    return database.query(statement, [...values, ...keys]);
+  }
+
+  if (!windows) return searchIndex(indexedConditions);
+  const rows: ListingRow[] = [];
+  let monthCount = 0;
+  for (const months of windows) {
+    const isSparse =
+      monthCount >= MAX_WINDOW_MONTHS && rows.length < monthCount * MIN_MATCHES_PER_MONTH;
+    if (isSparse && indexedConditions.length > 0) return searchIndex(indexedConditions);
+    rows.push(...(await searchIndex([...indexedConditions, { lexemes: months }])));
+    if (rows.length >= PAGE_QUERY_LIMIT) break;
+    monthCount += months.length;
+  }
+  return rows.slice(0, PAGE_QUERY_LIMIT);
+}
 
 /** Reads one page of the visible posts in `range` that meet every counted condition, newest first. */
 export async function readMatchingPosts(
@@ -44,18 +83,12 @@ export async function readMatchingPosts(
 ): Promise<ListingRow[]> {
   if (counts.conditions.some((condition) => condition.postCount === 0)) return [];
   const plan = planSearch(counts, range.before.sortedAt);
-  const values = [viewerId, ...listRangeValues(range), plan.query];
+  const values = [viewerId, ...listRangeValues(range), formatTsquery(counts.conditions)];
 
   const isScanComplete = counts.totalCount < MAX_SCANNED_DOCUMENTS;
   if (plan.scansNewestFirst || isScanComplete) {
     const newestRows = await database.query<ListingRow>(scanNewestDocuments, values);
     if (newestRows.length === PAGE_QUERY_LIMIT || isScanComplete) return newestRows;
   }
-
-  const rows: ListingRow[] = [];
-  for (const windowQuery of plan.windowQueries) {
-    rows.push(...(await database.query<ListingRow>(searchDocumentIndex, [...values, windowQuery])));
-    if (rows.length >= PAGE_QUERY_LIMIT) break;
-  }
-  return rows.slice(0, PAGE_QUERY_LIMIT);
+  return readIndexedMatches(database, values, plan);
 }

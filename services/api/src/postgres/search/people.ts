@@ -1,13 +1,15 @@
 import { prepareStatement, type Queryable } from '../database';
 import {
-  buildTopCitySql,
+  buildTipTallySql,
+  mainCityKeySql,
   personColumnsSql,
   personVisibleSql,
   type PersonRow,
   type TipTally,
 } from '../people/person-row';
-import { formatTsquery, type LexemeCondition } from './lexemes';
+import { formatTsquery } from './lexemes';
 import { prepareForPlace, type Place } from './place';
+import { createPrefixLexeme } from './profile-document';
 
 export interface FoundPersonRow extends PersonRow {
   tips: TipTally | null;
@@ -17,7 +19,7 @@ const matchesNameSql = `(SELECT document @@ $3::tsquery FROM profile_documents W
 
 function buildIndexMatchesSql(query: string): string {
   return `SELECT user_id FROM (
-    SELECT user_id FROM profile_documents WHERE document @@ (SELECT ${query}::tsquery) OFFSET 0
+    SELECT user_id FROM profile_documents WHERE document @@ ${query}::tsquery OFFSET 0
   ) matched LIMIT 30`;
 }
 
@@ -37,7 +39,7 @@ const selectPeopleByName = prepareStatement(`
     UNION ALL SELECT user_id, 3 FROM (${buildIndexMatchesSql('$4')}) word_match
     UNION ALL SELECT user_id, 4 FROM prefix_match
   )
-  SELECT ${personColumnsSql}, coalesce(${buildTopCitySql('city_key = $5')}, ${buildTopCitySql()}) AS tips
+  SELECT ${personColumnsSql}, coalesce(${buildTipTallySql('$5')}, ${buildTipTallySql(mainCityKeySql)}) AS tips
   FROM (
     SELECT person.*, priority
     FROM (SELECT id, min(priority) AS priority FROM candidate GROUP BY id) best, LATERAL (
@@ -68,7 +70,8 @@ const selectPlaceAuthors = prepareForPlace(
 export interface NameQuery {
   /** The query as a handle, if it is a valid one. */
   handle: string | undefined;
-  conditions: LexemeCondition[];
+  /** Each must begin a lexeme of the name or handle. */
+  prefixes: string[];
   /** The city whose tips are counted for each person who has some there. */
   cityKey: string | null;
 }
@@ -76,16 +79,13 @@ export interface NameQuery {
 export function findPeopleByName(
   database: Queryable,
   viewerId: string,
-  { handle, conditions, cityKey }: NameQuery,
+  { handle, prefixes, cityKey }: NameQuery,
 ): Promise<FoundPersonRow[]> {
-  const wholeWords = conditions.map(({ lexemes, prefix }) => ({
-    lexemes: prefix ? [prefix] : lexemes,
-  }));
   return database.query(selectPeopleByName, [
     viewerId,
     handle,
-    formatTsquery(conditions),
-    formatTsquery(wholeWords),
+    formatTsquery(prefixes.map((prefix) => ({ lexemes: [createPrefixLexeme(prefix)] }))),
+    formatTsquery(prefixes.map((word) => ({ lexemes: [word] }))),
     cityKey,
   ]);
 }

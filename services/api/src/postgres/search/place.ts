@@ -11,9 +11,7 @@ export type Place =
 export function prepareForPlace(
   buildSql: (placeSql: string) => string,
 ): (place: Place) => PreparedStatement {
-  const forCity = prepareStatement(
-    buildSql('city_key = $2 AND ($3::text IS NULL OR country = $3)'),
-  );
+  const forCity = prepareStatement(buildSql('city_key = $2 AND coalesce(country = $3, true)'));
   const forCountry = prepareStatement(buildSql('$2::text IS NULL AND country = $3'));
   return (place) => (place.cityKey === null ? forCountry : forCity);
 }

@@ -28,35 +28,48 @@ function listTypoVariants(word: string): string[] {
   return [remainder, ...swaps, ...initials];
 }
 
-/** The values of `$2` to `$4` in `buildSimilarSql` and `buildDistanceSql`. */
+/** LIKE patterns for `count` consecutive parts of `word`, after its first letter. */
+function listPartPatterns(word: string, count: number): string[] {
+  const letters = Array.from(word).slice(1);
+  const partLength = letters.length / count;
+  return Array.from(
+    { length: count },
+    (_value, index) => `%${letters.slice(index * partLength, (index + 1) * partLength).join('')}%`,
+  );
+}
+
+/** The values of `$2` to `$5` in `buildSimilarRowsSql`, for a `word` that `isCorrectable`. */
 export function listSpellingValues(word: string): unknown[] {
-  return [word, word.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1, listTypoVariants(word)];
+  const maxDistance = word.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
+  return [word, maxDistance, listTypoVariants(word), listPartPatterns(word, maxDistance + 1)];
 }
 
-/** The number of edits between `column` and the typed word. */
-export function buildDistanceSql(column: string): string {
-  // Levenshtein refuses arguments of more than 255 characters.
-  return `CASE WHEN ${column} = ANY ($4::text[]) THEN 1
-    ELSE levenshtein_less_equal(left(${column}, 255), $2, $3) END`;
-}
-
-/** True if the typed word could be a misspelling of `column`. */
-export function buildSimilarSql(column: string): string {
-  return `(${column} = ANY ($4::text[]) OR (
-    left(${column}, 1) = left($2, 1)
-    AND length(${column}) BETWEEN length($2) - $3::integer AND length($2) + $3
-    AND levenshtein_less_equal(left(${column}, 255), $2, $3) <= $3
-  ))`;
+/**
+ * The rows of `source` of whose `column` the typed word could be a misspelling, each with its
+ * `distance` in edits. A row can appear twice. Of n + 1 parts of a word, n edits leave one intact,
+ * which is much cheaper to check than the distance.
+ */
+export function buildSimilarRowsSql(source: string, column: string): string {
+  return `
+    SELECT *, 1 AS distance FROM ${source} WHERE ${column} = ANY ($4::text[])
+    UNION ALL
+    SELECT * FROM (
+      SELECT *, levenshtein_less_equal(${column}, $2, $3) AS distance FROM ${source}
+      WHERE left(${column}, 1) = left($2, 1)
+        AND length(${column}) BETWEEN length($2) - $3 AND length($2) + $3
+        AND ${column} LIKE ANY ($5::text[])
+      OFFSET 0
+    ) measured WHERE distance <= $3`;
 }
 
 const selectSimilarWords = prepareStatement(`
-  SELECT lexeme AS word FROM lexemes
-  WHERE ${buildSimilarSql('lexeme')} AND lexeme <> $2 AND post_count >= $1
-  ORDER BY ${buildDistanceSql('lexeme')}, post_count DESC, lexeme LIMIT 3`);
+  SELECT lexeme AS word FROM (${buildSimilarRowsSql('lexemes', 'lexeme')}) candidate
+  WHERE lexeme <> $2 AND post_count >= $1
+  GROUP BY lexeme ORDER BY min(distance), max(post_count) DESC, lexeme LIMIT 3`);
 
 const selectClosestName = prepareStatement(`
-  SELECT name FROM unnest($1::text[]) AS name
-  WHERE ${buildSimilarSql('name')} ORDER BY ${buildDistanceSql('name')} LIMIT 1`);
+  SELECT name FROM (${buildSimilarRowsSql('unnest($1::text[]) AS name', 'name')}) candidate
+  ORDER BY distance LIMIT 1`);
 
 /** The closest words to `word` that at least `minPostCount` public posts use, the best first. */
 export async function findSimilarWords(
