@@ -10,7 +10,7 @@ import { createTestDevice, type TestDevice } from '../device/test-device';
 import { createMemoryServer, type MemoryServer } from '../memory-server/memory-server';
 import type { TestSession } from '../users';
 
-const ROUTE_DIRECTORY = resolve('apps/mobile/src/app');
+export const ROUTE_DIRECTORY = resolve('apps/mobile/src/app');
 
 /** Jest's fake timers drive it. */
 const globalClock: Clock = {
