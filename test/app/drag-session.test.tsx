@@ -16,10 +16,10 @@ async function startDrag() {
     (rows: string[]) => useDragSession({ rows, onDrop, onTap }),
     { initialProps: initialRows },
   );
-  await act(async () => result.current.handlers.onDragStart!({ index: 0 }));
+  await act(async () => result.current.handlers.onDragStart({ index: 0 }));
 
   async function releaseAt(to: number) {
-    await act(async () => result.current.handlers.onDragEnd!({ from: 0, to }));
+    await act(async () => result.current.handlers.onDragEnd({ from: 0, to }));
   }
   return { result, rerender, releaseAt, onDrop, onTap };
 }

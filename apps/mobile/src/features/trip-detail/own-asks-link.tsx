@@ -4,7 +4,7 @@ import type { TripSummary } from '@wayword/contract/trip';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Mail from 'lucide-react-native/icons/mail';
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { matchDestination } from '@/components/trip/destination-match';
@@ -24,9 +24,7 @@ function formatAnswerCount(asks: Post[]): string {
 }
 
 /** Leads to the user's own asks about the trip's destination. Renders nothing without any. */
-export const OwnAsksLink = memo(function OwnAsksLink(
-  trip: Pick<TripSummary, 'destination' | 'country'>,
-): ReactNode {
+export function OwnAsksLink(trip: Pick<TripSummary, 'destination' | 'country'>): ReactNode {
   const styles = useStyles();
   const { items } = useUserPosts(useMe().id, { type: 'ask' });
   const [isListOpen, setIsListOpen] = useState(false);
@@ -72,4 +70,4 @@ export const OwnAsksLink = memo(function OwnAsksLink(
       </Sheet>
     </>
   );
-});
+}

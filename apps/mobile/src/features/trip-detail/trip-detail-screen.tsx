@@ -1,31 +1,23 @@
 import type { Trip } from '@wayword/contract/trip';
-import { router } from 'expo-router';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Plus from 'lucide-react-native/icons/plus';
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useCallback, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { OfflineBanner } from '@/components/offline-banner';
 import { formatSchedule } from '@/components/trip/trip-schedule';
 import { useMarkRead } from '@/features/notifications/use-mark-read';
 import { TripLoader } from '@/features/trips/trip-loader';
 import { useNotifications } from '@/lib/notifications/notification-hooks';
-import { Button } from '@/ui/button';
-import { Header } from '@/ui/header';
-import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
 
 import { AddSheets } from './add-sheets';
-import { useStyles } from './button-row.styles';
 import { EmptyPlan } from './empty-plan';
 import type { ItemSheetRequest } from './item/item-sheet-request';
 import { ItemSheets } from './item/item-sheets';
-import { OwnAsksLink } from './own-asks-link';
 import type { ScrollTarget } from './plan/plan-rows';
 import { PlanSkeleton } from './plan/plan-skeleton';
 import { PlanViews, type PlanViewName } from './plan/plan-views';
 import { usePlan } from './plan/use-plan';
+import { TripFooter } from './trip-footer';
+import { TripHeader } from './trip-header';
 import { TripMenu } from './trip-menu';
 
 export function TripDetailScreen(): ReactNode {
@@ -35,7 +27,6 @@ export function TripDetailScreen(): ReactNode {
 }
 
 function TripDetail({ trip }: { trip: Trip }): ReactNode {
-  const styles = useStyles();
   const plan = usePlan(trip);
   const todayTarget = plan.currentDay === null ? null : { day: plan.currentDay };
   const [view, setView] = useState<PlanViewName>('day');
@@ -66,44 +57,20 @@ function TripDetail({ trip }: { trip: Trip }): ReactNode {
         scroll={isEmpty}
         banner={<OfflineBanner />}
         header={
-          <Header
+          <TripHeader
+            tripId={trip.id}
             title={trip.title}
-            subtitle={formatSchedule(trip)}
-            fallbackHref="/trips"
-            actions={
-              <>
-                <IconButton
-                  icon={UserPlus}
-                  label="Members"
-                  onPress={() => router.push(`/trips/${trip.id}/members`)}
-                />
-                <IconButton
-                  icon={Ellipsis}
-                  label="Trip options"
-                  onPress={() => setOpenSheet('menu')}
-                />
-              </>
-            }
+            schedule={formatSchedule(trip)}
+            onOpenSheet={setOpenSheet}
           />
         }
         footer={
-          <>
-            <OwnAsksLink destination={trip.destination} country={trip.country} />
-            <View style={styles.row}>
-              <Button
-                label="Ask for tips"
-                variant="outline"
-                onPress={() => router.push(`/asks/new?tripId=${trip.id}`)}
-                style={styles.button}
-              />
-              <Button
-                label="Add"
-                icon={Plus}
-                onPress={() => setOpenSheet('add')}
-                style={styles.button}
-              />
-            </View>
-          </>
+          <TripFooter
+            tripId={trip.id}
+            destination={trip.destination}
+            country={trip.country}
+            onOpenSheet={setOpenSheet}
+          />
         }
       >
         {isEmpty ? (

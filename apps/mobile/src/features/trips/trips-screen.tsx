@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import Luggage from 'lucide-react-native/icons/luggage';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { OfflineBanner } from '@/components/offline-banner';
@@ -27,9 +27,10 @@ const newTripAction = { label: 'New trip', icon: Plus, onPress: () => router.pus
 /** The device holds every trip. */
 const singlePage = { hasMore: false, isLoadingMore: false, loadMore: () => undefined };
 
-export function TripsScreen(): ReactNode {
+type TripListProps = { trips: ReturnType<typeof useTrips>; isFocused: boolean };
+
+function TripList({ trips }: TripListProps): ReactNode {
   const styles = useStyles();
-  const trips = useTrips();
   const today = useToday();
   const rows = useMemo(() => buildTripListRows(trips.items, today), [trips.items, today]);
   const showsEmptyState = trips.data?.length === 0;
@@ -83,4 +84,11 @@ export function TripsScreen(): ReactNode {
       />
     </Screen>
   );
+}
+
+/** The list stays mounted under an open trip, where it would measure itself again on every edit. */
+const FocusedTripList = memo(TripList, (_previousProps, nextProps) => !nextProps.isFocused);
+
+export function TripsScreen(): ReactNode {
+  return <FocusedTripList trips={useTrips()} isFocused={useIsFocused()} />;
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SectionLabel } from '@/ui/section-label';
@@ -9,18 +9,17 @@ import { useStyles } from './heading-row.styles';
 import type { HeadingRowData } from './plan-rows';
 import { formatDay, formatDayRange, type Day } from './trip-days';
 
-type HeadingRowProps = {
-  row: HeadingRowData;
+type HeadingRowProps = HeadingRowData & {
   startDate: string | null;
   currentDay: Day;
   onShowAllDays?: () => void;
 };
 
-export function HeadingRow({
-  row,
+export const HeadingRow = memo(function HeadingRow({
   startDate,
   currentDay,
   onShowAllDays,
+  ...row
 }: HeadingRowProps): ReactNode {
   const styles = useStyles();
 
@@ -52,4 +51,4 @@ export function HeadingRow({
       )}
     </View>
   );
-}
+});

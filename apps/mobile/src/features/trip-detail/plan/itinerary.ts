@@ -11,27 +11,20 @@ import type { Day } from './trip-days';
 /** `number` is the same in every view and on the map. Only a place has one. */
 export type ItineraryEntry = { item: TripItem; day: Day; number: number | null };
 
-function getDayOrder(day: Day): number {
-  return day ?? Number.MAX_SAFE_INTEGER;
-}
-
 /** Orders the items by day and position, unscheduled ones last, and numbers the places. */
 export function buildItinerary(
   trip: Pick<Trip, 'startDate' | 'endDate' | 'items'>,
 ): ItineraryEntry[] {
   const lastDay = countTripDays(trip) ?? Infinity;
-  const entries = trip.items
-    .map((item): ItineraryEntry => ({
-      item,
-      day: getDayOrder(item.day) <= lastDay ? item.day : null,
-      number: null,
-    }))
-    .sort(
-      (first, second) =>
-        getDayOrder(first.day) - getDayOrder(second.day) ||
-        compareItemPositions(first.item, second.item),
-    );
+  const entriesByDay: ItineraryEntry[][] = [];
+  const unscheduledEntries: ItineraryEntry[] = [];
+  for (const item of [...trip.items].sort(compareItemPositions)) {
+    const day = item.day !== null && item.day <= lastDay ? item.day : null;
+    const dayEntries = day === null ? unscheduledEntries : (entriesByDay[day] ??= []);
+    dayEntries.push({ item, day, number: null });
+  }
 
+  const entries = entriesByDay.flat().concat(unscheduledEntries);
   let placeCount = 0;
   for (const entry of entries) {
     if (isPlace(entry.item)) entry.number = ++placeCount;

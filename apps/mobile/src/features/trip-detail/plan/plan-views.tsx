@@ -1,27 +1,16 @@
-import { lazy, Suspense, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PinMap } from '@/components/map/pin-map';
-import { Notice } from '@/ui/notice';
 import { SegmentedTabs } from '@/ui/segmented-tabs';
 
+import { DayList } from './day-list';
 import { listPins } from './itinerary';
 import { PlanList } from './plan-list';
+import { PlanMap } from './plan-map';
 import { buildCategoryRows, buildDayRows, buildMapRows } from './plan-rows';
-import { PlanSkeleton } from './plan-skeleton';
 import { useStyles } from './plan-views.styles';
+import { useLatest } from './use-latest';
 import type { PlanListProps } from './use-plan-list';
-
-/**
- * Keeps the gesture and animation libraries out of the web app's first download. A browser that
- * goes offline before it has them still shows the plan, and moves items from their sheets.
- */
-const DayList = lazy(() =>
-  import('./reorderable-plan-list').then(
-    (module) => ({ default: module.ReorderablePlanList }),
-    () => ({ default: PlanList }),
-  ),
-);
 
 type PlanViewProps = Pick<PlanListProps, 'plan' | 'scrollTarget' | 'onOpenSheet'>;
 
@@ -32,11 +21,8 @@ function DayView(props: PlanViewProps): ReactNode {
     () => buildDayRows(itinerary, { dayCount, currentDay, showsAllDays }),
     [itinerary, dayCount, currentDay, showsAllDays],
   );
-  return (
-    <Suspense fallback={<PlanSkeleton />}>
-      <DayList {...props} rows={rows} onShowAllDays={() => setShowsAllDays(true)} />
-    </Suspense>
-  );
+  const showAllDays = useCallback(() => setShowsAllDays(true), []);
+  return <DayList {...props} rows={rows} onShowAllDays={showAllDays} />;
 }
 
 function CategoryView(props: PlanViewProps): ReactNode {
@@ -50,21 +36,20 @@ function MapView(props: PlanViewProps): ReactNode {
   const { trip, itinerary } = props.plan;
   const rows = useMemo(() => buildMapRows(itinerary), [itinerary]);
   const pins = useMemo(() => listPins(itinerary), [itinerary]);
+  const itemsRef = useLatest(trip.items);
+  const { onOpenSheet } = props;
 
-  function openPinnedItem(itemId: string): void {
-    const item = trip.items.find(({ id }) => id === itemId);
-    if (item) props.onOpenSheet({ kind: 'details', item });
-  }
+  const openPinnedItem = useCallback(
+    (itemId: string) => {
+      const item = itemsRef.current.find(({ id }) => id === itemId);
+      if (item) onOpenSheet({ kind: 'details', item });
+    },
+    [itemsRef, onOpenSheet],
+  );
 
   return (
     <>
-      {pins.length > 0 ? (
-        <PinMap pins={pins} onPressPin={openPinnedItem} style={styles.map} />
-      ) : (
-        <View style={styles.mapNotice}>
-          <Notice message="Nothing is pinned yet. Add a pin to a tip and it shows on the map." />
-        </View>
-      )}
+      <PlanMap pins={pins} onPressPin={openPinnedItem} />
       <View style={styles.list}>
         <PlanList {...props} rows={rows} />
       </View>

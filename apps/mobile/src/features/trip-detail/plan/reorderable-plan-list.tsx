@@ -1,10 +1,12 @@
 import { spacing } from '@wayword/tokens';
-import { useMemo, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { Gesture, GestureHandlerRootView } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
 import { DragHandle } from './drag-handle';
 import { findDropTarget } from './item-moves';
+import { PlanCellContext } from './plan-cell';
+import type { RowLayout } from './row-layout';
 import { DROP_ANIMATION_MS, useDragSession } from './use-drag-session';
 import { useMoveItem } from './use-move-item';
 import { usePlanList, type PlanListProps } from './use-plan-list';
@@ -23,20 +25,28 @@ export function ReorderablePlanList(props: PlanListProps): ReactNode {
       if (row.kind === 'item') props.onOpenSheet({ kind: 'move', item: row.item });
     },
   });
-  const listProps = usePlanList({ ...props, rows }, DragHandle);
+  const { listProps, cellContent } = usePlanList({ ...props, rows, Handle: DragHandle });
+  // The list learns each index's offset from `onLayout`, which a browser does not fire for a cell
+  // that only moved. With this key, a cell remounts instead of moving.
+  const getCellKey = useCallback(
+    ({ index, offset }: RowLayout) => `${cellGeneration}:${index}:${offset}`,
+    [cellGeneration],
+  );
   // A vertical threshold leaves taps and the swipe back to their own recognisers.
   const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-spacing.sm, spacing.sm]), []);
 
   return (
     <GestureHandlerRootView>
-      <ReorderableList
-        {...listProps}
-        {...handlers}
-        keyExtractor={(row, index) => `${cellGeneration}:${listProps.keyExtractor?.(row, index)}`}
-        panGesture={panGesture}
-        animationDuration={DROP_ANIMATION_MS}
-        cellAnimations={cellAnimations}
-      />
+      <PlanCellContext value={cellContent}>
+        <ReorderableList
+          {...listProps}
+          {...handlers}
+          keyExtractor={getCellKey}
+          panGesture={panGesture}
+          animationDuration={DROP_ANIMATION_MS}
+          cellAnimations={cellAnimations}
+        />
+      </PlanCellContext>
     </GestureHandlerRootView>
   );
 }

@@ -1,5 +1,5 @@
 import { motion } from '@wayword/tokens';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import type {
   ReorderableListDragEndEvent,
   ReorderableListProps,
@@ -8,13 +8,15 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { playLightHaptic } from '@/ui/haptics';
 
+import { useLatest } from './use-latest';
+
 export const DROP_ANIMATION_MS = motion.fast;
 /** The list skips `onReorder` when a row is released exactly on its slot's pixel. */
 const REORDER_TIMEOUT_MS = 3 * DROP_ANIMATION_MS;
 const MAX_TAP_DURATION_MS = 300;
 
 type Drop = ReorderableListDragEndEvent;
-type Drag = { startedAt: number; drop: Drop | null };
+type Drag<Row> = { rows: Row[]; startedAt: number };
 
 type DragSessionOptions<Row> = {
   rows: Row[];
@@ -29,66 +31,54 @@ type DragSession<Row> = {
   rows: Row[];
   /** Changes when every cell must remount to drop the translation that a drag left on it. */
   cellGeneration: number;
-  handlers: Pick<ReorderableListProps<Row>, 'onDragStart' | 'onDragEnd' | 'onReorder'>;
+  /** Stable, so that they do not render the list again. */
+  handlers: Required<Pick<ReorderableListProps<Row>, 'onDragStart' | 'onDragEnd' | 'onReorder'>>;
 };
 
-/** Turns the reorderable list's events into exactly one `onDrop` or `onTap` per drag. */
-export function useDragSession<Row>({
-  rows,
-  onDrop,
-  onTap,
-}: DragSessionOptions<Row>): DragSession<Row> {
-  const [drag, setDrag] = useState<Drag | null>(null);
+/** Turns the reorderable list's events into at most one `onDrop` or `onTap` per drag. */
+export function useDragSession<Row>(options: DragSessionOptions<Row>): DragSession<Row> {
   const [frozenRows, setFrozenRows] = useState<Row[] | null>(null);
   const [cellGeneration, setCellGeneration] = useState(0);
-  if (drag && !frozenRows) setFrozenRows(rows);
-  if (!drag && frozenRows) setFrozenRows(null);
-  const shownRows = frozenRows ?? rows;
+  const dragRef = useRef<Drag<Row> | null>(null);
+  const optionsRef = useLatest(options);
 
-  const beginDrag = useCallback(() => {
-    playLightHaptic();
-    setDrag({ startedAt: Date.now(), drop: null });
-  }, []);
-  const releaseDrag = useCallback(
-    (drop: Drop) => setDrag((current) => current && { ...current, drop }),
-    [],
-  );
+  const handlers = useMemo(() => {
+    function beginDrag(): void {
+      dragRef.current = { rows: optionsRef.current.rows, startedAt: Date.now() };
+      setFrozenRows(optionsRef.current.rows);
+      playLightHaptic();
+    }
 
-  const onDragStart = useCallback(() => {
-    'worklet';
-    scheduleOnRN(beginDrag);
-  }, [beginDrag]);
-  const onDragEnd = useCallback(
-    (drop: Drop) => {
+    function finishDrag(drop: Drop): void {
+      if (dragRef.current === null) return;
+      const { rows, startedAt } = dragRef.current;
+      const row = rows[drop.from];
+      dragRef.current = null;
+      setFrozenRows(null);
+      if (drop.from !== drop.to) optionsRef.current.onDrop(rows, drop);
+      else if (row && Date.now() - startedAt < MAX_TAP_DURATION_MS) optionsRef.current.onTap(row);
+    }
+
+    function releaseDrag(drop: Drop): void {
+      if (drop.from === drop.to) return finishDrag(drop);
+      const releasedDrag = dragRef.current;
+      setTimeout(() => {
+        if (dragRef.current !== releasedDrag) return;
+        setCellGeneration((generation) => generation + 1);
+        finishDrag(drop);
+      }, REORDER_TIMEOUT_MS);
+    }
+
+    const onDragStart = (): void => {
+      'worklet';
+      scheduleOnRN(beginDrag);
+    };
+    const onDragEnd = (drop: Drop): void => {
       'worklet';
       scheduleOnRN(releaseDrag, drop);
-    },
-    [releaseDrag],
-  );
+    };
+    return { onDragStart, onDragEnd, onReorder: finishDrag };
+  }, [optionsRef]);
 
-  function onReorder(drop: Drop): void {
-    if (!drag) return;
-    setDrag(null);
-    onDrop(shownRows, drop);
-  }
-
-  const finishWithoutReorder = useEffectEvent((drop: Drop, startedAt: number) => {
-    const row = shownRows[drop.from];
-    if (drop.from !== drop.to) {
-      setCellGeneration(cellGeneration + 1);
-      onReorder(drop);
-      return;
-    }
-    setDrag(null);
-    if (row && Date.now() - startedAt < MAX_TAP_DURATION_MS) onTap(row);
-  });
-  useEffect(() => {
-    if (!drag?.drop) return;
-    const { drop, startedAt } = drag;
-    const delayMs = drop.from === drop.to ? 0 : REORDER_TIMEOUT_MS;
-    const timeout = setTimeout(() => finishWithoutReorder(drop, startedAt), delayMs);
-    return () => clearTimeout(timeout);
-  }, [drag]);
-
-  return { rows: shownRows, cellGeneration, handlers: { onDragStart, onDragEnd, onReorder } };
+  return { rows: frozenRows ?? options.rows, cellGeneration, handlers };
 }

@@ -1,67 +1,56 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useRef,
-  useState,
-  type ComponentType,
-  type RefObject,
-} from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type RefObject } from 'react';
 import { useWindowDimensions, View, type FlatList, type FlatListProps } from 'react-native';
 
 import { useMe } from '@/lib/session/session-hooks';
 
-import type { OpenItemSheet } from '../item/item-sheet-request';
-import { HeadingRow } from './heading-row';
-import { ItemRow, type HandleProps } from './item-row';
-import { getContributorName } from './item-text';
+import { PlanCell, type PlanCellContent } from './plan-cell';
 import { useStyles } from './plan-list.styles';
 import { findRowIndex, type PlanRowData, type ScrollTarget } from './plan-rows';
 import { layOutRows, type RowLayout } from './row-layout';
-import type { Plan } from './use-plan';
 
-/** In viewport heights. Every mounted row costs time on each edit. */
+/** In viewport heights. */
 const WINDOW_SIZE = 3;
 const INITIAL_ROW_COUNT = 12;
 
-export type PlanListProps = {
-  plan: Plan;
-  rows: PlanRowData[];
+export type PlanListProps = Omit<PlanCellContent, 'viewerId'> & {
   /** The list opens at this row, and scrolls again for each new object. */
   scrollTarget: ScrollTarget | null;
-  onOpenSheet: OpenItemSheet;
-  onShowAllDays?: () => void;
 };
 
-type SharedListProps = Pick<
-  FlatListProps<PlanRowData>,
+type ListProps = Pick<
+  FlatListProps<RowLayout>,
   | 'renderItem'
-  | 'keyExtractor'
   | 'getItemLayout'
   | 'initialScrollIndex'
   | 'initialNumToRender'
   | 'windowSize'
   | 'contentContainerStyle'
-> & { data: PlanRowData[]; ref: RefObject<FlatList<PlanRowData> | null> };
+> & { data: RowLayout[]; ref: RefObject<FlatList<RowLayout> | null> };
 
-/** The props that the plain list and the reorderable list share. */
-export function usePlanList(
-  { plan: { trip, currentDay }, rows, scrollTarget, onOpenSheet, onShowAllDays }: PlanListProps,
-  Handle?: ComponentType<HandleProps>,
-): SharedListProps {
+/** Keeps its identity until a row is added, removed or changes its kind. */
+function useRowLayouts(rows: readonly PlanRowData[]): RowLayout[] {
+  const { fontScale } = useWindowDimensions();
+  const [measuredRows, setMeasuredRows] = useState(rows);
+  const hasSameKinds =
+    rows.length === measuredRows.length &&
+    rows.every(({ kind }, index) => kind === measuredRows[index]?.kind);
+  if (!hasSameKinds) setMeasuredRows(rows);
+  return useMemo(() => layOutRows(measuredRows, fontScale), [measuredRows, fontScale]);
+}
+
+/** Returns the props of a plain or reorderable list, and the value of its `PlanCellContext`. */
+export function usePlanList({ scrollTarget, ...content }: PlanListProps): {
+  listProps: ListProps;
+  cellContent: PlanCellContent;
+} {
   const styles = useStyles();
   const me = useMe();
-  const { fontScale } = useWindowDimensions();
-  const listRef = useRef<FlatList<PlanRowData>>(null);
-  const layouts = useMemo(() => layOutRows(rows, fontScale), [rows, fontScale]);
-  const [initialScrollIndex] = useState(() => findRowIndex(rows, scrollTarget));
-
-  function getLayout(index: number): RowLayout {
-    return layouts[index] ?? { index, offset: 0, length: 0 };
-  }
+  const listRef = useRef<FlatList<RowLayout>>(null);
+  const layouts = useRowLayouts(content.rows);
+  const [initialScrollIndex] = useState(() => findRowIndex(content.rows, scrollTarget));
 
   const scrollToTarget = useEffectEvent((target: ScrollTarget) => {
-    const index = findRowIndex(rows, target);
+    const index = findRowIndex(content.rows, target);
     if (index === null) return;
     listRef.current?.scrollToIndex({
       index,
@@ -73,37 +62,23 @@ export function usePlanList(
     if (scrollTarget) scrollToTarget(scrollTarget);
   }, [scrollTarget]);
 
-  return {
-    ref: listRef,
-    data: rows,
-    initialScrollIndex,
-    initialNumToRender: INITIAL_ROW_COUNT,
-    windowSize: WINDOW_SIZE,
-    contentContainerStyle: styles.content,
-    getItemLayout: (_rows, index) => getLayout(index),
-    // The reorderable list learns each index's offset from `onLayout`, which a browser does not
-    // fire for a cell that only moved. With this key, a cell remounts instead of moving.
-    keyExtractor: (_row, index) => `${index}:${getLayout(index).offset}`,
-    renderItem: ({ item: row, index }) => (
-      <View style={[styles.row, { height: getLayout(index).length }]}>
-        {row.kind === 'item' ? (
-          <ItemRow
-            item={row.item}
-            number={row.number}
-            missingField={row.missingField}
-            contributorName={getContributorName(row.item, trip.members, me.id)}
-            Handle={Handle}
-            onOpenSheet={onOpenSheet}
-          />
-        ) : (
-          <HeadingRow
-            row={row}
-            startDate={trip.startDate}
-            currentDay={currentDay}
-            onShowAllDays={onShowAllDays}
-          />
-        )}
-      </View>
-    ),
-  };
+  const listProps = useMemo(
+    (): ListProps => ({
+      ref: listRef,
+      data: layouts,
+      // The list refuses an index past its end, which removing rows could otherwise leave here.
+      initialScrollIndex: initialScrollIndex && Math.min(initialScrollIndex, layouts.length - 1),
+      initialNumToRender: INITIAL_ROW_COUNT,
+      windowSize: WINDOW_SIZE,
+      contentContainerStyle: styles.content,
+      getItemLayout: (_data, index) => layouts[index] ?? { index, offset: 0, length: 0 },
+      renderItem: ({ item: { index, length } }) => (
+        <View style={[styles.row, { height: length }]}>
+          <PlanCell index={index} />
+        </View>
+      ),
+    }),
+    [initialScrollIndex, layouts, styles],
+  );
+  return { listProps, cellContent: { ...content, viewerId: me.id } };
 }

@@ -1,0 +1,1 @@
+export { ReorderablePlanList as DayList } from './reorderable-plan-list';

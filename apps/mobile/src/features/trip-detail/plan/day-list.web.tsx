@@ -1,0 +1,24 @@
+import { lazy, Suspense, type ReactNode } from 'react';
+
+import { PlanList } from './plan-list';
+import { PlanSkeleton } from './plan-skeleton';
+import type { PlanListProps } from './use-plan-list';
+
+const LazyList = lazy(() =>
+  import('./reorderable-plan-list').then(
+    (module) => ({ default: module.ReorderablePlanList }),
+    () => ({ default: PlanList }),
+  ),
+);
+
+/**
+ * Keeps the gesture and animation libraries out of the first download. A browser that goes offline
+ * before it has them still shows the plan, and moves items from their sheets.
+ */
+export function DayList(props: PlanListProps): ReactNode {
+  return (
+    <Suspense fallback={<PlanSkeleton />}>
+      <LazyList {...props} />
+    </Suspense>
+  );
+}

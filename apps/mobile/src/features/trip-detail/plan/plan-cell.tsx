@@ -1,0 +1,54 @@
+import { createContext, useContext, type ComponentType, type ReactNode } from 'react';
+
+import type { OpenItemSheet } from '../item/item-sheet-request';
+import { HeadingRow } from './heading-row';
+import { ItemRow, type HandleProps } from './item-row';
+import { getContributorName } from './item-text';
+import type { PlanRowData } from './plan-rows';
+import type { Plan } from './use-plan';
+
+export type PlanCellContent = {
+  plan: Plan;
+  rows: PlanRowData[];
+  viewerId: string;
+  Handle?: ComponentType<HandleProps>;
+  onOpenSheet: OpenItemSheet;
+  onShowAllDays?: () => void;
+};
+
+/** Cells read their rows from here, so that an edit renders its own row and not the whole list. */
+export const PlanCellContext = createContext<PlanCellContent | null>(null);
+
+export function PlanCell({ index }: { index: number }): ReactNode {
+  const content = useContext(PlanCellContext);
+  const row = content?.rows[index];
+  if (!content || !row) return null;
+  const {
+    plan: { trip, currentDay },
+    viewerId,
+    Handle,
+    onOpenSheet,
+    onShowAllDays,
+  } = content;
+
+  if (row.kind !== 'item') {
+    return (
+      <HeadingRow
+        {...row}
+        startDate={trip.startDate}
+        currentDay={currentDay}
+        onShowAllDays={onShowAllDays}
+      />
+    );
+  }
+  return (
+    <ItemRow
+      item={row.item}
+      number={row.number}
+      missingField={row.missingField}
+      contributorName={getContributorName(row.item, trip.members, viewerId)}
+      Handle={Handle}
+      onOpenSheet={onOpenSheet}
+    />
+  );
+}
