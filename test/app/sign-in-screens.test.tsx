@@ -29,18 +29,30 @@ test('a first sign-in leads through Profile setup to the feed', async () => {
   expect(screen).toHavePathname('/profile-setup');
 
   fireEvent.changeText(screen.getByLabelText('Name'), 'Mia');
-  fireEvent.changeText(screen.getByLabelText('Handle'), 'mia');
   await pressButton('Start exploring');
 
   expect(screen).toHavePathname('/');
 });
 
-test('a link opened while signed out resumes with its query', async () => {
-  const { getCode } = await renderCodeScreen('/asks/new?city=Trinidad%20%26%20Tobago');
+test('the handle follows the name until it is edited', async () => {
+  const server = createMemoryServer();
+  await renderApp('/', { server, user: await server.signIn() });
+
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Inês O’Rocha');
+  expect(screen.getByLabelText('Handle')).toHaveDisplayValue('inesorocha');
+
+  fireEvent.changeText(screen.getByLabelText('Handle'), 'sunset');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Inês');
+  expect(screen.getByLabelText('Handle')).toHaveDisplayValue('sunset');
+});
+
+test('a link opened while signed out resumes with its query unchanged', async () => {
+  const text = 'a&b=c%26d e+f';
+  const { getCode } = await renderCodeScreen(`/asks/new?city=${encodeURIComponent(text)}`);
 
   await enterCode(getCode());
 
-  expect(await screen.findByLabelText('Destination')).toHaveDisplayValue('Trinidad & Tobago');
+  expect(await screen.findByLabelText('Destination')).toHaveDisplayValue(text);
 });
 
 test('verification times out after 15 seconds, and a retry signs in', async () => {

@@ -16,5 +16,5 @@ export const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.page,
   },
   buttons: { flexDirection: 'row', gap: spacing.md },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
 }));

@@ -14,6 +14,7 @@ import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { useToast } from '@/ui/toast';
+import { useGuardedClose } from '@/ui/use-discard-guard';
 
 const reportFormSchema = newReportSchema.pick({ reason: true, details: true });
 
@@ -52,6 +53,8 @@ export function ReportSheet({ subject, onClose }: ReportSheetProps): ReactNode {
     onClose();
   }
 
+  const requestClose = useGuardedClose(Boolean(formState.dirtyFields.details), closeSheet);
+
   const sendReport = handleSubmit(async (values) => {
     if (!subject) return;
     try {
@@ -67,7 +70,7 @@ export function ReportSheet({ subject, onClose }: ReportSheetProps): ReactNode {
   return (
     <Sheet
       visible={subject !== null}
-      onClose={closeSheet}
+      onClose={requestClose}
       title={subject ? titles[subject.type] : 'Report'}
       footer={
         <>

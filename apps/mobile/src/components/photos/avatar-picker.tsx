@@ -1,9 +1,11 @@
 import type { Photo } from '@wayword/contract/photo';
+import Camera from 'lucide-react-native/icons/camera';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PhotoImage } from '@/components/photo-image';
 import { Avatar } from '@/ui/avatar';
+import { IconTile } from '@/ui/icon-tile';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
 
@@ -24,7 +26,7 @@ export function AvatarPicker({ name, imageUrl, onChange }: AvatarPickerProps): R
     <>
       <Touchable aria-label={label} onPress={() => setIsMenuOpen(true)} style={styles.picker}>
         <View style={styles.circle}>
-          <Avatar name={name} size="xl" />
+          {name.trim() ? <Avatar name={name} size="xl" /> : <IconTile icon={Camera} size="xl" />}
           {imageUrl ? <PhotoImage url={imageUrl} style={StyleSheet.absoluteFill} /> : null}
         </View>
         <Text variant="label" color="action">

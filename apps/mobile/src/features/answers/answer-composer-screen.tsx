@@ -1,5 +1,6 @@
 import { textLimits } from '@wayword/contract/limits';
 import type { Post } from '@wayword/contract/post';
+import { router } from 'expo-router';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
@@ -13,7 +14,6 @@ import { Button } from '@/ui/button';
 import { FormScreen } from '@/ui/form-screen';
 import { FormTextField } from '@/ui/form-text-field';
 import { playLightHaptic } from '@/ui/haptics';
-import { navigateBack } from '@/ui/navigate-back';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 
@@ -37,7 +37,7 @@ function AnswerForm({ ask }: { ask: Post }): ReactNode {
     return submitDraft((answer) => {
       actions.createAnswer(ask.id, answer);
       playLightHaptic();
-      navigateBack(askPath);
+      router.dismissTo(askPath);
     });
   }
 

@@ -1,8 +1,9 @@
 import { getResponderName, type Answer } from '@wayword/contract/answer';
 import type { ReactNode } from 'react';
 
-import { formatRelativeTime } from '@/lib/relative-time';
 import { Text } from '@/ui/text';
+
+import { formatAnswerOrigin } from './ask-text';
 
 /** "Marta · by link · just now". */
 export function AnswerByline({ answer }: { answer: Answer }): ReactNode {
@@ -14,9 +15,4 @@ export function AnswerByline({ answer }: { answer: Answer }): ReactNode {
       {` · ${formatAnswerOrigin(answer)}`}
     </Text>
   );
-}
-
-export function formatAnswerOrigin({ source, createdAt }: Answer): string {
-  const age = formatRelativeTime(createdAt);
-  return source === 'link' ? `by link · ${age}` : age;
 }

@@ -5,7 +5,7 @@ import { createStyles } from '@/ui/theme/create-styles';
 export const useStyles = createStyles(({ colors }) => ({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   menuButton: { marginRight: -spacing.sm },
   tip: {
     gap: spacing.xs,

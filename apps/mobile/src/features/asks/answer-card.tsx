@@ -9,8 +9,8 @@ import { Card } from '@/ui/card';
 import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
 
-import { formatAnswerOrigin } from './answer-byline';
 import { useStyles } from './answer-card.styles';
+import { formatAnswerOrigin } from './ask-text';
 import { TipText } from './tip-text';
 
 type AnswerCardProps = {

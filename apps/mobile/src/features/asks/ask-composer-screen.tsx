@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
@@ -8,6 +8,7 @@ import { useFormDraft } from '@/components/use-form-draft';
 import { useIsOnline } from '@/lib/connectivity/use-is-online';
 import { useActions } from '@/lib/runtime/use-actions';
 import { useTrips } from '@/lib/trips/trip-hooks';
+import { useVerbatimParams } from '@/lib/use-verbatim-params';
 import { Button } from '@/ui/button';
 import { FormScreen } from '@/ui/form-screen';
 import { HeaderButton } from '@/ui/header-button';
@@ -17,11 +18,7 @@ import { AskFields } from './ask-fields';
 import { askFormSchema, createAskFormValues } from './ask-form-values';
 
 export function AskComposerScreen(): ReactNode {
-  const { tripId, city, country } = useLocalSearchParams<{
-    tripId?: string;
-    city?: string;
-    country?: string;
-  }>();
+  const { tripId, city, country } = useVerbatimParams();
   const trip = useTrips().items.find(({ id }) => id === tripId);
   const initialValues = createAskFormValues(trip ?? { destination: city, country });
   const actions = useActions();

@@ -35,7 +35,9 @@ export function AskDetailScreen({ ask }: { ask: Post }): ReactNode {
   const hasAnswers = answers.items.length > 0 || Boolean(ask.answerCount);
   const canAnswer = !isAsker && !ask.closed;
   const canSaveAll =
-    places.length > 1 && places.some((place) => saving.listTripTitles(place).length === 0);
+    !answers.hasMore &&
+    places.length > 1 &&
+    places.some((place) => saving.listTripTitles(place).length === 0);
 
   return (
     <Screen

@@ -75,7 +75,7 @@ export function AskFields({ control, autoFocusQuestion }: AskFieldsProps): React
             label="Also post to the feed"
             description={
               field.value === 'public'
-                ? 'The feed shows the month you travel, never the days.'
+                ? 'The feed shows your month, never the days.'
                 : 'Only people with your link see it.'
             }
             value={field.value === 'public'}

@@ -24,6 +24,8 @@ export const useStyles = createStyles(({ colors }) => ({
     width: '100%',
     height: '100%',
     fontSize: typeScale.input.fontSize,
+    // Collapses the invisible text, so that a press anywhere puts the caret after the last digit.
+    letterSpacing: -typeScale.input.fontSize / 2,
     color: 'transparent',
     opacity: MIN_TOUCHABLE_OPACITY,
   },

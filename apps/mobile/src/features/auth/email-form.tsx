@@ -39,7 +39,7 @@ export function EmailForm(): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
-        onSubmitEditing={() => requestCode()}
+        onSubmitEditing={formState.isSubmitting ? undefined : () => requestCode()}
       />
       {submitError ? (
         <Notice

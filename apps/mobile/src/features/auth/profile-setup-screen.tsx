@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 
 import { ProfileFields } from '@/features/profile/profile-fields';
 import { useProfileForm } from '@/features/profile/use-profile-form';
@@ -11,11 +11,23 @@ import { Screen } from '@/ui/screen';
 import { Wordmark } from '@/ui/wordmark';
 
 import { AuthHeading } from './auth-heading';
+import { suggestHandle } from './handle-suggestion';
 
 export function ProfileSetupScreen(): ReactNode {
   const actions = useActions();
   const { form, submitProfile } = useProfileForm();
   const { isSubmitting } = useFormState({ control: form.control });
+
+  // The handle follows the name until the user types their own.
+  const suggestion = suggestHandle(useWatch({ control: form.control, name: 'displayName' }) ?? '');
+  const previousSuggestionRef = useRef('');
+  useEffect(() => {
+    if (form.getValues('handle') === previousSuggestionRef.current) {
+      form.setValue('handle', suggestion);
+      if (suggestion !== '') form.clearErrors('handle');
+    }
+    previousSuggestionRef.current = suggestion;
+  }, [form, suggestion]);
 
   return (
     <Screen
@@ -34,9 +46,7 @@ export function ProfileSetupScreen(): ReactNode {
         <Button label="Start exploring" loading={isSubmitting} onPress={() => submitProfile()} />
       }
     >
-      <AuthHeading title="Set up your profile">
-        This is how friends know that an ask or a tip is from you.
-      </AuthHeading>
+      <AuthHeading title="Set up your profile">Friends see this on your asks and tips.</AuthHeading>
       <ProfileFields form={form} />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { sizes, spacing } from '@wayword/tokens';
+import { radius, sizes, spacing } from '@wayword/tokens';
 
 import { createStyles } from '@/ui/theme/create-styles';
 
@@ -6,6 +6,20 @@ const MIN_POSTER_HEIGHT = 180;
 const MAX_SUMMARY_WIDTH = 310;
 
 export const useStyles = createStyles(() => ({
+  landscapePage: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xxxl,
+    padding: spacing.xl,
+  },
+  landscapePicture: {
+    flex: 1,
+    height: sizes.column,
+    overflow: 'hidden',
+    borderRadius: radius.sheet,
+  },
+  landscapeContent: { maxWidth: sizes.dialog + spacing.xxl },
+  picture: { flexGrow: 1 },
   poster: { flexGrow: 1, minHeight: MIN_POSTER_HEIGHT },
   content: {
     alignSelf: 'center',

@@ -1,5 +1,8 @@
+import { sizes } from '@wayword/tokens';
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, View, type ScrollView } from 'react-native';
+import { Keyboard, useWindowDimensions, View, type ScrollView } from 'react-native';
 
 import { AirmailStripe } from '@/ui/airmail-stripe';
 import { Poster } from '@/ui/poster';
@@ -16,6 +19,9 @@ import { useStyles } from './welcome-screen.styles';
 export function WelcomeScreen(): ReactNode {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
+  const isFocused = useIsFocused();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height && width > sizes.column;
 
   // The form is at the end of the page, where the keyboard would cover its button.
   useEffect(() => {
@@ -26,10 +32,21 @@ export function WelcomeScreen(): ReactNode {
   }, []);
 
   return (
-    <Screen scroll padded={false} insetTop={false} width="wide" scrollRef={scrollRef}>
-      <Poster seed="Lisbon" scene="hillTown" palette="noon" style={styles.poster} />
-      <AirmailStripe />
-      <View style={styles.content}>
+    <Screen
+      scroll
+      padded={false}
+      insetTop={false}
+      width="wide"
+      scrollRef={scrollRef}
+      contentStyle={isLandscape && styles.landscapePage}
+    >
+      {/* The poster below the status bar is light in both color schemes. */}
+      {isFocused && !isLandscape && <StatusBar style="dark" />}
+      <View style={[styles.picture, isLandscape && styles.landscapePicture]}>
+        <Poster seed="Lisbon" scene="hillTown" palette="noon" style={styles.poster} />
+        <AirmailStripe />
+      </View>
+      <View style={[styles.content, isLandscape && styles.landscapeContent]}>
         <View style={styles.introduction}>
           <Wordmark size="large" />
           <Tagline />

@@ -1,5 +1,5 @@
 import type { Post } from '@wayword/contract/post';
-import { Redirect } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import BookUser from 'lucide-react-native/icons/book-user';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
@@ -12,7 +12,6 @@ import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { ErrorState } from '@/ui/error-state';
 import { Header } from '@/ui/header';
-import { navigateBack } from '@/ui/navigate-back';
 import { Screen } from '@/ui/screen';
 import { SkeletonRows } from '@/ui/skeleton';
 
@@ -110,7 +109,7 @@ function ContactPicker({ ask, url }: { ask: Post; url: string }): ReactNode {
       <SendSheet
         visible={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        onDone={() => navigateBack(askPath)}
+        onDone={() => router.dismissTo(askPath)}
         recipients={recipients}
         link={link}
         subject={`Any tips for ${ask.city}?`}

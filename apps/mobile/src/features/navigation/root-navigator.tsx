@@ -6,7 +6,6 @@ import { useIsMotionReduced } from '@/ui/theme/reduced-motion';
 
 import { RouteGuard } from './route-guard';
 import { Scene, SCENE_PRESENTATION } from './scene';
-import { SessionRedirect } from './session-redirect';
 
 /** Forms whose header has Close instead of Back. */
 const FORM_ROUTE_NAME = /(^|\/)(new|edit|edit-profile|answer|save|paste-message|import)$/;
@@ -21,20 +20,17 @@ export function RootNavigator(): ReactNode {
   }
 
   return (
-    <>
-      <Stack
-        screenOptions={({ route }) => ({
-          headerShown: false,
-          presentation: SCENE_PRESENTATION,
-          animation: getAnimation(route.name),
-        })}
-        screenLayout={({ route, children }) => (
-          <Scene>
-            <RouteGuard routeName={route.name}>{children}</RouteGuard>
-          </Scene>
-        )}
-      />
-      <SessionRedirect />
-    </>
+    <Stack
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        presentation: SCENE_PRESENTATION,
+        animation: getAnimation(route.name),
+      })}
+      screenLayout={({ route, children }) => (
+        <Scene>
+          <RouteGuard routeName={route.name}>{children}</RouteGuard>
+        </Scene>
+      )}
+    />
   );
 }

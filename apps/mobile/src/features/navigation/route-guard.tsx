@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useSessionStatus } from '@/lib/session/session-hooks';
 
 import { getRequiredStatus } from './route-access';
+import { SessionRedirect } from './session-redirect';
 
 type RouteGuardProps = { routeName: string; children: ReactNode };
 
@@ -14,9 +15,14 @@ type RouteGuardProps = { routeName: string; children: ReactNode };
 export function RouteGuard({ routeName, children }: RouteGuardProps): ReactNode {
   const status = useSessionStatus();
   const isFocused = useIsFocused();
-  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
-  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
-
+  const [hasRendered, setHasRendered] = useState(false);
   const requiredStatus = getRequiredStatus(routeName) ?? status;
-  return hasBeenFocused && status === requiredStatus ? children : null;
+
+  if (status !== requiredStatus) {
+    // The screen on which a session ended belongs to that account, so it is never resumed.
+    const shouldResume = requiredStatus === 'signedIn' && !hasRendered;
+    return isFocused ? <SessionRedirect shouldResume={shouldResume} /> : null;
+  }
+  if (isFocused && !hasRendered) setHasRendered(true);
+  return hasRendered ? children : null;
 }

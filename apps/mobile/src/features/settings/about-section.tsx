@@ -7,11 +7,13 @@ import { useOpenLegalPage } from '@/components/use-open-legal-page';
 import { useServerConfig } from '@/lib/config/use-server-config';
 import { openLink } from '@/lib/device/open-link';
 import { ListRow } from '@/ui/list-row';
+import { useToast } from '@/ui/toast';
 
 import { SettingsSection } from './settings-section';
 
 export function AboutSection(): ReactNode {
   const openLegalPage = useOpenLegalPage();
+  const showToast = useToast();
   const contactEmail = useServerConfig().data?.contactEmail;
   return (
     <SettingsSection title="About">
@@ -36,7 +38,9 @@ export function AboutSection(): ReactNode {
           subtitle={contactEmail}
           icon={Mail}
           chevron
-          onPress={() => openLink(`mailto:${contactEmail}`)}
+          onPress={() =>
+            openLink(`mailto:${contactEmail}`).catch(() => showToast('Your mail app didn’t open.'))
+          }
         />
       ) : null}
     </SettingsSection>

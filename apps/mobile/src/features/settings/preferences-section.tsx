@@ -42,7 +42,7 @@ export function PreferencesSection(): ReactNode {
         <View style={styles.row}>
           <SwitchRow
             label="E-mail me about answers"
-            description="Only if you haven’t seen them after ten minutes."
+            description="Only those still unseen after 10 minutes"
             value={pendingEmailOnAnswers ?? me.emailOnAnswers}
             onValueChange={saveEmailOnAnswers}
           />
