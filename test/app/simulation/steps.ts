@@ -63,6 +63,7 @@ function editItem(context: StepContext) {
 
 function addItems({ app, history, random }: StepContext) {
   const trip = random.pickOne(app.getTrips());
+  if (!trip) return;
   const notes = Array(random.pickOne([1, 1, 2])).fill({ sourceType: 'note', title: 'Lunch' });
   for (const id of app.actions.addItems(trip.id, notes)) history.tripIdsByItemId.set(id, trip.id);
 }
@@ -80,6 +81,7 @@ function removeItem(context: StepContext) {
 
 function changeTrips({ app, history, random, stepNumber }: StepContext) {
   const trip = random.pickOne(app.getTrips());
+  if (!trip) return;
   if (random.drawBoolean(40)) {
     history.tripIds.add(app.actions.createTrip({ title: 'Porto', destination: 'Porto' }));
   } else if (trip.members.length === 1 && random.drawBoolean(50)) {
