@@ -1,14 +1,9 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { useContext, type ReactNode, type Ref } from 'react';
-import {
-  ScrollView,
-  View,
-  type ScrollViewProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { useContext, type ReactNode } from 'react';
+import { View, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FormScrollView } from './form-scroll-view';
 import { KeyboardAvoider } from './keyboard-avoider';
 import { useStyles } from './screen.styles';
 
@@ -27,7 +22,6 @@ export type ScreenProps = {
   /** Set to false to draw under the status bar. */
   insetTop?: boolean;
   refreshControl?: ScrollViewProps['refreshControl'];
-  scrollRef?: Ref<ScrollView>;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 };
@@ -41,7 +35,6 @@ export function Screen({
   padded = scroll,
   insetTop = true,
   refreshControl,
-  scrollRef,
   contentStyle,
   children,
 }: ScreenProps): ReactNode {
@@ -63,14 +56,12 @@ export function Screen({
         {header ? <View style={columnStyle}>{header}</View> : null}
         {banner}
         {scroll ? (
-          <ScrollView
-            ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             refreshControl={refreshControl}
             contentContainerStyle={[styles.scrollContent, bodyStyle]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.fill, bodyStyle]}>{children}</View>
         )}

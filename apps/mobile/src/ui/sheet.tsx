@@ -1,8 +1,10 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Animated, ScrollView, View, useWindowDimensions } from 'react-native';
+import { Animated, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FormScrollView } from './form-scroll-view';
 import { IconButton } from './icon-button';
 import { Overlay } from './overlay/overlay';
 import { useDragToClose } from './overlay/use-drag-to-close';
@@ -22,11 +24,17 @@ type SheetProps = {
   children: ReactNode;
 };
 
-/** A bottom sheet. It renders in a portal, so `children` see no context of the calling screen. */
+/**
+ * A bottom sheet. It renders in a portal, so `children` see no context of the calling screen and
+ * get new props one render late. An input must therefore read its value from inside the sheet, as
+ * `FormTextField` does: a late value moves the caret on a phone.
+ */
 export function Sheet({ visible, ...panelProps }: SheetProps): ReactNode {
+  // A link or a share can open another screen at any time, which the sheet must not cover.
+  const isScreenFocused = useIsFocused();
   return (
     <Overlay
-      visible={visible}
+      visible={visible && isScreenFocused}
       onClose={panelProps.onClose}
       label={panelProps.title}
       placement="bottom"
@@ -74,13 +82,9 @@ function SheetPanel({
       {tall ? (
         <View style={styles.tallContent}>{children}</View>
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
-        >
+        <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </FormScrollView>
       )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </Animated.View>

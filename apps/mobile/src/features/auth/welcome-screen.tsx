@@ -1,8 +1,8 @@
 import { sizes } from '@wayword/tokens';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions, View, type ScrollView } from 'react-native';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AirmailStripe } from '@/ui/airmail-stripe';
 import { Poster } from '@/ui/poster';
@@ -18,18 +18,9 @@ import { useStyles } from './welcome-screen.styles';
 
 export function WelcomeScreen(): ReactNode {
   const styles = useStyles();
-  const scrollRef = useRef<ScrollView>(null);
   const isFocused = useIsFocused();
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height && width > sizes.column;
-
-  // The form is at the end of the page, where the keyboard would cover its button.
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollRef.current?.scrollToEnd(),
-    );
-    return () => subscription.remove();
-  }, []);
 
   return (
     <Screen
@@ -37,7 +28,6 @@ export function WelcomeScreen(): ReactNode {
       padded={false}
       insetTop={false}
       width="wide"
-      scrollRef={scrollRef}
       contentStyle={isLandscape && styles.landscapePage}
     >
       {/* The poster below the status bar is light in both color schemes. */}
