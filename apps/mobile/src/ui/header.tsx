@@ -1,4 +1,4 @@
-import type { Href } from 'expo-router';
+import { useIsFocused, type Href } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -8,6 +8,7 @@ import { useStyles } from './header.styles';
 import { IconButton } from './icon-button';
 import { navigateBack } from './navigate-back';
 import { Text } from './text';
+import { useAndroidBack } from './use-android-back';
 
 export type HeaderProps = {
   title?: string;
@@ -16,6 +17,7 @@ export type HeaderProps = {
   leading?: 'back' | 'close' | 'none';
   /** Where Back leads when there is no history. Defaults to the feed. */
   fallbackHref?: Href;
+  /** Replaces navigation for Back and for Android's back button, on a screen with steps. */
   onBack?: () => void;
   actions?: ReactNode;
   /** Replaces `title` and `subtitle`. */
@@ -27,18 +29,22 @@ export function Header({
   subtitle,
   leading = 'back',
   fallbackHref,
-  onBack = () => navigateBack(fallbackHref),
+  onBack,
   actions,
   children,
 }: HeaderProps): ReactNode {
   const styles = useStyles();
   const isRoot = leading === 'none';
+  const goBack = onBack ?? (() => navigateBack(fallbackHref));
+  const isFocused = useIsFocused();
+  useAndroidBack(isFocused && onBack !== undefined, goBack);
+
   return (
     <View style={[styles.header, isRoot && styles.rootHeader]}>
       {leading === 'back' && (
-        <IconButton icon={ChevronLeft} label="Back" onPress={() => onBack()} />
+        <IconButton icon={ChevronLeft} label="Back" onPress={() => goBack()} />
       )}
-      {leading === 'close' && <IconButton icon={X} label="Close" onPress={() => onBack()} />}
+      {leading === 'close' && <IconButton icon={X} label="Close" onPress={() => goBack()} />}
       <View style={styles.content}>
         {children}
         {title && !children ? (
