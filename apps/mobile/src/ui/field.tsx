@@ -1,8 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useStyles } from './field.styles';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 type FieldProps = {
   label?: string;
@@ -16,9 +17,7 @@ type FieldProps = {
 export function Field({ label, hint, error, style, children }: FieldProps): ReactNode {
   const styles = useStyles();
 
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  useAnnouncement(error);
 
   return (
     <View style={[styles.field, style]}>

@@ -7,6 +7,7 @@ import { Button } from './button';
 import { Icon } from './icon';
 import { useStyles } from './notice.styles';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 type NoticeProps = {
   message: string;
@@ -18,6 +19,8 @@ type NoticeProps = {
 export function Notice({ message, tone = 'info', action }: NoticeProps): ReactNode {
   const styles = useStyles();
   const isError = tone === 'error';
+  useAnnouncement(isError ? message : undefined);
+
   return (
     <View style={[styles.notice, styles[tone]]}>
       <Icon icon={isError ? CircleAlert : Info} size="sm" color={isError ? 'danger' : 'action'} />

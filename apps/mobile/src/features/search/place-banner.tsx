@@ -30,7 +30,7 @@ export function PlaceBanner({ placeText, post: { city, country } }: PlaceBannerP
     <Card padded={false} style={styles.banner}>
       <Poster seed={name} country={country} style={styles.poster} />
       <View style={styles.content}>
-        <View role="heading" aria-level={2} style={styles.texts}>
+        <View accessible role="heading" aria-level={2} style={styles.texts}>
           <Text variant="caption">What to do in</Text>
           <Text variant="heading">{name}</Text>
         </View>
