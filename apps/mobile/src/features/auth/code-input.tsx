@@ -38,6 +38,7 @@ export function CodeInput({ value, onChange, error }: CodeInputProps): ReactNode
             </View>
           ))}
         </View>
+        {/* Android offers no Paste in an input with `caretHidden`. */}
         <TextInput
           aria-label="Code"
           accessibilityHint={error}
@@ -46,7 +47,6 @@ export function CodeInput({ value, onChange, error }: CodeInputProps): ReactNode
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           autoFocus
-          caretHidden
           autoComplete="one-time-code"
           inputMode="numeric"
           style={styles.input}

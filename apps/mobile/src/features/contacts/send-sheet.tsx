@@ -2,17 +2,18 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { formatSharedLink, useShareLink, type SharedLink } from '@/components/use-share-link';
 import { composeEmail, composeSms } from '@/lib/device/message-composer';
 import { Button } from '@/ui/button';
+import { FormTextField } from '@/ui/form-text-field';
 import { Icon } from '@/ui/icon';
 import { IconTile } from '@/ui/icon-tile';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
-import { TextField } from '@/ui/text-field';
 
 import { planDeliveries, type Delivery, type Recipient } from './deliveries';
 
@@ -38,14 +39,14 @@ export function SendSheet({
   ...sheetProps
 }: SendSheetProps): ReactNode {
   const shareLink = useShareLink();
-  const [message, setMessage] = useState(link.message);
+  const { control, getValues } = useForm({ defaultValues: { message: link.message } });
   const [composedKeys, setComposedKeys] = useState<string[]>([]);
   const [failedChannel, setFailedChannel] = useState<Delivery['channel'] | null>(null);
   const deliveries = planDeliveries(recipients);
   const isComplete = deliveries.every(({ key }) => composedKeys.includes(key));
 
   async function composeMessage(delivery: Delivery): Promise<void> {
-    const body = formatSharedLink({ url: link.url, message });
+    const body = formatSharedLink({ ...link, ...getValues() });
     setFailedChannel(null);
     try {
       const isComposed =
@@ -70,7 +71,7 @@ export function SendSheet({
               message={`Your ${channelDetails[failedChannel].appName} didn’t open.`}
               action={{
                 label: 'Share instead',
-                onPress: () => shareLink({ url: link.url, message }),
+                onPress: () => shareLink({ ...link, ...getValues() }),
               }}
             />
           )}
@@ -78,12 +79,12 @@ export function SendSheet({
         </>
       }
     >
-      <TextField
+      <FormTextField
+        control={control}
+        name="message"
         label="Message"
         hint={`Your link goes at the end: ${link.url}`}
         multiline
-        value={message}
-        onChangeText={setMessage}
       />
       <View>
         {deliveries.map((delivery) => {

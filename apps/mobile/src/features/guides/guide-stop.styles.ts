@@ -20,5 +20,6 @@ export const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.border,
   },
   content: { flex: 1, gap: spacing.md, paddingTop: spacing.xxs, paddingBottom: spacing.xxl },
+  previewTip: { pointerEvents: 'none' },
   gallery: { borderRadius: radius.card },
 }));

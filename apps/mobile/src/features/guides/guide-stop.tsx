@@ -42,7 +42,7 @@ export function GuideStop({ section, number, isLast, isPreview }: GuideStopProps
           style={styles.gallery}
         />
         {section.tip && (
-          <InertView inert={isPreview}>
+          <InertView inert={isPreview} style={isPreview && styles.previewTip}>
             <CompactTipCard tip={section.tip} action={isPreview ? <View /> : undefined} />
           </InertView>
         )}
