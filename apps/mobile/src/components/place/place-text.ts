@@ -1,6 +1,6 @@
 import {
-  countries,
   findCountryByName,
+  getCountriesByNameKey,
   getCountryName,
   type Country,
 } from '@wayword/contract/country';
@@ -19,18 +19,20 @@ export function parsePlaceText(text: string): Place {
 /** Returns the countries with a name that contains `query`: prefix matches first, then A to Z. */
 export function searchCountries(query: string): Country[] {
   const queryKey = createNameKey(query);
-  return countries
-    .map((country) => ({ country, keys: [country.name, ...country.aliases].map(createNameKey) }))
-    .filter(({ keys }) => keys.some((key) => key.includes(queryKey)))
-    .map(({ country, keys }) => ({
-      country,
-      rank: keys.some((key) => key.startsWith(queryKey)) ? 0 : 1,
-    }))
-    .sort(
-      (left, right) =>
-        left.rank - right.rank || left.country.name.localeCompare(right.country.name),
-    )
-    .map(({ country }) => country);
+  // On Android, `localeCompare` would construct a collator for every comparison.
+  const collator = new Intl.Collator('en');
+  const entries = [...getCountriesByNameKey()];
+
+  function listMatches(isMatch: (key: string) => boolean): Country[] {
+    return entries
+      .filter(([key]) => isMatch(key))
+      .map(([, country]) => country)
+      .sort((left, right) => collator.compare(left.name, right.name));
+  }
+
+  const prefixMatches = listMatches((key) => key.startsWith(queryKey));
+  const innerMatches = listMatches((key) => key.indexOf(queryKey) > 0);
+  return [...new Set([...prefixMatches, ...innerMatches])];
 }
 
 /** "Lisbon, Portugal", or "Singapore" where the city and the country share a name. */

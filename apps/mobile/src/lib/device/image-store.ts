@@ -11,32 +11,27 @@ function getFileName(url: string): string {
 export function createImageStore(): ImageStore {
   const directory = new Directory(Paths.document, 'trip-images');
   directory.create({ idempotent: true });
-  const files = new Map<string, File>();
-  for (const entry of directory.list()) {
-    if (entry instanceof File) files.set(entry.name, entry);
-  }
+  const getFile = (url: string): File => new File(directory, getFileName(url));
 
   return {
     async download(url) {
-      const fileName = getFileName(url);
-      const storedFile = files.get(fileName);
-      if (storedFile) return storedFile.size;
+      const file = getFile(url);
+      if (file.exists) return file.size;
 
       // Android leaves a partial file after a failed download, so only a whole one is moved in.
-      const temporaryFile = new File(Paths.cache, fileName);
+      const temporaryFile = new File(Paths.cache, file.name);
       await File.downloadFileAsync(url, temporaryFile, { idempotent: true });
-      const file = new File(directory, fileName);
       await temporaryFile.move(file);
-      files.set(fileName, file);
       return file.size;
     },
-    resolveUri: (url) => files.get(getFileName(url))?.uri ?? url,
+    resolveUri(url) {
+      const file = getFile(url);
+      return file.exists ? file.uri : url;
+    },
     async removeAllExcept(urls) {
       const retainedNames = new Set(urls.map(getFileName));
-      for (const [fileName, file] of files) {
-        if (retainedNames.has(fileName)) continue;
-        file.delete();
-        files.delete(fileName);
+      for (const entry of directory.list()) {
+        if (!retainedNames.has(entry.name)) entry.delete();
       }
     },
   };
