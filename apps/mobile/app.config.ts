@@ -3,6 +3,7 @@ import 'tsx/cjs';
 
 import { darkColors, lightColors } from '@wayword/tokens';
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
 /** Resolves from this workspace and from any sibling workspace that re-exports this config. */
 const ASSET_DIRECTORY = '../../apps/mobile/assets';
@@ -10,6 +11,7 @@ const ASSET_DIRECTORY = '../../apps/mobile/assets';
 const LINK_PATH_PREFIXES = ['/a/', '/i/', '/p/'];
 
 const applicationId = process.env.APPLICATION_ID || 'app.wayword';
+const buildNumber = process.env.BUILD_NUMBER || '1';
 const androidMapsApiKey = process.env.ANDROID_MAPS_API_KEY;
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 /** Both platforms verify link ownership over https only. */
@@ -27,12 +29,14 @@ const config: ExpoConfig = {
   icon: `${ASSET_DIRECTORY}/icon.png`,
   ios: {
     bundleIdentifier: applicationId,
+    buildNumber,
     supportsTablet: true,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: applicationId,
+    versionCode: Number(buildNumber),
     adaptiveIcon: {
       foregroundImage: `${ASSET_DIRECTORY}/adaptive-icon.png`,
       backgroundColor: lightColors.action,
@@ -127,4 +131,14 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** The interface is in English, but Android mirrors it on a phone set to a right-to-left language. */
+function withLeftToRightLayout(baseConfig: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(baseConfig, (modConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
+    application.$['android:supportsRtl'] = 'false';
+    application.$['tools:replace'] = 'android:supportsRtl';
+    return modConfig;
+  });
+}
+
+export default withLeftToRightLayout(config);
