@@ -11,9 +11,10 @@ import { sampleAddressBook } from './sample-address-book';
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL is not set: start the app with `npm run dev`.');
 
+const deviceAdapters = createDeviceAdapters(apiUrl);
 const adapters = addLocalPushGateway({
-  ...createDeviceAdapters(apiUrl),
-  addressBook: sampleAddressBook,
+  ...deviceAdapters,
+  addressBook: deviceAdapters.addressBook ?? sampleAddressBook,
 });
 
 registerRootComponent(() => <App adapters={adapters} />);
