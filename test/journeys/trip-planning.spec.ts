@@ -1,7 +1,7 @@
 import { createTip } from '../support/posts';
 import { addItem, buildItem, createTrip, listItems, removeItem } from '../support/trips';
 import { expect, test } from './support/fixtures';
-import { dragItem, getItemRow, getPlanRows } from './support/trip-plan';
+import { addNote, dragItem, getItemRow, getPlanRows } from './support/trip-plan';
 
 const twoDays = { startDate: '2031-05-03', endDate: '2031-05-04' };
 
@@ -44,6 +44,22 @@ test('a trip of 730 days and 2,000 items opens on today with few rows mounted', 
     page.getByRole('heading', { name: 'Day 366 · Thu 1 Jan 2032 · Today' }),
   ).toBeInViewport();
   expect(await page.getByRole('article').count()).toBeLessThan(50);
+});
+
+test('a plan that is too short to scroll shows every day and every new note', async ({
+  server,
+  openApp,
+  page,
+}) => {
+  const sam = await server.createUser();
+  const trip = await createTrip(sam, twoDays);
+  await page.clock.setSystemTime('2031-05-04T12:00:00Z');
+  await openApp(sam, `/trips/${trip.id}`);
+
+  await addNote(page, 'Flat keys');
+  await addNote(page, 'Tram pass');
+
+  await expect(getPlanRows(page)).toContainText(['Day 1', 'Today', 'Flat keys', 'Tram pass']);
 });
 
 test('a new trip offers the tips of followed people and starts with the chosen ones', async ({

@@ -6,6 +6,6 @@ export const useStyles = createStyles(() => ({
   heading: { paddingTop: spacing.xs, paddingBottom: spacing.md },
   row: { paddingBottom: spacing.wallGap },
   skeleton: { gap: spacing.wallGap, paddingTop: spacing.xs },
-  invitation: { marginBottom: spacing.wallGap },
+  invitation: { marginTop: spacing.xs, marginBottom: spacing.wallGap },
   invitationBody: { padding: spacing.md, paddingTop: spacing.xs, gap: spacing.xs },
 }));

@@ -2,7 +2,7 @@ import { getCoordinates } from '@wayword/contract/coordinates';
 import { textLimits } from '@wayword/contract/limits';
 import type { ItemChanges, TripItem } from '@wayword/contract/trip-item';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
 import { CategoryChips } from '@/components/category-chips';
@@ -12,9 +12,9 @@ import { Notice } from '@/ui/notice';
 import { PickerField } from '@/ui/picker-field';
 
 import { DayPickerSheet } from '../plan/day-picker-sheet';
-import { listPins } from '../plan/itinerary';
 import { formatDay, UNSCHEDULED_LABEL } from '../plan/trip-days';
 import type { Plan } from '../plan/use-plan';
+import { useNearbyPins } from './use-nearby-pins';
 
 export type ItemFieldsProps = {
   control: Control<ItemChanges>;
@@ -70,7 +70,7 @@ export function ItemFields({ control, plan, replacedText }: ItemFieldsProps): Re
   const { field: category } = useController({ control, name: 'category' });
   const { field: lat } = useController({ control, name: 'lat' });
   const { field: lng } = useController({ control, name: 'lng' });
-  const nearbyPins = useMemo(() => listPins(plan.itinerary), [plan.itinerary]);
+  const nearbyPins = useNearbyPins(plan.trip);
 
   return (
     <>

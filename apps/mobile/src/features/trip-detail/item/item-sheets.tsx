@@ -1,5 +1,6 @@
-import { getCoordinates } from '@wayword/contract/coordinates';
-import type { ItemChanges } from '@wayword/contract/trip-item';
+import { getCoordinates, type Coordinates } from '@wayword/contract/coordinates';
+import type { Trip } from '@wayword/contract/trip';
+import type { ItemChanges, TripItem } from '@wayword/contract/trip-item';
 import { useEffect, type ReactNode } from 'react';
 
 import { CategoryChips } from '@/components/category-chips';
@@ -8,13 +9,22 @@ import { useRunAction } from '@/components/use-run-action';
 import { Sheet } from '@/ui/sheet';
 import { useToast } from '@/ui/toast';
 
-import { listPins } from '../plan/itinerary';
 import type { Plan } from '../plan/use-plan';
 import { ItemDetailsSheet } from './item-details-sheet';
 import { ItemFormSheet } from './item-form-sheet';
 import { getItemFormValues } from './item-form-values';
 import type { ItemSheetKind, ItemSheetRequest, OpenItemSheet } from './item-sheet-request';
 import { MoveSheet } from './move-sheet';
+import { useNearbyPins } from './use-nearby-pins';
+
+type ItemPinPickerProps = { trip: Trip; item: TripItem; onConfirm: (pin: Coordinates) => void };
+
+function ItemPinPicker({ trip, item, onConfirm }: ItemPinPickerProps): ReactNode {
+  const nearbyPins = useNearbyPins(trip);
+  return (
+    <PinPicker initialPin={getCoordinates(item)} nearbyPins={nearbyPins} onConfirm={onConfirm} />
+  );
+}
 
 type ItemSheetsProps = {
   plan: Plan;
@@ -83,13 +93,7 @@ export function ItemSheets({
         />
       </Sheet>
       <Sheet {...getSheetProps('pin')} tall title={`Pin ${item.title}`}>
-        {isOpen && request.kind === 'pin' && (
-          <PinPicker
-            initialPin={getCoordinates(item)}
-            nearbyPins={listPins(plan.itinerary)}
-            onConfirm={saveChanges}
-          />
-        )}
+        <ItemPinPicker trip={plan.trip} item={item} onConfirm={saveChanges} />
       </Sheet>
     </>
   );

@@ -11,6 +11,8 @@ import { DROP_ANIMATION_MS, useDragSession } from './use-drag-session';
 import { useMoveItem } from './use-move-item';
 import { usePlanList, type PlanListProps } from './use-plan-list';
 
+/** The share of the list's height, at each end, in which a dragged row scrolls it. */
+const AUTOSCROLL_THRESHOLD = 0.15;
 const cellAnimations = { opacity: 1 };
 
 export function ReorderablePlanList(props: PlanListProps): ReactNode {
@@ -43,6 +45,7 @@ export function ReorderablePlanList(props: PlanListProps): ReactNode {
           {...handlers}
           keyExtractor={getCellKey}
           panGesture={panGesture}
+          autoscrollThreshold={AUTOSCROLL_THRESHOLD}
           animationDuration={DROP_ANIMATION_MS}
           cellAnimations={cellAnimations}
         />

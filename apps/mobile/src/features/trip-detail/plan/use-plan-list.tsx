@@ -24,6 +24,7 @@ type ListProps = Pick<
   | 'initialScrollIndex'
   | 'initialNumToRender'
   | 'windowSize'
+  | 'onContentSizeChange'
   | 'contentContainerStyle'
 > & { data: RowLayout[]; ref: RefObject<FlatList<RowLayout> | null> };
 
@@ -47,7 +48,13 @@ export function usePlanList({ scrollTarget, ...content }: PlanListProps): {
   const me = useMe();
   const listRef = useRef<FlatList<RowLayout>>(null);
   const layouts = useRowLayouts(content.rows);
-  const [initialScrollIndex] = useState(() => findRowIndex(content.rows, scrollTarget));
+  const { height: windowHeight } = useWindowDimensions();
+  const [isLaidOut, setIsLaidOut] = useState(false);
+  // While `initialScrollIndex` is set, a list at offset 0 renders no further rows. So it is given
+  // only to a list that is sure to scroll, and only until its first layout.
+  const isScrollable = (layouts[layouts.length - 1]?.offset ?? 0) > windowHeight;
+  const initialScrollIndex =
+    isScrollable && !isLaidOut ? findRowIndex(content.rows, scrollTarget) : null;
 
   const scrollToTarget = useEffectEvent((target: ScrollTarget) => {
     const index = findRowIndex(content.rows, target);
@@ -59,15 +66,15 @@ export function usePlanList({ scrollTarget, ...content }: PlanListProps): {
     });
   });
   useEffect(() => {
-    if (scrollTarget) scrollToTarget(scrollTarget);
-  }, [scrollTarget]);
+    if (scrollTarget && isLaidOut) scrollToTarget(scrollTarget);
+  }, [scrollTarget, isLaidOut]);
 
   const listProps = useMemo(
     (): ListProps => ({
       ref: listRef,
       data: layouts,
-      // The list refuses an index past its end, which removing rows could otherwise leave here.
-      initialScrollIndex: initialScrollIndex && Math.min(initialScrollIndex, layouts.length - 1),
+      initialScrollIndex,
+      onContentSizeChange: () => setIsLaidOut(true),
       initialNumToRender: INITIAL_ROW_COUNT,
       windowSize: WINDOW_SIZE,
       contentContainerStyle: styles.content,
