@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { sweepSignInDataJob } from '../../services/api/src/domain/auth/sweep-sign-in-data';
+import { recoverJobsJob } from '../../services/api/src/jobs/recover-jobs';
 import { prepareStatement } from '../../services/api/src/postgres/database';
 import { enqueueJob } from '../../services/api/src/postgres/job-queue';
 import { ServiceUnavailableError } from '../../services/api/src/service-unavailable-error';
@@ -22,6 +23,22 @@ test('a job queued in a transaction that rolls back does not exist', async () =>
   });
   await expect(failedWrite).rejects.toThrow('Refused');
   expect(await server.database.execute(`SELECT FROM graphile_worker.jobs WHERE key = 'k'`)).toBe(0);
+});
+
+test('a job that a killed process left locked is run again', async () => {
+  await enqueueJob(server.database, sweepSignInDataJob, undefined, {
+    key: 'left',
+    delayMs: 60_000,
+  });
+  await server.database.execute(
+    `UPDATE graphile_worker._private_jobs
+     SET locked_by = 'killed', locked_at = now() - interval '16 minutes' WHERE key = 'left'`,
+  );
+  await recoverJobsJob.run(server.context);
+  await server.runJobs();
+  expect(await server.database.execute(`SELECT FROM graphile_worker.jobs WHERE key = 'left'`)).toBe(
+    0,
+  );
 });
 
 test('a statement that outlasts its timeout reports the database as unavailable', async () => {

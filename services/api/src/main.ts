@@ -17,9 +17,12 @@ try {
     adapters: createAdapters(settings),
     addWebAppRoutes: (app) => addWebApp(app, webAppDirectory),
   });
+  const { logger } = server.context;
+  // The job library does not handle every rejection during a database outage.
+  process.on('unhandledRejection', (error) => logger.error({ err: error }, 'Unhandled rejection'));
 
   await waitForShutdownSignal();
-  server.context.logger.info('Shutting down');
+  logger.info('Shutting down');
   await server.stop();
   process.exit(0);
 } catch (error) {

@@ -13,6 +13,7 @@ const hashedDirectories = ['_expo/static/', 'assets/'];
 export function addWebApp(app: FastifyInstance, directory: string): void {
   const { settings } = app.context;
   app.get('/', (_request, reply) => reply.redirect('/app/'));
+  app.get('/favicon.ico', (_request, reply) => reply.redirect('/app/favicon.ico'));
   app.get('/app', (request, reply) => reply.redirect(request.url.replace('/app', '/app/')));
 
   app.register(

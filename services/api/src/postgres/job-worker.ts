@@ -12,7 +12,7 @@ import {
 } from 'graphile-worker';
 import type { Logger } from 'pino';
 
-import { createPool } from './connection';
+import { createPool, RESPONSE_TIMEOUT_MS } from './connection';
 import type { JobDefinition } from './job-queue';
 
 const CONCURRENCY = 2;
@@ -39,6 +39,10 @@ export async function migrateJobSchema(databaseUrl: string, logger: Logger): Pro
   }
 }
 
+function waitBeforeRestart(): Promise<void> {
+  return sleep(RESTART_DELAY_MS, undefined, { ref: false });
+}
+
 /** Runs a worker pool until `stopRequested` resolves or the pool loses the database. */
 async function runUntilInterrupted(
   options: RunnerOptions,
@@ -47,8 +51,9 @@ async function runUntilInterrupted(
 ): Promise<void> {
   const events: WorkerEvents = new EventEmitter();
   events.on('pool:create', ({ workerPool }) => onPoolCreated(workerPool.id));
-  // The failed statement may have locked a job that no worker received.
-  const fetchFailed = once(events, 'worker:getJob:error');
+  // The failed statement may have locked a job that no worker received. The delay lets a pending
+  // LISTEN fail first: stopping the pool before then releases that connection twice.
+  const fetchFailed = once(events, 'worker:getJob:error').then(waitBeforeRestart);
   const runner = await run({ ...options, events });
   const exited = Promise.allSettled([runner.promise]);
   await Promise.race([stopRequested, fetchFailed, exited]);
@@ -68,10 +73,7 @@ export function startJobWorker<Context>(
   const taskList: TaskList = {};
   for (const job of jobs) taskList[job.name] = (payload) => job.run(context, payload);
   const cronItems = jobs.flatMap(({ name, cron }) => (cron ? [{ task: name, match: cron }] : []));
-  // The additional connection listens for new jobs.
-  const pgPool = createPool(databaseUrl, logger, { max: CONCURRENCY + 1 });
   const options: RunnerOptions = {
-    pgPool,
     taskList,
     concurrency: CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
@@ -86,22 +88,31 @@ export function startJobWorker<Context>(
     const stopRequested = once(signal, 'abort');
     let previousPoolIds: string[] = [];
     while (!signal.aborted) {
+      const pgPool = createPool(databaseUrl, logger, {
+        // The additional connection listens for new jobs.
+        max: CONCURRENCY + 1,
+        query_timeout: RESPONSE_TIMEOUT_MS,
+      });
       try {
         await pgPool.query('SELECT graphile_worker.force_unlock_workers($1)', [previousPoolIds]);
-        await runUntilInterrupted(options, stopRequested, (poolId) => (previousPoolIds = [poolId]));
+        await runUntilInterrupted(
+          { ...options, pgPool },
+          stopRequested,
+          (poolId) => (previousPoolIds = [poolId]),
+        );
       } catch (error) {
         logger.debug({ err: error }, 'Job worker failed to start');
       }
-      await Promise.race([stopRequested, sleep(RESTART_DELAY_MS, undefined, { ref: false })]);
+      await pgPool.end();
+      await Promise.race([stopRequested, waitBeforeRestart()]);
     }
   }
 
   const supervision = superviseWorkerPool(shutdown);
   return {
-    async stop() {
+    stop() {
       shutdown.abort();
-      await supervision;
-      await pgPool.end();
+      return supervision;
     },
   };
 }
