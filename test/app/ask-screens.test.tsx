@@ -30,7 +30,7 @@ async function renderOwnAsk(fields?: object) {
     await screen.findByText('The tile museum');
     await advanceTime();
   }
-  return { user, receiveAnswer };
+  return { user, ask, receiveAnswer };
 }
 
 test('an ask from a trip needs only the question, and opens the share sheet once', async () => {
@@ -44,6 +44,18 @@ test('an ask from a trip needs only the question, and opens the share sheet once
   } = await user.call('listUserPosts', { params: { id: user.id } });
   expect(ask).toMatchObject({ city: 'Lisbon', travelFrom: '2031-05-03', travelTo: '2031-05-07' });
   expect(share.mock.calls).toEqual([[{ message: expect.stringContaining(ask!.answerUrl!) }]]);
+});
+
+test('an ask written offline is shared once it syncs', async () => {
+  const { setConnected } = await renderComposerFromTrip();
+  await setConnected(false);
+  await pressButton('Ask when I’m back online');
+  expect(screen.getByText(/its link comes when it syncs/)).toBeOnTheScreen();
+
+  await setConnected(true);
+
+  expect(await screen.findByRole('button', { name: 'Copy link' })).toBeOnTheScreen();
+  expect(share).toHaveBeenCalledTimes(1);
 });
 
 test('the share sheet does not interrupt someone who closed the link sheet while offline', async () => {
@@ -74,6 +86,19 @@ test('an answer that appears on the open ask is marked read', async () => {
   await receiveAnswer();
 
   expect((await user.call('listNotifications')).items).toMatchObject([{ read: true }]);
+});
+
+test('an ask can be closed and reopened', async () => {
+  const { user, ask } = await renderOwnAsk();
+  const getAsk = () => user.call('getPost', { params: { id: ask.id } });
+
+  await pressButton('Ask options');
+  await pressButton('Close ask');
+  expect(await getAsk()).toMatchObject({ closed: true });
+
+  await pressButton('Ask options');
+  await pressButton('Reopen ask');
+  expect(await getAsk()).toMatchObject({ closed: false });
 });
 
 test('a private ask can be posted to the feed only until it is answered', async () => {

@@ -22,7 +22,7 @@ type RouteLocation = {
   /** The route's file path, such as `['trips', '[id]']`. */
   segments: readonly string[];
   /** Path and query parameters together, as the router reports them. */
-  params: Record<string, string | string[] | undefined>;
+  params: Record<string, string | undefined>;
 };
 
 /** Rebuilds the link, with its query, that opened a route. */
