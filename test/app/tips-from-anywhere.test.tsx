@@ -63,6 +63,7 @@ describe('an incoming share', () => {
     fireEvent.press(screen.getByRole('radio', { name: /Porto/ }));
     await pressButton('Save to Porto');
 
+    expect(await screen.findByLabelText(`Visited: ${PAGE_TITLE}`)).toBeOnTheScreen();
     expect(await listItems(user, chosenTrip)).toMatchObject([
       { sourceType: 'web', url: PAGE_URL, title: PAGE_TITLE },
     ]);
