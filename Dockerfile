@@ -15,4 +15,4 @@ USER node
 ENV NODE_ENV=production
 EXPOSE 3000
 HEALTHCHECK CMD ["node", "--eval", "fetch(`http://127.0.0.1:${process.env.PORT || 3000}/readyz`).then((response) => process.exit(response.ok ? 0 : 1))"]
-CMD ["node", "services/api/dist/main.js"]
+CMD ["node", "--max-old-space-size=1024", "services/api/dist/main.js"]

@@ -33,14 +33,25 @@ test('it holds the posts of followed people only, newest first', async () => {
   expect(await readFeedIds()).toEqual(getIds(posts).reverse());
 });
 
-test('it merges more authors than fit on a page', async () => {
-  const authors = await createUsers(server, 23);
-  await Promise.all(authors.map((author) => follow(mia, author)));
-  const tips = await createTips(jo, 3);
-  for (const author of authors) tips.push(await createTip(author));
-  tips.push(...(await createTips(jo, 22)));
-  expect(await readFeedIds()).toEqual(getIds(tips).reverse());
-});
+test.each([0, 1000])(
+  'it merges more authors than fit on a page, beside %i silent followees',
+  async (silentCount) => {
+    await server.database.execute(
+      `WITH silent AS (
+       INSERT INTO users (id) SELECT gen_random_uuid() FROM generate_series(1, $2) RETURNING id
+     )
+     INSERT INTO follows (follower_id, followee_id) SELECT $1, id FROM silent`,
+      [mia.id, silentCount],
+    );
+    const authors = await createUsers(server, 23);
+    await Promise.all(authors.map((author) => follow(mia, author)));
+    const tips = await createTips(jo, 3);
+    for (const author of authors) tips.push(await createTip(author));
+    tips.push(...(await createTips(jo, 22)));
+    await createTip(stranger);
+    expect(await readFeedIds()).toEqual(getIds(tips).reverse());
+  },
+);
 
 test('it leaves out private, draft and deleted posts', async () => {
   await createGuide(jo, { status: 'draft' });

@@ -123,3 +123,23 @@ test('no text or place causes a server error', async () => {
     { seed: 1, numRuns: 100 },
   );
 });
+
+test('a guide whose text expands most when folded is indexed and found', async () => {
+  // Each of these characters folds to a word of up to six katakana.
+  const city = Array.from({ length: 120 }, (_value, index) =>
+    String.fromCodePoint(0x3300 + (index % 88)),
+  ).join('');
+  const ideographs = fc.array(fc.integer({ min: 0x4e00, max: 0x9fff }), {
+    minLength: 2000,
+    maxLength: 2000,
+  });
+  const sections = fc
+    .sample(fc.noBias(ideographs), { seed: 1, numRuns: 50 })
+    .map((codePoints) => buildSection({ body: String.fromCodePoint(...codePoints) }));
+  const guide = await createGuide(mia, { city, country: 'JP', sections });
+  const { items } = await mia.call('search', {
+    query: { q: sections[0].body.slice(10, 14), place: city },
+  });
+  await mia.call('deletePost', { params: { id: guide.id } });
+  expect(items).toMatchObject([{ id: guide.id }]);
+});

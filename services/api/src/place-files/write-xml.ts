@@ -4,12 +4,10 @@ import type { Trip } from '@wayword/contract/trip';
 import { create } from 'xmlbuilder2';
 
 import { describeItem } from './describe-item';
+import { formatDegrees } from './format-degrees';
 import { convertTextToHtml } from './html-text';
 
 type XmlElement = ReturnType<typeof create>;
-
-/** Never in exponent notation, which GPX does not allow. */
-const degreesFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 20 });
 
 function createRoot(namespace: string, name: string): XmlElement {
   return create({ version: '1.0', encoding: 'UTF-8' }).ele(namespace, name);
@@ -33,8 +31,8 @@ export function writeGpx(trip: Trip): string {
     const pin = getCoordinates(item);
     if (!pin) continue;
     const waypoint = root.ele('wpt', {
-      lat: degreesFormat.format(pin.lat),
-      lon: degreesFormat.format(pin.lng),
+      lat: formatDegrees(pin.lat),
+      lon: formatDegrees(pin.lng),
     });
     addText(waypoint, 'name', item.title);
     addText(waypoint, 'desc', describeItem(item));
@@ -58,7 +56,7 @@ export function writeKml(trip: Trip): string {
     addText(
       placemark.ele('Point'),
       'coordinates',
-      `${degreesFormat.format(pin.lng)},${degreesFormat.format(pin.lat)}`,
+      `${formatDegrees(pin.lng)},${formatDegrees(pin.lat)}`,
     );
   }
   return root.end({ prettyPrint: true });

@@ -55,11 +55,18 @@ export function prepareStatement(text: string, timeoutMs?: number): PreparedStat
   return { name: hash('sha1', text), text, timeoutMs };
 }
 
+/** Nine timestamps in ten have three decimals, and rearranging those is much faster than `Date`. */
+function parseTimestamp(text: string): string {
+  return text.length === '2027-05-03 10:00:00.123+00'.length && text.endsWith('+00')
+    ? `${text.slice(0, 10)}T${text.slice(11, 23)}Z`
+    : new Date(text).toISOString();
+}
+
 function createTypeParsers(): pg.CustomTypesConfig {
   const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
   const parsers = new pg.TypeOverrides();
   parsers.setTypeParser(DATE, (text: string) => text);
-  parsers.setTypeParser(TIMESTAMPTZ, (text: string) => new Date(text).toISOString());
+  parsers.setTypeParser(TIMESTAMPTZ, parseTimestamp);
   parsers.setTypeParser(INT8, Number);
   return parsers;
 }

@@ -32,7 +32,8 @@ CREATE TABLE listings (
 CREATE INDEX listings_by_author ON listings (author_id, created_at, post_id) INCLUDE (category_mask);
 CREATE INDEX listings_tips_by_author ON listings (author_id, city_key)
   INCLUDE (country, created_at, post_id) WHERE type = 'tip';
-CREATE INDEX listings_newest ON listings (spread_at, id);
+CREATE INDEX listings_newest ON listings (created_at, post_id) INCLUDE (author_id, category_mask);
+CREATE INDEX listings_spread ON listings (spread_at, id);
 CREATE INDEX listings_hottest ON listings (score);
 CREATE INDEX listings_hottest_by_city ON listings (city_key, score);
 CREATE INDEX listings_hottest_by_country ON listings (country, score);
