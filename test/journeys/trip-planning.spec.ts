@@ -17,8 +17,10 @@ test('dragging reorders within a day and moves between days', async ({ server, o
   await removeItem(sam, removedItem);
   await expect(getItemRow(page, 'Castle')).toBeHidden();
 
+  const firstSlotBox = await getItemRow(page, 'Ferry').boundingBox();
   await dragItem(page, 'Ferry', getItemRow(page, 'Market'));
   await expect(getPlanRows(page)).toContainText(['Day 1', 'Market', 'Ferry', 'Day 2']);
+  await expect.poll(() => getItemRow(page, 'Market').boundingBox()).toEqual(firstSlotBox);
   await dragItem(page, 'Sunset', getItemRow(page, 'Ferry'));
   await expect(getPlanRows(page)).toContainText(['Market', 'Sunset', 'Ferry', 'Day 2', 'Museum']);
 

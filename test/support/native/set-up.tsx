@@ -7,6 +7,13 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// The router's testing library installs Reanimated's mock, which lacks what the reorderable list uses.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useAnimatedRef: () => jest.fn(),
+  useComposedEventHandler: () => jest.fn(),
+}));
+
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
   useFonts: () => [true, null],

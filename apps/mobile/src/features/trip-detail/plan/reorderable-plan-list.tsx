@@ -17,7 +17,7 @@ const cellAnimations = { opacity: 1 };
 
 export function ReorderablePlanList(props: PlanListProps): ReactNode {
   const moveItem = useMoveItem(props.plan);
-  const { rows, cellGeneration, handlers } = useDragSession({
+  const { rows, cellVersions, handlers } = useDragSession({
     rows: props.rows,
     onDrop(draggedRows, { from, to }) {
       const row = draggedRows[from];
@@ -31,8 +31,8 @@ export function ReorderablePlanList(props: PlanListProps): ReactNode {
   // The list learns each index's offset from `onLayout`, which a browser does not fire for a cell
   // that only moved. With this key, a cell remounts instead of moving.
   const getCellKey = useCallback(
-    ({ index, offset }: RowLayout) => `${cellGeneration}:${index}:${offset}`,
-    [cellGeneration],
+    ({ index, offset }: RowLayout) => `${cellVersions[index] ?? 0}:${index}:${offset}`,
+    [cellVersions],
   );
   // A vertical threshold leaves taps and the swipe back to their own recognisers.
   const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-spacing.sm, spacing.sm]), []);

@@ -29,16 +29,24 @@ type DragSessionOptions<Row> = {
 type DragSession<Row> = {
   /** Frozen during a drag, so that another member's edit cannot change what an index means. */
   rows: Row[];
-  /** Changes when every cell must remount to drop the translation that a drag left on it. */
-  cellGeneration: number;
+  /** By index. A version changes when its cell must remount to lose a drag's translation. */
+  cellVersions: number[];
   /** Stable, so that they do not render the list again. */
   handlers: Required<Pick<ReorderableListProps<Row>, 'onDragStart' | 'onDragEnd' | 'onReorder'>>;
 };
 
+function incrementVersions(versions: number[], { from, to }: Drop): number[] {
+  const nextVersions = [...versions];
+  for (let index = Math.min(from, to); index <= Math.max(from, to); index += 1) {
+    nextVersions[index] = (versions[index] ?? 0) + 1;
+  }
+  return nextVersions;
+}
+
 /** Turns the reorderable list's events into at most one `onDrop` or `onTap` per drag. */
 export function useDragSession<Row>(options: DragSessionOptions<Row>): DragSession<Row> {
   const [frozenRows, setFrozenRows] = useState<Row[] | null>(null);
-  const [cellGeneration, setCellGeneration] = useState(0);
+  const [cellVersions, setCellVersions] = useState<number[]>([]);
   const dragRef = useRef<Drag<Row> | null>(null);
   const optionsRef = useLatest(options);
 
@@ -55,17 +63,19 @@ export function useDragSession<Row>(options: DragSessionOptions<Row>): DragSessi
       const row = rows[drop.from];
       dragRef.current = null;
       setFrozenRows(null);
-      if (drop.from !== drop.to) optionsRef.current.onDrop(rows, drop);
-      else if (row && Date.now() - startedAt < MAX_TAP_DURATION_MS) optionsRef.current.onTap(row);
+      if (drop.from !== drop.to) {
+        setCellVersions((versions) => incrementVersions(versions, drop));
+        optionsRef.current.onDrop(rows, drop);
+      } else if (row && Date.now() - startedAt < MAX_TAP_DURATION_MS) {
+        optionsRef.current.onTap(row);
+      }
     }
 
     function releaseDrag(drop: Drop): void {
       if (drop.from === drop.to) return finishDrag(drop);
       const releasedDrag = dragRef.current;
       setTimeout(() => {
-        if (dragRef.current !== releasedDrag) return;
-        setCellGeneration((generation) => generation + 1);
-        finishDrag(drop);
+        if (dragRef.current === releasedDrag) finishDrag(drop);
       }, REORDER_TIMEOUT_MS);
     }
 
@@ -80,5 +90,5 @@ export function useDragSession<Row>(options: DragSessionOptions<Row>): DragSessi
     return { onDragStart, onDragEnd, onReorder: finishDrag };
   }, [optionsRef]);
 
-  return { rows: frozenRows ?? options.rows, cellGeneration, handlers };
+  return { rows: frozenRows ?? options.rows, cellVersions, handlers };
 }
