@@ -17,6 +17,7 @@ beforeAll(async () => {
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         APPLICATION_ID: 'example.wayword',
+        BUILD_NUMBER: '7',
         EXPO_PUBLIC_API_URL: 'https://wayword.example',
       },
     },
@@ -24,6 +25,10 @@ beforeAll(async () => {
   config = JSON.parse(stdout);
   ios = config._internal.modResults.ios;
   manifest = config._internal.modResults.android.manifest.manifest;
+});
+
+test('BUILD_NUMBER numbers the builds of both stores', () => {
+  expect([ios.infoPlist.CFBundleVersion, config.android.versionCode]).toEqual(['7', 7]);
 });
 
 describe('iOS', () => {
@@ -63,6 +68,10 @@ describe('Android', () => {
       .filter((filter) => filter.action[0].$['android:name'] === `android.intent.action.${action}`)
       .flatMap((filter) => filter.data.map((data) => data.$));
   }
+
+  test('is not mirrored on a phone set to a right-to-left language', () => {
+    expect(manifest.application[0].$['android:supportsRtl']).toBe('false');
+  });
 
   test('has a SEND filter for text and links', () => {
     expect(listFilterData('SEND')).toEqual([{ 'android:mimeType': 'text/plain' }]);

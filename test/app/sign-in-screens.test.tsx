@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 
 import { createMemoryServer } from '../support/memory-server/memory-server';
 import { pressButton } from '../support/native/press-button';
@@ -67,6 +68,17 @@ test('verification times out after 15 seconds, and a retry signs in', async () =
 
   await pressButton('Try again');
   expect(screen).toHavePathname('/');
+});
+
+test('a screen reader announces a failed request', async () => {
+  const { setConnected, getCode } = await renderCodeScreen();
+  await setConnected(false);
+
+  await enterCode(getCode());
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringContaining('Can’t reach Wayword'),
+  );
 });
 
 test('a code can be resent once every 30 seconds', async () => {

@@ -1,8 +1,9 @@
 import { File } from 'expo-file-system';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { clearSharedPayloads, getSharedPayloads, shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { redirectSystemPath } from '@/app/+native-intent';
 
@@ -67,6 +68,15 @@ describe('an incoming share', () => {
     expect(await listItems(user, chosenTrip)).toMatchObject([
       { sourceType: 'web', url: PAGE_URL, title: PAGE_TITLE },
     ]);
+  });
+
+  test('is not covered by a sheet that was left open', async () => {
+    await renderApp(`/trips/${trip.id}`, { server, user });
+    await pressButton('Add');
+
+    act(() => router.navigate(deliverShare('url', PAGE_URL)));
+
+    expect(await screen.findByRole('button', { name: 'Save to Lisbon' })).toBeVisible();
   });
 
   test('is read only once', () => {
@@ -178,3 +188,31 @@ test('an export is handed to the share sheet as a file', async () => {
     '<gpx/>',
   ]);
 });
+
+if (Platform.OS === 'android') {
+  describe('the back button', () => {
+    async function pressBack() {
+      act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+      await advanceTime(500);
+    }
+
+    test('closes a sheet and stays on its screen', async () => {
+      await renderApp(`/trips/${trip.id}`, { server, user });
+      await pressButton('Add');
+
+      await pressBack();
+
+      expect(screen.queryByText('Write a note')).toBeNull();
+      expect(screen).toHavePathname(`/trips/${trip.id}`);
+    });
+
+    test('returns from a message’s tips to the message', async () => {
+      await renderApp(deliverShare('text', '[14:02] Marta: The zoo'), { server, user });
+      await pressButton('Find the tips');
+
+      await pressBack();
+
+      expect(screen.getByLabelText('Their message')).toBeOnTheScreen();
+    });
+  });
+}

@@ -1,9 +1,17 @@
+import { addDays, lightFormat } from 'date-fns';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { Linking, Platform } from 'react-native';
 
 import { createMemoryServer } from '../support/memory-server/memory-server';
 import { advanceTime, renderApp } from '../support/native/render-app';
-import { addItem, createSharedTrip, editItem, listItems, removeItem } from '../support/trips';
+import {
+  addItem,
+  createSharedTrip,
+  createTrip,
+  editItem,
+  listItems,
+  removeItem,
+} from '../support/trips';
 
 async function renderTrip() {
   const server = createMemoryServer();
@@ -99,4 +107,18 @@ test('a note typed while another member removes the item is kept for its author'
   await pressText('1 change didn’t sync.');
 
   expect(screen.getByText('Note: Sit on the left')).toBeOnTheScreen();
+});
+
+test('a short plan that opens at today also shows the earlier days', async () => {
+  const server = createMemoryServer();
+  const user = await server.createUser();
+  const [startDate, endDate] = [-2, 2].map((dayOffset) =>
+    lightFormat(addDays(new Date(), dayOffset), 'yyyy-MM-dd'),
+  );
+  const trip = await createTrip(user, { startDate, endDate });
+  await addItem(user, trip, { title: 'Ferry', day: 1 });
+
+  await renderApp(`/trips/${trip.id}`, { server, user });
+
+  expect(await screen.findByText('Ferry')).toBeOnTheScreen();
 });
