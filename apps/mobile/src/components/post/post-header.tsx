@@ -12,6 +12,7 @@ import { ReportSheet } from '@/components/report-sheet';
 import { useShareLink } from '@/components/use-share-link';
 import { useServerConfig } from '@/lib/config/use-server-config';
 import { useUser } from '@/lib/people/people-hooks';
+import { usePhotoUri } from '@/lib/photos/use-photo-uri';
 import { useMe } from '@/lib/session/session-hooks';
 import { ActionMenu } from '@/ui/action-menu';
 import { Avatar } from '@/ui/avatar';
@@ -28,6 +29,7 @@ export function PostHeader({ post }: { post: Post }): ReactNode {
   const styles = useStyles();
   const isOwn = useMe()?.id === post.authorId;
   const profile = useUser(isOwn ? undefined : post.authorId).data;
+  const avatarUri = usePhotoUri(post.author.avatarUrl);
   const publicUrl = useServerConfig().data?.publicUrl;
   const shareLink = useShareLink();
   const deletePost = useDeletePost(post);
@@ -50,7 +52,7 @@ export function PostHeader({ post }: { post: Post }): ReactNode {
           onPress={() => router.push(`/users/${post.authorId}`)}
           style={styles.author}
         >
-          <Avatar name={post.author.displayName} url={post.author.avatarUrl} size="sm" />
+          <Avatar name={post.author.displayName} url={avatarUri} size="sm" />
           <Text variant="subheading" numberOfLines={1} style={styles.name}>
             {post.author.displayName}
           </Text>

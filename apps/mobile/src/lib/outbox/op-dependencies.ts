@@ -9,7 +9,7 @@ const creatingKinds: OpKind[] = [
   'uploadPhoto',
 ];
 
-export function getCreatedIds(op: PendingOp): string[] {
+function getCreatedIds(op: PendingOp): string[] {
   if (op.kind === 'editPost') return [op.payload.preview.revisionId];
   return creatingKinds.includes(op.kind) ? getSubjectIds(op) : [];
 }
