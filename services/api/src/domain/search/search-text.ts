@@ -1,5 +1,5 @@
 import { searchTextSchema, type SearchPage } from '@wayword/contract/discovery';
-import * as z from 'zod';
+import type * as z from 'zod';
 
 import type { Queryable } from '../../postgres/database';
 import { fullListingRange, type ListingRow } from '../../postgres/feed/post-page';
