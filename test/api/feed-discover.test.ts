@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 import { beforeEach, expect, test } from 'vitest';
 
+import { indexAccount } from '../../services/api/src/postgres/search/indexing';
 import {
   backdatePosts,
   block,
@@ -120,6 +121,23 @@ test('it continues past the ranking until every post has been shown once', async
   const { ids, pageSizes } = await readAllPages(mia, 'getFeed', {});
   expect(pageSizes).toEqual([20, 20, 20, 20, 20, 20]);
   expect(ids.sort()).toEqual(getIds(tips).sort());
+});
+
+test('past the ranking, a burst of new posts does not bury older ones', async () => {
+  const older = await createTips(sam, 70);
+  // One a week, so that they are no burst.
+  for (const [index, { id }] of older.entries()) {
+    const createdAt = subDays(new Date(), 7 * index);
+    await server.database.execute('UPDATE posts SET created_at = $2 WHERE id = $1', [
+      id,
+      createdAt,
+    ]);
+  }
+  await server.database.transaction((transaction) => indexAccount(transaction, sam.id));
+  await createTips(jo, 70);
+  const { pages } = await readAllPages(mia, 'getFeed', {});
+  const firstUnrankedPage = pages[3].items;
+  expect(firstUnrankedPage.filter((post) => post.authorId === jo.id).length).toBeLessThan(10);
 });
 
 test('later pages drop what was hidden or blocked after the first', async () => {

@@ -108,3 +108,10 @@ test('without a prefix the most used cities are suggested', async () => {
   await createTips(jo, 5, { city: 'Nairobi', country: 'KE' });
   expect((await listCities(''))[0]).toEqual({ city: 'Nairobi', country: 'KE', postCount: 5 });
 });
+
+test('long destinations that differ only at the end are separate places', async () => {
+  const region = 'The long and winding coastal road through the villages of the';
+  const north = await createAsk(jo, { city: `${region} north` });
+  await createAsk(jo, { city: `${region} south` });
+  expect(getIds((await searchPlace(north.city)).items)).toEqual([north.id]);
+});

@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+
 import { foldText } from '@wayword/contract/text-folding';
 
 /** Scripts in which spaces do not separate words, or particles attach to them. */
@@ -22,8 +24,9 @@ type FilterName = 'type' | 'budget' | 'category' | 'city' | 'country' | 'month';
 
 /** No token contains "#", so text can never match a filter. */
 export function createFilterLexeme(name: FilterName, value: string | number): string {
-  // Folding can expand a city key beyond the size of an index entry.
-  return `#${name}:${truncateWord(String(value))}`;
+  const text = String(value);
+  // Folding can expand a city key beyond the size of a lexeme.
+  return `#${name}:${text.length <= MAX_WORD_LENGTH ? text : hash('sha256', text)}`;
 }
 
 /** The UTC month of `instant`. These lexemes sort in time order. */
