@@ -1,5 +1,6 @@
 import { beforeAll, expect, test } from 'vitest';
 
+import { setSuspension } from '../../services/api/src/domain/moderation/set-suspension';
 import { createPopulatedAccount } from '../support/populated-account';
 import { setUpTestServer } from '../support/test-server';
 
@@ -41,4 +42,10 @@ test('the export holds no token and no other user’s address', () => {
   for (const secret of [account.friend.email, account.ownTrip.inviteToken, answerToken]) {
     expect(JSON.stringify(reply.body)).not.toContain(secret);
   }
+});
+
+test('the export does not name a suspended follower', async () => {
+  await setSuspension(server.context, account.friend.handle, true);
+  const { body } = await account.user.request('exportAccount');
+  expect(body).toMatchObject({ followers: [], following: [] });
 });

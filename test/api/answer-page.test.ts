@@ -82,6 +82,17 @@ test('a closed ask says so and has no form', async () => {
   expect(page.select('form')).toHaveLength(0);
 });
 
+test.each(['/', '.', ').'])('a link followed by "%s" opens the ask', async (suffix) => {
+  const { answerUrl } = await createAsk(asker);
+  expect(await openPage(`${answerUrl}${suffix}`)).toMatchObject({ status: 200, url: answerUrl });
+});
+
+test('a link with an extra path segment gets the not-found page', async () => {
+  const page = await openPage(`${server.url}/a/one/two`);
+  expect(page.status).toBe(404);
+  expect(page.text).toContain('This link doesn’t work');
+});
+
 test.each(['A'.repeat(22), 'cutShort', '%00'])(
   'the unknown link /a/%s says what to do',
   async (token) => {

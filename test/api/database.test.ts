@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { sweepSignInDataJob } from '../../services/api/src/domain/auth/sweep-sign-in-data';
 import { recoverJobsJob } from '../../services/api/src/jobs/recover-jobs';
-import { prepareStatement } from '../../services/api/src/postgres/database';
+import { createDatabase, prepareStatement } from '../../services/api/src/postgres/database';
 import { enqueueJob } from '../../services/api/src/postgres/job-queue';
 import { ServiceUnavailableError } from '../../services/api/src/service-unavailable-error';
 import { setUpTestServer } from '../support/test-server';
@@ -55,4 +55,15 @@ test('a deadlocked transaction runs again, and only its last callbacks are calle
     if (attempt === 1) await transaction.execute('DO $$ BEGIN RAISE deadlock_detected; END $$');
   });
   expect(committedAttempts).toEqual([2]);
+});
+
+test('options in DATABASE_URL are applied without replacing the UTC time zone', async () => {
+  const url = new URL(server.services.databaseUrl);
+  url.searchParams.set('options', '-c TimeZone=Asia/Tokyo -c work_mem=5MB');
+  const database = createDatabase(url.href, 1, server.context.logger);
+  const settings = await database.queryOne(
+    `SELECT current_setting('TimeZone') AS zone, current_setting('work_mem') AS memory`,
+  );
+  await database.close();
+  expect(settings).toEqual({ zone: 'UTC', memory: '5MB' });
 });

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
 
 import { socketCloseCodes } from '@wayword/contract/event';
 import { expect, test } from 'vitest';
@@ -80,4 +82,13 @@ test('a socket past the limit closes the oldest one of that user', async () => {
   const oldest = await server.openEvents(user);
   await Promise.all(Array.from({ length: MAX_SOCKETS_PER_USER }, () => server.openEvents(user)));
   expect(await oldest.closeCode).toBe(socketCloseCodes.limitExceeded);
+});
+
+test('an upgrade request for another path is answered and its connection is closed', async () => {
+  const { hostname, port } = new URL(server.url);
+  const socket = connect({ host: hostname, port, signal: AbortSignal.timeout(10_000) });
+  socket.write(
+    'GET /event HTTP/1.1\r\nHost: a\r\nConnection: Upgrade\r\nUpgrade: websocket\r\n\r\n',
+  );
+  expect(await text(socket)).toMatch(/^HTTP\/1.1 404/);
 });

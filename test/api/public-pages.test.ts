@@ -110,3 +110,8 @@ test('every font that the pages name is served', async () => {
   );
   for (const response of responses) expect(await response.text()).toMatch(/^wOF2/);
 });
+
+test('a guide with a body needs no title, and its page is headed by its city', async () => {
+  const guide = await createGuide(author, { title: undefined, body: 'Three slow days.' });
+  expect((await openPostPage(guide)).select('h1').text()).toBe('Guide to Lisbon');
+});

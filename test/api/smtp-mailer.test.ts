@@ -2,6 +2,7 @@ import { SMTPServer } from 'smtp-server';
 import { afterAll, expect, test } from 'vitest';
 
 import { listen } from '../../dev/server/listen';
+import { createLogger } from '../../services/api/src/logger';
 import { createSmtpMailer } from '../../services/api/src/mail/smtp-mailer';
 import { ServiceUnavailableError } from '../../services/api/src/service-unavailable-error';
 
@@ -14,7 +15,7 @@ const smtp = new SMTPServer({
     password === 'p@ss/word' ? callback(null, { user: username }) : callback(new Error('Refused')),
   onRcptTo({ address }, _session, callback) {
     const responseCode = refusalCodesByAddress[address];
-    callback(responseCode && Object.assign(new Error('Refused'), { responseCode }));
+    callback(responseCode && Object.assign(new Error(`<${address}>: refused`), { responseCode }));
   },
 });
 const port = await listen(smtp.server);
@@ -39,4 +40,12 @@ test('a temporary refusal is an outage', async () => {
 
 test('a wrong password is an outage and not the recipient’s fault', async () => {
   await expect(sendMail('mia@example.test', 'wrong')).rejects.toThrow(ServiceUnavailableError);
+});
+
+test('a refusal that quotes the recipient is logged without the address', async () => {
+  let log = '';
+  const logger = createLogger('warn', { write: (line) => void (log += line) });
+  await sendMail('busy@example.test').catch((error) => logger.warn({ err: error }));
+  expect(log).toContain('451');
+  expect(log).not.toContain('busy@example.test');
 });

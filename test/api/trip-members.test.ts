@@ -66,7 +66,9 @@ describe('the invite link', () => {
       [trip.id],
     );
     const replies = await Promise.all([guest, await server.createUser()].map(requestJoin));
-    expect(replies.flatMap((reply) => reply.body.message ?? [])).toEqual(['A trip can have at most 50 members.']);
+    expect(replies.flatMap((reply) => reply.body.message ?? [])).toEqual([
+      'A trip can have at most 50 members.',
+    ]);
   });
 });
 
@@ -97,7 +99,10 @@ describe('removing and leaving', () => {
 
   test('an editor can leave, and the link stays the same', async () => {
     await requestRemoval(editor, editor);
-    expect(await getTrip(owner, trip)).toMatchObject({ members: [{ userId: owner.id }], inviteToken: trip.inviteToken });
+    expect(await getTrip(owner, trip)).toMatchObject({
+      members: [{ userId: owner.id }],
+      inviteToken: trip.inviteToken,
+    });
   });
 
   test('leaving again succeeds', async () => {
@@ -166,7 +171,26 @@ describe('an in-app invitation', () => {
     await requestInvitation(editor);
     await requestAcceptance();
     const { body } = await requestAcceptance();
-    expect(body).toMatchObject({ invitedUserIds: [], members: [{}, {}, { userId: guest.id, role: 'editor' }] });
+    expect(body).toMatchObject({
+      invitedUserIds: [],
+      members: [{}, {}, { userId: guest.id, role: 'editor' }],
+    });
+  });
+
+  test('leaves the notifications of a follower whom the owner blocks', async () => {
+    await requestInvitation(editor);
+    await owner.call('blockUser', { params: guest });
+    expect(await guest.call('listNotifications')).toMatchObject({ items: [], unreadCount: 0 });
+  });
+
+  test('can be sent by another member after the follower blocks its sender', async () => {
+    await guest.call('followUser', { params: owner });
+    await requestInvitation(editor);
+    await guest.call('blockUser', { params: editor });
+    await requestInvitation(owner);
+    expect((await guest.call('listNotifications')).items).toMatchObject([
+      { actor: { id: owner.id }, invitationPending: true },
+    ]);
   });
 
   test.each([

@@ -38,3 +38,7 @@ test('the length limit applies to the link as it is stored', () => {
     { message: 'Link can be at most 2,048 characters.' },
   ]);
 });
+
+test('text past the length limit is not parsed as a URL', () => {
+  expect(normalizeLink(`example.com/${'a'.repeat(2_048)}`)).toBeNull();
+});

@@ -64,3 +64,13 @@ test.each([
 test('names made only of punctuation stay distinct', () => {
   expect(createNameKey('?')).not.toBe(createNameKey('!'));
 });
+
+test('a run of combining marks is split every 30, which bounds the cost of normalizing it', () => {
+  const run = '\u0316'.repeat(30);
+  expect(normalizeText(`x${run}${run}`)).toBe(`x${run}\u034F${run}`);
+});
+
+test('a run of combining marks that is already split is unchanged', () => {
+  const text = normalizeText(`x${'\u0316'.repeat(100)}`);
+  expect(normalizeText(text)).toBe(text);
+});

@@ -29,6 +29,7 @@ export const codeVerificationSchema = z.object({
   email: emailSchema,
   code: z
     .string(CODE_MESSAGE)
+    .max(100, { error: CODE_MESSAGE, abort: true })
     .overwrite(normalizeSignInCode)
     .length(SIGN_IN_CODE_LENGTH, CODE_MESSAGE)
     .regex(/^\d*$/, CODE_MESSAGE),

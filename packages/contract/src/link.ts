@@ -7,6 +7,8 @@ const SCHEME_PREFIX = /^[a-z][a-z\d+.-]*:(?!\d+(?:[/?#]|$))/i;
 /** Returns `text` as an absolute http(s) URL, adding a missing scheme, or null if it is not one. */
 export function normalizeLink(text: string): string | null {
   const trimmedText = text.trim();
+  // Parsing an internationalized host name takes quadratic time.
+  if (trimmedText.length > textLimits.url) return null;
   const hasScheme = SCHEME_PREFIX.test(trimmedText);
   let url: URL;
   try {

@@ -130,7 +130,9 @@ export const newGuideSchema = z
   .superRefine(checkCoordinatePair)
   .superRefine((guide, context) => {
     if (guide.status === 'draft') return;
-    for (const [field, message] of Object.entries(findGuidePublishErrors(guide))) {
+    // `title` is optional, because a post's heading falls back to its body.
+    const errors = findGuidePublishErrors({ ...guide, title: guide.title || guide.body });
+    for (const [field, message] of Object.entries(errors)) {
       context.addIssue({ code: 'custom', path: [field], message });
     }
   });

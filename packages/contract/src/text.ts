@@ -3,9 +3,15 @@ import * as z from 'zod';
 /** PostgreSQL cannot store NUL or an unpaired surrogate. */
 const UNSTORABLE_CHARACTER = /[\u0000\uD800-\uDFFF]/u;
 
+/**
+ * Normalizing a run of combining marks takes quadratic time. As in Unicode's Stream-Safe Text Format
+ * (UAX #15), U+034F splits the run after every 30, which is more than any language uses.
+ */
+const LONG_MARK_RUN = /(?:(?!\u034F)\p{M}){30}(?!\u034F)(?=\p{M})/gu;
+
 /** The canonical form in which text is measured and stored: trimmed, NFC, LF line breaks. */
 export function normalizeText(text: string): string {
-  return text.replace(/\r\n?/g, '\n').normalize('NFC').trim();
+  return text.replace(/\r\n?/g, '\n').replace(LONG_MARK_RUN, '$&\u034F').normalize('NFC').trim();
 }
 
 /** `normalizeText` for single-line fields: line breaks and tabs become one space. */

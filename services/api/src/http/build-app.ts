@@ -7,7 +7,7 @@ import type { ZodType } from 'zod';
 import { createAuthenticator } from '../domain/auth/authenticate';
 import type { Context } from '../domain/context';
 import { sendError, sendNotFound } from './error-handler';
-import { addEventSocket } from './event-socket';
+import { addEventSocket, closeRefusedUpgrade } from './event-socket';
 import { RequestLogController } from './request-log';
 import { routeList } from './route-list';
 
@@ -57,6 +57,7 @@ export function buildApp(context: Context): FastifyInstance {
     exposedHeaders: [SERVER_TIME_HEADER, 'retry-after', 'content-disposition'],
     maxAge: PREFLIGHT_CACHE_SECONDS,
   });
+  app.addHook('onResponse', closeRefusedUpgrade);
   app.register(addEventSocket);
   for (const addRoutes of routeList) app.register(async (scope) => addRoutes(scope, context));
   return app;

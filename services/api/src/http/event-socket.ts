@@ -1,6 +1,6 @@
 import websocket, { type WebSocket } from '@fastify/websocket';
 import { socketCloseCodes } from '@wayword/contract/event';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, onResponseHookHandler } from 'fastify';
 import * as z from 'zod';
 
 import { createUnauthenticatedError } from '../domain/auth/unauthenticated-error';
@@ -69,6 +69,15 @@ function startHeartbeat(app: FastifyInstance): NodeJS.Timeout {
     }
   }, HEARTBEAT_INTERVAL_MS);
 }
+
+/**
+ * Node detaches the connection of an upgrade request from the server. Unless the upgrade succeeds,
+ * nothing else closes it, and it would block shutdown.
+ */
+export const closeRefusedUpgrade: onResponseHookHandler = (request, _reply, done) => {
+  if (request.headers.upgrade !== undefined) request.socket.destroySoon();
+  done();
+};
 
 export async function addEventSocket(app: FastifyInstance): Promise<void> {
   await app.register(websocket, {

@@ -25,7 +25,9 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
         return 'accepted';
       } catch (error) {
         if (error instanceof Error && isRecipientRejection(error)) return 'rejected';
-        throw new ServiceUnavailableError('mail', error);
+        // The error is logged, and an SMTP reply often quotes the recipient.
+        const redactedMessage = String(error).replaceAll(to, '[recipient]');
+        throw new ServiceUnavailableError('mail', new Error(redactedMessage));
       }
     },
   };

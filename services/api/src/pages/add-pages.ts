@@ -14,6 +14,7 @@ import { addLegalPages } from './legal-pages';
 import { addPostPage } from './post-page';
 import { addPreviewPosters } from './preview-posters';
 import { sendPage, setErrorStatus } from './send-page';
+import { addMalformedLinkRoutes } from './shared-links';
 import { stylesheet } from './stylesheet';
 import { addUnsubscribePage } from './unsubscribe-page';
 
@@ -44,6 +45,7 @@ export async function addPages(app: FastifyInstance, context: Context): Promise<
     return sendPage(setErrorStatus(reply, error), 'error', { error });
   });
 
+  addMalformedLinkRoutes(app);
   addFonts(app);
   addPreviewPosters(app);
   addAnswerPage(app, context);

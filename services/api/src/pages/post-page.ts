@@ -1,5 +1,10 @@
 import { budgetLabels, categoryLabels, idSchema } from '@wayword/contract/fields';
-import { getPostHeading, postTypeLabels, type PostDetail } from '@wayword/contract/post';
+import {
+  getPostHeading,
+  getSavedPostTitle,
+  postTypeLabels,
+  type PostDetail,
+} from '@wayword/contract/post';
 import { normalizeLine, truncateText } from '@wayword/contract/text';
 import { categoryHueNames, type HueName } from '@wayword/tokens';
 import type { FastifyInstance } from 'fastify';
@@ -39,6 +44,7 @@ export function addPostPage(app: FastifyInstance, context: Context): void {
     const title = getPostHeading(post);
     return sendPage(reply, 'post', {
       title,
+      heading: post.title ?? getSavedPostTitle(post),
       post,
       // An ask says that its author will be away, so search engines are kept from it.
       isIndexable: post.type !== 'ask',

@@ -10,6 +10,7 @@ import {
   PlaceFileError,
 } from './place-file-error';
 
+const MAX_DEGREES_LENGTH = 100;
 /** Unsigned decimal degrees, among marks for their sign: "−8,61", "(8.61)" or "8.61° W". */
 const DEGREES = /^[(+−NESW -]{0,2}(\d{0,3}[.,]?\d+(?:e[+-]?\d+)?)[)°NESW -]{0,3}$/i;
 const NEGATIVE_MARK = /^[(−-]|[SW]|-$/i;
@@ -24,9 +25,14 @@ function parseDegrees(text: string): number | null {
   return NEGATIVE_MARK.test(text) ? -degrees : degrees;
 }
 
+/** NFKC converts full-width digits. */
+function normalizeDegrees(cell = ''): string {
+  return cell.trim().slice(0, MAX_DEGREES_LENGTH).normalize('NFKC');
+}
+
 function readRow(cells: string[], columns: CsvColumns): PlaceEntry | SkipReason {
-  const lat = cells[columns.lat]?.normalize('NFKC').trim() ?? '';
-  const lng = cells[columns.lng]?.normalize('NFKC').trim() ?? '';
+  const lat = normalizeDegrees(cells[columns.lat]);
+  const lng = normalizeDegrees(cells[columns.lng]);
   const pin = parseCoordinates(parseDegrees(lat), parseDegrees(lng));
   // A cell without digits, such as "n/a", only says that there is no pin.
   if (pin === null && /\d/.test(lat + lng)) return skipReasons.badPin;

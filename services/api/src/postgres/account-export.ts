@@ -56,10 +56,12 @@ const statementsByListName = {
     FROM post_saves WHERE user_id = $1 ORDER BY created_at`,
   following: `
     SELECT handle, follows.created_at AS "createdAt"
-    FROM follows JOIN users ON users.id = followee_id WHERE follower_id = $1 ORDER BY handle`,
+    FROM follows JOIN users ON users.id = followee_id
+    WHERE follower_id = $1 AND NOT ${buildUserHiddenSql('users.id', '$1')} ORDER BY handle`,
   followers: `
     SELECT handle, follows.created_at AS "createdAt"
-    FROM follows JOIN users ON users.id = follower_id WHERE followee_id = $1 ORDER BY handle`,
+    FROM follows JOIN users ON users.id = follower_id
+    WHERE followee_id = $1 AND NOT ${buildUserHiddenSql('users.id', '$1')} ORDER BY handle`,
   blocked: `
     SELECT handle, blocks.created_at AS "createdAt"
     FROM blocks JOIN users ON users.id = blocked_id WHERE blocker_id = $1 ORDER BY handle`,

@@ -9,27 +9,30 @@ import { StartupError } from '../startup-error';
 export const RESPONSE_TIMEOUT_MS = 10_000;
 
 /** JIT compilation is off, because it takes longer than any of our queries runs. */
-export const SESSION_OPTIONS = '-c TimeZone=UTC -c DateStyle=ISO -c jit=off';
+const SESSION_OPTIONS = '-c TimeZone=UTC -c DateStyle=ISO -c jit=off';
 
 /** Options for every connection. As in psql, the role defaults to the operating system user. */
-export function buildConnectionConfig(databaseUrl: string): pg.ClientConfig {
+export function buildConnectionConfig(databaseUrl: string, extraOptions?: string): pg.ClientConfig {
   const url = new URL(databaseUrl);
   if (!url.username && !url.searchParams.has('user') && !process.env.PGUSER) {
     url.searchParams.set('user', userInfo().username);
   }
+  // pg would use the URL's `options` instead of ours.
+  const urlOptions = url.searchParams.get('options');
+  url.searchParams.delete('options');
   return {
     connectionString: url.href,
     application_name: 'wayword',
     connectionTimeoutMillis: RESPONSE_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
-    options: SESSION_OPTIONS,
+    options: [urlOptions, SESSION_OPTIONS, extraOptions].filter(Boolean).join(' '),
   };
 }
 
 /** Creates a pool that outlives lost connections: it discards them and reconnects on demand. */
 export function createPool(databaseUrl: string, logger: Logger, config: pg.PoolConfig): pg.Pool {
-  const pool = new pg.Pool({ ...buildConnectionConfig(databaseUrl), ...config });
+  const pool = new pg.Pool({ ...config, ...buildConnectionConfig(databaseUrl, config.options) });
   pool.on('connect', (client) => {
     client.on('error', (error) => logger.warn({ err: error }, 'PostgreSQL connection lost'));
   });

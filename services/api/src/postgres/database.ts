@@ -4,7 +4,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 import { ServiceUnavailableError } from '../service-unavailable-error';
-import { createPool, SESSION_OPTIONS } from './connection';
+import { createPool } from './connection';
 import { isDeadlock, translateDriverError } from './errors';
 
 const STATEMENT_TIMEOUT_MS = 30_000;
@@ -144,7 +144,7 @@ export function createDatabase(databaseUrl: string, poolSize: number, logger: Lo
   const pool = createPool(databaseUrl, logger, {
     max: poolSize,
     types: createTypeParsers(),
-    options: [SESSION_OPTIONS, ...plannerOptions].join(' '),
+    options: plannerOptions.join(' '),
     statement_timeout: STATEMENT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
     // Detects a connection that stops responding without being closed.

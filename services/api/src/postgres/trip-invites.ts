@@ -113,3 +113,17 @@ export async function deleteInvitation(
   );
   return rowCount > 0;
 }
+
+/** Deletes the invitations of either user that the other sent, or that are to the other's trips. */
+export async function deleteInvitationsBetween(
+  transaction: Queryable,
+  firstId: string,
+  secondId: string,
+): Promise<void> {
+  await transaction.execute(
+    `DELETE FROM trip_invitations USING trips trip
+     WHERE trip.id = trip_id AND user_id IN ($1, $2)
+       AND (invited_by IN ($1, $2) OR trip.owner_id IN ($1, $2))`,
+    [firstId, secondId],
+  );
+}

@@ -1,5 +1,5 @@
 import type { Coordinates } from '@wayword/contract/coordinates';
-import { byteLimits } from '@wayword/contract/limits';
+import { byteLimits, textLimits } from '@wayword/contract/limits';
 import { normalizeLink } from '@wayword/contract/link';
 import { parseMapLink } from '@wayword/contract/map-link';
 
@@ -22,7 +22,8 @@ const PAGE_OPTIONS = { accept: 'text/html,application/xhtml+xml', maxBytes: 1024
 const IMAGE_OPTIONS = { accept: 'image/jpeg,image/png,image/webp', maxBytes: byteLimits.photo };
 
 function resolveLink(reference: string | null, baseUrl: string): string | null {
-  const url = reference === null ? null : URL.parse(reference, baseUrl);
+  if (reference === null || reference.length > textLimits.url) return null;
+  const url = URL.parse(reference, baseUrl);
   return url && normalizeLink(url.href);
 }
 

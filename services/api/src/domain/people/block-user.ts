@@ -1,12 +1,13 @@
 import { insertBlock } from '../../postgres/people/blocks';
 import { deleteFollow, lockUserPair } from '../../postgres/people/follows';
+import { deleteInvitationsBetween } from '../../postgres/trip-invites';
 import type { Context } from '../context';
 import { DomainError } from '../domain-error';
 import { createPersonNotFoundError } from './person';
 
 /**
- * A block and the removal of both follows commit together. Someone who is blocked can block back,
- * so that the pair stays hidden until both have unblocked.
+ * A block commits together with the removal of the pair's follows and trip invitations. A blocked
+ * user can block back, so that the pair stays hidden until both have unblocked.
  */
 export async function blockUser(
   context: Context,
@@ -20,5 +21,6 @@ export async function blockUser(
     await insertBlock(transaction, blockerId, blockedId);
     await deleteFollow(transaction, blockerId, blockedId);
     await deleteFollow(transaction, blockedId, blockerId);
+    await deleteInvitationsBetween(transaction, blockerId, blockedId);
   });
 }

@@ -1,16 +1,14 @@
 import type { FastifyInstance } from 'fastify';
 
 import type { Context } from '../../domain/context';
-
-/** The answer, invite and public post pages. */
-const linkPathPatterns = ['/a/*', '/i/*', '/p/*'];
+import { sharedLinkPatterns } from '../../pages/shared-links';
 
 /** Serves the files with which iOS and Android verify that the app may open this host's links. */
 export function addAppLinkRoutes(app: FastifyInstance, { settings }: Context): void {
   const { iosAppId, androidApp } = settings;
 
   if (iosAppId) {
-    const components = linkPathPatterns.map((pattern) => ({ '/': pattern }));
+    const components = sharedLinkPatterns.map((pattern) => ({ '/': pattern }));
     app.get('/.well-known/apple-app-site-association', () => ({
       applinks: { details: [{ appIDs: [iosAppId], components }] },
     }));
