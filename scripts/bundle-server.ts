@@ -8,7 +8,7 @@ import manifest from '../services/api/package.json' with { type: 'json' };
 const SOURCE_DIRECTORY = 'services/api/src';
 
 /** Modules read these through `import.meta.url`, so they are copied next to the bundle. */
-const resourceDirectoryNames = ['migrations', 'templates', 'assets'];
+const resourceDirectoryNames = ['migrations', 'templates'];
 
 /** Bundles the server and its workspace packages. Its npm dependencies stay external. */
 export async function bundleServer(outputDirectory: string): Promise<Metafile> {

@@ -5,7 +5,7 @@ import type { Dish } from './draw-meal';
 import type { TravellerKey } from './travellers';
 
 export type SamplePicture = [scene: PosterScene, palette: PosterPalette] | [dish: Dish];
-export type SamplePin = [lat: number, lng: number];
+type SamplePin = [lat: number, lng: number];
 
 /** Venues are made up. `placeName` is unique, and guides and trips refer to a tip by it. */
 export interface SampleTip {
@@ -60,7 +60,7 @@ export interface SampleCity {
 export type SampleItemSource =
   { post: string } | { answerTip: string } | { title: string; url?: string };
 
-export type SampleItem = SampleItemSource & {
+type SampleItem = SampleItemSource & {
   addedBy?: TravellerKey;
   day?: number;
   note?: string;

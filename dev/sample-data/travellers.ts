@@ -75,7 +75,7 @@ const profiles = {
 
 export type TravellerKey = keyof typeof profiles;
 
-export interface SampleTraveller {
+interface SampleTraveller {
   key: TravellerKey;
   email: string;
   displayName: string;

@@ -7,7 +7,7 @@ import { StartupError } from '../../services/api/src/startup-error';
 
 const POLL_INTERVAL_MS = 250;
 
-export interface ExpoServer {
+interface ExpoServer {
   /** Resolves when Expo exits. In a terminal it reads Ctrl-C itself, so no signal is raised. */
   exited: Promise<unknown>;
   waitUntilReady(): Promise<void>;

@@ -20,7 +20,7 @@ export interface ProviderAccount {
   displayName: string;
 }
 
-export interface IdentityProviderOptions extends ListenOptions {
+interface IdentityProviderOptions extends ListenOptions {
   /** The accounts that the sign-in page offers. The array is read on each visit. */
   accounts: readonly ProviderAccount[];
   /** Host name by which clients reach the provider. */

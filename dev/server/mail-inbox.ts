@@ -3,11 +3,10 @@ import { SMTPServer } from 'smtp-server';
 
 import { listen } from './listen';
 
-export interface ReceivedMail {
+interface ReceivedMail {
   to: string[];
   subject: string;
   text: string;
-  html: string;
   /** Header values by lower-case name. */
   headers: Record<string, string>;
   receivedAt: Date;
@@ -38,7 +37,6 @@ export async function startMailInbox(onMail?: (mail: ReceivedMail) => void): Pro
           to: session.envelope.rcptTo.map(({ address }) => address),
           subject: parsed.subject ?? '',
           text: parsed.text ?? '',
-          html: parsed.html || '',
           headers: Object.fromEntries(
             parsed.headerLines.map(({ key, line }) => [key, line.slice(key.length + 1).trim()]),
           ),

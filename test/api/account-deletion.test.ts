@@ -40,7 +40,7 @@ test('the fixture fills every table except those that record deletions', () => {
   expect(emptyTables).toEqual(['deleted_ids', 'media_deletions']);
 });
 
-test('no table keeps the user’s id, address, name or words', async () => {
+test('no table keeps the user’s id, address, name or text', async () => {
   const personalData = new RegExp(`${account.user.id}|${PERSONAL_MARKER}`, 'i');
   const rows = await dumpTables();
   expect(Object.keys(rows).filter((table) => personalData.test(rows[table]))).toEqual([]);
@@ -56,13 +56,13 @@ test('the user’s tokens and sockets end', async () => {
   expect(await ownSocket.closeCode).toBe(socketCloseCodes.unauthenticated);
 });
 
-test('members of the user’s own trip are told that it is gone', async () => {
+test('members of the user’s own trip are notified of its deletion', async () => {
   const { id } = account.ownTrip;
   expect(await friendSocket.waitForEvent('trip.removed')).toMatchObject({ tripId: id });
   expect((await account.friend.request('getTrip', { params: { id } })).status).toBe(404);
 });
 
-test('another user’s trip keeps its items, without the user’s name or words', async () => {
+test('another user’s trip keeps its items, without the user’s name or text', async () => {
   const trip = await account.friend.call('getTrip', { params: account.friendTrip });
   expect(trip.members.map(({ userId }) => userId)).toEqual([account.friend.id]);
   expect(trip.items).toMatchObject([

@@ -16,13 +16,13 @@ beforeEach(async () => {
   ask = await createAsk(asker, { visibility: 'private' });
 });
 
-function submit(fields = {}) {
+function submitAnswer(fields = {}) {
   return readPage(submitAnswerForm(ask.answerUrl, fields));
 }
 
 function submitDistinctAnswers(count) {
   return Promise.all(
-    Array.from({ length: count }, (_, index) => submit({ name: `Friend ${index}` })),
+    Array.from({ length: count }, (_, index) => submitAnswer({ name: `Friend ${index}` })),
   );
 }
 
@@ -32,7 +32,7 @@ async function listAnswers() {
 
 test('an answer is confirmed and reaches the asker', async () => {
   const events = await server.openEvents(asker);
-  const page = await submit({ name: ' <b>Jo</b> ', link: 'www.example.com/menu' });
+  const page = await submitAnswer({ name: ' <b>Jo</b> ', link: 'www.example.com/menu' });
   const { answerId } = await events.waitForEvent('answer.created');
   expect(page.text).toContain('Sent to Sam');
   expect(await listAnswers()).toMatchObject([
@@ -46,8 +46,8 @@ test('an answer is confirmed and reaches the asker', async () => {
   ]);
 });
 
-test('blank tips are ignored wherever they stand', async () => {
-  await submit({ place: ['', 'A', ' ', 'B', ''], note: ['', 'a', '\r\n', 'b', ''] });
+test('blank tips are ignored at any index', async () => {
+  await submitAnswer({ place: ['', 'A', ' ', 'B', ''], note: ['', 'a', '\r\n', 'b', ''] });
   const [{ tips }] = await listAnswers();
   expect(tips).toMatchObject([
     { placeName: 'A', note: 'a' },
@@ -59,26 +59,26 @@ test.each([
   ['995 letters and 5 line breaks', 'a\r\n'.repeat(5) + 'a'.repeat(990)],
   ['1,000 emoji', '🦪'.repeat(1000)],
 ])('a note of %s is accepted', async (_name, note) => {
-  expect((await submit({ note })).status).toBe(200);
+  expect((await submitAnswer({ note })).status).toBe(200);
 });
 
 test('sending twice and reloading make one answer', async () => {
-  const [first, second] = await Promise.all([submit(), submit()]);
+  const [first, second] = await Promise.all([submitAnswer(), submitAnswer()]);
   const reloaded = await openPage(first.url);
   expect([first.status, second.status, reloaded.status]).toEqual([200, 200, 200]);
   expect(await listAnswers()).toHaveLength(1);
 });
 
-test('sending again does not revive an answer that the asker removed', async () => {
-  await submit();
+test('sending again does not recreate an answer that the asker removed', async () => {
+  await submitAnswer();
   const [answer] = await listAnswers();
   await asker.call('removeAnswer', { params: { id: ask.id, answerId: answer.id } });
-  await submit();
+  await submitAnswer();
   expect(await listAnswers()).toEqual([]);
 });
 
 test('an answered private ask cannot be made public', async () => {
-  await submit();
+  await submitAnswer();
   const reply = await asker.request('updatePost', { params: ask, body: { visibility: 'public' } });
   expect(Object.keys(reply.body.fields)).toEqual(['visibility']);
 });
@@ -87,10 +87,10 @@ test('a responder is asked again if the ask became public while they typed', asy
   const getShownVisibility = (page) => page.select('[name=visibility]').val();
   const visibility = getShownVisibility(await openPage(ask.answerUrl));
   await updatePost(asker, ask, { visibility: 'public' });
-  const refusal = await submit({ visibility });
+  const refusal = await submitAnswer({ visibility });
   expect(refusal.text).toContain('has just been made public');
   expect(await listAnswers()).toEqual([]);
-  expect((await submit({ visibility: getShownVisibility(refusal) })).status).toBe(200);
+  expect((await submitAnswer({ visibility: getShownVisibility(refusal) })).status).toBe(200);
 });
 
 describe('a refusal', () => {
@@ -115,9 +115,9 @@ describe('a refusal', () => {
     ['note', 'a'.repeat(1001), '1,000'],
     ['link', 'javascript:alert(1)', 'web address'],
   ])(
-    'of an invalid %s stands beside the field and keeps the form (%#)',
+    'of an invalid %s is shown beside the field and keeps the form (%#)',
     async (name, value, phrase) => {
-      const page = await submit({ ...typed, [name]: value });
+      const page = await submitAnswer({ ...typed, [name]: value });
       expect(page.status).toBe(400);
       expect(page.select(`[name=${name}][aria-invalid] + .field-error`).text()).toContain(phrase);
       expect(readFirstValues(page)).toEqual({ ...typed, [name]: value });
@@ -125,14 +125,14 @@ describe('a refusal', () => {
   );
 
   test('of six tips names the limit and shows the sixth', async () => {
-    const page = await submit({ place: ['A', 'B', 'C', 'D', 'E', 'The sixth'] });
+    const page = await submitAnswer({ place: ['A', 'B', 'C', 'D', 'E', 'The sixth'] });
     expect(page.text).toMatch(/at most 5 tips.*The sixth/);
     expect(await listAnswers()).toEqual([]);
   });
 
   test('past the hourly limit says when to try again and keeps the form', async () => {
     await submitDistinctAnswers(20);
-    const page = await submit(typed);
+    const page = await submitAnswer(typed);
     expect(page.text).toMatch(/Too many answers.*Try again in/);
     expect(Number(page.headers.get('retry-after'))).toBeGreaterThan(3000);
     expect(readFirstValues(page)).toEqual(typed);
@@ -142,7 +142,7 @@ describe('a refusal', () => {
     const outage = new ServiceUnavailableError('database', undefined);
     const queryOne = vi.spyOn(server.database, 'queryOne').mockRejectedValue(outage);
     onTestFinished(() => queryOne.mockRestore());
-    const page = await submit(typed);
+    const page = await submitAnswer(typed);
     expect(page.status).toBe(503);
     expect(readFirstValues(page)).toEqual(typed);
   });
@@ -152,7 +152,7 @@ describe('a refusal', () => {
     ['deleted', 404, () => asker.call('deletePost', { params: ask })],
   ])('by a %s ask (%i) shows what was typed', async (_state, status, endAsk) => {
     await endAsk();
-    const page = await submit(typed);
+    const page = await submitAnswer(typed);
     expect(page.status).toBe(status);
     for (const value of Object.values(typed)) expect(page.select('main').text()).toContain(value);
   });
@@ -177,9 +177,9 @@ describe('the hourly limit', () => {
     await submitDistinctAnswers(19);
     await Promise.all(Array.from({ length: 25 }, () => openPage(ask.answerUrl)));
     await fetch(ask.answerUrl, { method: 'HEAD' });
-    await submit({ name: '' });
-    await submit({ name: 'Friend 0' });
-    expect((await submit({ name: 'The twentieth' })).status).toBe(200);
+    await submitAnswer({ name: '' });
+    await submitAnswer({ name: 'Friend 0' });
+    expect((await submitAnswer({ name: 'The twentieth' })).status).toBe(200);
   });
 
   test('admits one more answer for each that is over an hour old', async () => {
@@ -188,7 +188,7 @@ describe('the hourly limit', () => {
       `UPDATE asks SET link_answer_times[20] = now() - interval '61 minutes' WHERE post_id = $1`,
       [ask.id],
     );
-    expect((await submit({ name: 'In time' })).status).toBe(200);
-    expect((await submit({ name: 'Too soon' })).status).toBe(429);
+    expect((await submitAnswer({ name: 'In time' })).status).toBe(200);
+    expect((await submitAnswer({ name: 'Too soon' })).status).toBe(429);
   });
 });

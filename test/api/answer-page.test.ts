@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
 
 import { openPage } from '../support/pages';
+import { setSuspended } from '../support/people';
 import { createAsk, submitAnswerForm, updatePost } from '../support/posts';
 import { setUpTestServer } from '../support/test-server';
 
@@ -105,11 +106,7 @@ test.each(['A'.repeat(22), 'cutShort', '%00'])(
 test.each([
   ['deleted', (author, ask) => author.call('deletePost', { params: ask })],
   ['a draft', (author, ask) => updatePost(author, ask, { status: 'draft' })],
-  [
-    'by a suspended user',
-    ({ id }) =>
-      server.database.execute('UPDATE users SET suspended_at = now() WHERE id = $1', [id]),
-  ],
+  ['by a suspended user', (author) => setSuspended(server, author, true)],
 ])('the link of an ask that is %s neither opens nor takes answers', async (_state, hideAsk) => {
   const author = await server.createUser();
   const ask = await createAsk(author);

@@ -144,7 +144,7 @@ test('owning one ask gives no right to remove the answers of another', async () 
   expect((await stranger.request('removeAnswer', { params })).status).toBe(404);
 });
 
-test('a replay does not revive a removed answer', async () => {
+test('a replay does not recreate a removed answer', async () => {
   const ask = await createAsk(asker);
   const input = { params: ask, body: buildAnswer() };
   await friend.call('createAnswer', input);
@@ -153,7 +153,7 @@ test('a replay does not revive a removed answer', async () => {
   expect(await listAnswers(ask)).toEqual([]);
 });
 
-test('the id of a tip that went with its ask cannot be used again', async () => {
+test('the id of a tip deleted with its ask cannot be used again', async () => {
   const ask = await createAsk(asker);
   const { tips } = await createAnswer(friend, ask);
   await asker.call('deletePost', { params: ask });

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { block, createUsers, follow, getIds } from '../support/discovery';
+import { getIds } from '../support/lists';
+import { blockUser, createUsers, followUser } from '../support/people';
 import { createTip } from '../support/posts';
 import { setUpTestServer } from '../support/test-server';
 
@@ -10,14 +11,14 @@ async function getStatus(viewer, operationId, { id }) {
   return (await viewer.request(operationId, { params: { id } })).status;
 }
 
-function unblock(blocker, { id }) {
+function unblockUser(blocker, { id }) {
   return blocker.call('unblockUser', { params: { id } });
 }
 
 test('a block removes both follows', async () => {
   const [mia, jo] = await createUsers(server, 2);
-  await Promise.all([follow(mia, jo), follow(jo, mia)]);
-  await block(mia, jo);
+  await Promise.all([followUser(mia, jo), followUser(jo, mia)]);
+  await blockUser(mia, jo);
   for (const user of [mia, jo]) {
     expect(await user.call('getAccount')).toMatchObject({ followerCount: 0, followingCount: 0 });
   }
@@ -28,7 +29,7 @@ test.each(['getUser', 'listUserPosts', 'listFollowers', 'listFollowing', 'follow
   async (operationId) => {
     const [mia, jo] = await createUsers(server, 2);
     await Promise.all([createTip(mia), createTip(jo)]);
-    await block(mia, jo);
+    await blockUser(mia, jo);
     expect(await getStatus(mia, operationId, jo)).toBe(404);
     expect(await getStatus(jo, operationId, mia)).toBe(404);
   },
@@ -37,14 +38,19 @@ test.each(['getUser', 'listUserPosts', 'listFollowers', 'listFollowing', 'follow
 test('no follow survives a concurrent block', async () => {
   const [mia, ...others] = await createUsers(server, 9);
   await Promise.all(
-    others.flatMap((other) => [block(mia, other), getStatus(other, 'followUser', mia)]),
+    others.flatMap((other) => [blockUser(mia, other), getStatus(other, 'followUser', mia)]),
   );
   expect(await mia.call('getAccount')).toMatchObject({ followerCount: 0 });
 });
 
 test('a blocked person is in no list or count of a third profile', async () => {
   const [mia, jo, sam] = await createUsers(server, 3);
-  await Promise.all([follow(jo, sam), follow(sam, jo), block(jo, mia), block(mia, jo)]);
+  await Promise.all([
+    followUser(jo, sam),
+    followUser(sam, jo),
+    blockUser(jo, mia),
+    blockUser(mia, jo),
+  ]);
   const params = { id: sam.id };
   expect(await mia.call('getUser', { params })).toMatchObject({
     followerCount: 0,
@@ -56,16 +62,16 @@ test('a blocked person is in no list or count of a third profile', async () => {
 
 test('only the blocker sees the block in their list', async () => {
   const [mia, jo] = await createUsers(server, 2);
-  await Promise.all([block(mia, jo), block(mia, jo)]);
+  await Promise.all([blockUser(mia, jo), blockUser(mia, jo)]);
   expect(getIds((await mia.call('listBlockedUsers')).items)).toEqual([jo.id]);
   expect((await jo.call('listBlockedUsers')).items).toEqual([]);
 });
 
 test('unblocking shows the profile again and restores no follow', async () => {
   const [mia, jo] = await createUsers(server, 2);
-  await follow(mia, jo);
-  await block(mia, jo);
-  await unblock(mia, jo);
+  await followUser(mia, jo);
+  await blockUser(mia, jo);
+  await unblockUser(mia, jo);
   expect(await mia.call('getUser', { params: { id: jo.id } })).toMatchObject({
     isFollowing: false,
   });
@@ -73,9 +79,9 @@ test('unblocking shows the profile again and restores no follow', async () => {
 
 test('a mutual block lasts until both have unblocked', async () => {
   const [mia, jo] = await createUsers(server, 2);
-  await block(mia, jo);
-  await block(jo, mia);
-  await unblock(mia, jo);
+  await blockUser(mia, jo);
+  await blockUser(jo, mia);
+  await unblockUser(mia, jo);
   expect(await getStatus(mia, 'getUser', jo)).toBe(404);
 });
 

@@ -9,6 +9,14 @@ import { setUpTestServer } from '../support/test-server';
 
 const server = setUpTestServer();
 
+function enqueueDelayedJob(database) {
+  return enqueueJob(database, sweepSignInDataJob, undefined, { delayMs: 600_000 });
+}
+
+function countDelayedJobs() {
+  return server.database.execute('SELECT FROM graphile_worker.jobs WHERE run_at > now()');
+}
+
 test('dates, instants and counts arrive in the form that replies use', async () => {
   const row = await server.database.queryOne(
     `SELECT date '2027-05-03' AS day, timestamptz '2027-05-03 01:30+05:30' AS instant, count(*)`,
@@ -18,27 +26,22 @@ test('dates, instants and counts arrive in the form that replies use', async () 
 
 test('a job queued in a transaction that rolls back does not exist', async () => {
   const failedWrite = server.database.transaction(async (transaction) => {
-    await enqueueJob(transaction, sweepSignInDataJob, undefined, { key: 'k', delayMs: 60_000 });
+    await enqueueDelayedJob(transaction);
     throw new Error('Refused');
   });
   await expect(failedWrite).rejects.toThrow('Refused');
-  expect(await server.database.execute(`SELECT FROM graphile_worker.jobs WHERE key = 'k'`)).toBe(0);
+  expect(await countDelayedJobs()).toBe(0);
 });
 
 test('a job that a killed process left locked is run again', async () => {
-  await enqueueJob(server.database, sweepSignInDataJob, undefined, {
-    key: 'left',
-    delayMs: 60_000,
-  });
+  await enqueueDelayedJob(server.database);
   await server.database.execute(
     `UPDATE graphile_worker._private_jobs
-     SET locked_by = 'killed', locked_at = now() - interval '16 minutes' WHERE key = 'left'`,
+     SET locked_by = 'killed', locked_at = now() - interval '16 minutes' WHERE run_at > now()`,
   );
   await recoverJobsJob.run(server.context);
   await server.runJobs();
-  expect(await server.database.execute(`SELECT FROM graphile_worker.jobs WHERE key = 'left'`)).toBe(
-    0,
-  );
+  expect(await countDelayedJobs()).toBe(0);
 });
 
 test('a statement that outlasts its timeout reports the database as unavailable', async () => {

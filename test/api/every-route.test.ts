@@ -13,41 +13,53 @@ const seed = Number(process.env.PROPERTY_SEED ?? 20_270_503);
 const runScale = Number(process.env.PROPERTY_SCALE ?? 1);
 
 const server = setUpTestServer();
-let victim;
+let protectedAccount;
 let secretPattern;
 
 beforeAll(async () => {
-  victim = await createPopulatedAccount(server);
-  const { ownTrip, privateAsk, friendAsk, friend } = victim;
+  protectedAccount = await createPopulatedAccount(server);
+  const { ownTrip, privateAsk, friendAsk, friend } = protectedAccount;
   const answerTokens = [privateAsk, friendAsk].map(({ answerUrl }) => answerUrl.split('/').at(-1));
   const secrets = [PRIVATE_MARKER, friend.email, ownTrip.inviteToken, ...answerTokens];
   secretPattern = new RegExp(secrets.join('|'), 'i');
 });
 
-/** Reads the part of the victim's data that no stranger's request may change. */
+/** Reads the part of the protected account's data that no stranger's request may change. */
 async function readProtectedData() {
-  const { posts, trips, answersReceived } = await readExportLists(server.database, victim.user.id);
+  const { posts, trips, answersReceived } = await readExportLists(
+    server.database,
+    protectedAccount.user.id,
+  );
   return {
     posts,
     trips,
     answersReceived,
-    photos: await listOwnPhotos(server.database, victim.user.id),
+    photos: await listOwnPhotos(server.database, protectedAccount.user.id),
   };
 }
 
-/** Creates a stranger, and string samples that mix the stranger's own ids with the victim's. */
+/** Creates a stranger, and string samples that mix the ids of both accounts. */
 async function createStranger(operation) {
   const stranger = await server.createUser();
   const trip = await createTrip(stranger);
   const getIds = (...entities) => fc.constantFrom(...entities.map(({ id }) => id));
   const ownPosts = [await createAsk(stranger), await createGuide(stranger)];
   const ids = {
-    users: getIds(stranger, victim.user),
-    posts: getIds(...ownPosts, victim.tip, victim.privateTip, victim.privateAsk),
-    trips: getIds(trip, victim.ownTrip),
-    items: getIds(await addItem(stranger, trip), victim.ownItem),
-    answers: getIds(victim.receivedAnswer, victim.givenAnswer, ...victim.receivedAnswer.tips),
-    photos: getIds(await uploadPhoto(stranger), victim.photo),
+    users: getIds(stranger, protectedAccount.user),
+    posts: getIds(
+      ...ownPosts,
+      protectedAccount.tip,
+      protectedAccount.privateTip,
+      protectedAccount.privateAsk,
+    ),
+    trips: getIds(trip, protectedAccount.ownTrip),
+    items: getIds(await addItem(stranger, trip), protectedAccount.ownItem),
+    answers: getIds(
+      protectedAccount.receivedAnswer,
+      protectedAccount.givenAnswer,
+      ...protectedAccount.receivedAnswer.tips,
+    ),
+    photos: getIds(await uploadPhoto(stranger), protectedAccount.photo),
   };
   const anyId = fc.oneof(...Object.values(ids));
   const samplesByName = {
@@ -105,7 +117,9 @@ test.each(operations)('$operationId neither fails nor leaks on any input', async
 test.each(operations.filter(({ security }) => security.length > 0))(
   '$operationId refuses a signed-out caller',
   async ({ operationId, parameters = [] }) => {
-    const params = Object.fromEntries(parameters.map(({ name }) => [name, victim.tip.id]));
+    const params = Object.fromEntries(
+      parameters.map(({ name }) => [name, protectedAccount.tip.id]),
+    );
     expect((await server.anonymous.request(operationId, { params })).status).toBe(401);
   },
 );

@@ -2,18 +2,11 @@ import { subDays } from 'date-fns/subDays';
 import { beforeEach, expect, test } from 'vitest';
 
 import { indexAccount } from '../../services/api/src/postgres/search/indexing';
-import {
-  backdatePosts,
-  block,
-  createTips,
-  createUsers,
-  deleteAllUsers,
-  follow,
-  getIds,
-  readAllPages,
-  savePosts,
-} from '../support/discovery';
-import { createAsk, createTip, updatePost } from '../support/posts';
+import { backdatePosts } from '../support/backdate-posts';
+import { getIds, readAllPages } from '../support/lists';
+import { blockUser, createUsers, deleteAllUsers, followUser } from '../support/people';
+import { createAsk, createTip, createTips, updatePost } from '../support/posts';
+import { savePosts } from '../support/saves';
 import { setUpTestServer } from '../support/test-server';
 import { createTrip } from '../support/trips';
 
@@ -50,21 +43,21 @@ test.each([
   { destination: 'Kyoto, Japan' },
   { destination: 'Japan' },
   { destination: 'Kansai', country: 'JP' },
-])('a trip to $destination lifts a year-old Kyoto tip', async (trip) => {
+])('a trip to $destination boosts a year-old Kyoto tip', async (trip) => {
   const tip = await createTip(jo, kyoto);
   await backdatePosts(server, jo, subDays(new Date(), 365));
   await createTrip(mia, trip);
   expect(await isRankedAboveNewerTip(tip)).toBe(true);
 });
 
-test('a past trip lifts nothing', async () => {
+test('a past trip boosts nothing', async () => {
   const tip = await createTip(jo, kyoto);
   await createTrip(mia, { destination: 'Kyoto', startDate: '2020-04-01', endDate: '2020-04-05' });
   expect(await isRankedAboveNewerTip(tip)).toBe(false);
 });
 
 test.each([{ category: 'stay' }, { budgetBand: 4 }])(
-  'saving a post with %o lifts others like it',
+  'saving a post with %o boosts others like it',
   async (fields) => {
     await savePosts(mia, [await createTip(sam, fields)]);
     const similar = await createTip(jo, { ...kyoto, ...fields });
@@ -73,12 +66,12 @@ test.each([{ category: 'stay' }, { budgetBand: 4 }])(
   },
 );
 
-test('people whom my friends follow are lifted', async () => {
-  await Promise.all([follow(mia, sam), follow(sam, jo)]);
+test('people whom my friends follow are boosted', async () => {
+  await Promise.all([followUser(mia, sam), followUser(sam, jo)]);
   expect(await isRankedAboveNewerTip(await createTip(jo))).toBe(true);
 });
 
-test('a post that others saved is lifted', async () => {
+test('a post that others saved is boosted', async () => {
   const tip = await createTip(jo);
   await savePosts(sam, [tip]);
   expect(await isRankedAboveNewerTip(tip)).toBe(true);
@@ -92,7 +85,7 @@ test('a post that I have saved comes last', async () => {
 });
 
 test.each([false, true])(
-  'an ask about my home city is lifted unless closed (%s)',
+  'an ask about my home city is boosted unless closed (%s)',
   async (closed) => {
     await mia.call('updateAccount', { body: { homeCity: 'kyoto, Japan' } });
     const ask = await updatePost(jo, await createAsk(jo, kyoto), { closed });
@@ -104,7 +97,7 @@ test('a tip that I have just published comes first', async () => {
   expect(await isRankedAboveNewerTip(await createTip(mia))).toBe(true);
 });
 
-test('an author with a flood of new posts gets two places on the first page', async () => {
+test('an author with a burst of new posts gets two positions on the first page', async () => {
   for (const author of await createUsers(server, 9)) {
     await createTips(author, 2);
     await backdatePosts(server, author, subDays(new Date(), 60));
@@ -144,7 +137,7 @@ test('later pages drop what was hidden or blocked after the first', async () => 
   const [hiddenTip] = await createTips(jo, 12);
   await createTips(sam, 12);
   const { pages } = await readAllPages(mia, 'getFeed', {}, () =>
-    Promise.all([block(sam, mia), updatePost(jo, hiddenTip, { visibility: 'private' })]),
+    Promise.all([blockUser(sam, mia), updatePost(jo, hiddenTip, { visibility: 'private' })]),
   );
   expect(pages[1].items).toMatchObject([{ authorId: jo.id, visibility: 'public' }]);
 });

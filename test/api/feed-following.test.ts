@@ -1,14 +1,8 @@
 import { beforeEach, expect, test } from 'vitest';
 
-import {
-  createTips,
-  createUsers,
-  follow,
-  getIds,
-  readAllPages,
-  setSuspended,
-} from '../support/discovery';
-import { createAsk, createGuide, createTip, updatePost } from '../support/posts';
+import { getIds, readAllPages } from '../support/lists';
+import { createUsers, followUser, setSuspended } from '../support/people';
+import { createAsk, createGuide, createTip, createTips, updatePost } from '../support/posts';
 import { setUpTestServer } from '../support/test-server';
 
 const server = setUpTestServer();
@@ -16,7 +10,7 @@ let mia, jo, stranger;
 
 beforeEach(async () => {
   [mia, jo, stranger] = await createUsers(server, 3);
-  await follow(mia, jo);
+  await followUser(mia, jo);
 });
 
 async function readFeedIds(query = {}) {
@@ -44,7 +38,7 @@ test.each([0, 1000])(
       [mia.id, silentCount],
     );
     const authors = await createUsers(server, 23);
-    await Promise.all(authors.map((author) => follow(mia, author)));
+    await Promise.all(authors.map((author) => followUser(mia, author)));
     const tips = await createTips(jo, 3);
     for (const author of authors) tips.push(await createTip(author));
     tips.push(...(await createTips(jo, 22)));

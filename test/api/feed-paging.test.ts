@@ -1,15 +1,10 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 
-import {
-  backdatePosts,
-  createTips,
-  createUsers,
-  follow,
-  getIds,
-  readAllPages,
-  savePosts,
-} from '../support/discovery';
-import { createTip, updatePost } from '../support/posts';
+import { backdatePosts } from '../support/backdate-posts';
+import { getIds, readAllPages } from '../support/lists';
+import { createUsers, followUser } from '../support/people';
+import { createTip, createTips, updatePost } from '../support/posts';
+import { savePosts } from '../support/saves';
 import { setUpTestServer } from '../support/test-server';
 
 const server = setUpTestServer();
@@ -17,7 +12,7 @@ let mia, jo, tips;
 
 beforeAll(async () => {
   [mia, jo] = await createUsers(server, 2);
-  await follow(mia, jo);
+  await followUser(mia, jo);
   tips = await createTips(jo, 45);
   await backdatePosts(server, jo, new Date('2024-05-03T10:00:00.123Z'));
 });

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
-import { createUsers, follow, getIds, readAllPages } from '../support/discovery';
+import { getIds, readAllPages } from '../support/lists';
+import { createUsers, followUser } from '../support/people';
 import { setUpTestServer } from '../support/test-server';
 
 const server = setUpTestServer();
@@ -11,13 +12,13 @@ function getProfile(viewer, { id }) {
   return viewer.call('getUser', { params: { id } });
 }
 
-function unfollow(follower, { id }) {
+function unfollowUser(follower, { id }) {
   return follower.call('unfollowUser', { params: { id } });
 }
 
-test('a follow raises both counts and pays the followee one point', async () => {
+test('a follow raises both counts and awards the followee one point', async () => {
   const [mia, jo] = await createUsers(server, 2);
-  await follow(mia, jo);
+  await followUser(mia, jo);
   expect(await getProfile(mia, jo)).toMatchObject({
     followerCount: 1,
     followingCount: 0,
@@ -35,7 +36,7 @@ test('a follow raises both counts and pays the followee one point', async () => 
 test('a follow sends follower.added and stores a notification', async () => {
   const [mia, jo] = await createUsers(server, 2);
   const socket = await server.openEvents(jo);
-  await follow(mia, jo);
+  await followUser(mia, jo);
   expect(await socket.waitForEvent('follower.added')).toEqual({
     type: 'follower.added',
     userId: mia.id,
@@ -46,22 +47,22 @@ test('a follow sends follower.added and stores a notification', async () => {
 
 test('concurrent repeats of a follow count once', async () => {
   const [mia, jo] = await createUsers(server, 2);
-  await Promise.all([follow(mia, jo), follow(mia, jo), follow(mia, jo)]);
+  await Promise.all([followUser(mia, jo), followUser(mia, jo), followUser(mia, jo)]);
   expect(await getProfile(mia, jo)).toMatchObject({ followerCount: 1, points: 1 });
 });
 
 test('a repeated unfollow lowers the count once', async () => {
   const [mia, jo] = await createUsers(server, 2);
-  await follow(mia, jo);
-  await Promise.all([unfollow(mia, jo), unfollow(mia, jo)]);
+  await followUser(mia, jo);
+  await Promise.all([unfollowUser(mia, jo), unfollowUser(mia, jo)]);
   expect(await getProfile(mia, jo)).toMatchObject({ followerCount: 0, isFollowing: false });
 });
 
 test('following again brings no second point or notification', async () => {
   const [mia, jo] = await createUsers(server, 2);
-  await follow(mia, jo);
-  await unfollow(mia, jo);
-  await follow(mia, jo);
+  await followUser(mia, jo);
+  await unfollowUser(mia, jo);
+  await followUser(mia, jo);
   expect(await getProfile(mia, jo)).toMatchObject({ followerCount: 1, points: 1 });
   expect((await jo.call('listNotifications')).items).toHaveLength(1);
 });
@@ -70,7 +71,7 @@ test('people who all follow each other at once get exact counts', async () => {
   const users = await createUsers(server, 4);
   await Promise.all(
     users.flatMap((follower) =>
-      users.filter((user) => user !== follower).map((user) => follow(follower, user)),
+      users.filter((user) => user !== follower).map((user) => followUser(follower, user)),
     ),
   );
   for (const user of users) {
@@ -93,14 +94,14 @@ test('an unknown user or one without a profile cannot be followed', async () => 
 
 test('deleting an account lowers the counts of the people it was linked to', async () => {
   const [mia, jo] = await createUsers(server, 2);
-  await Promise.all([follow(mia, jo), follow(jo, mia)]);
+  await Promise.all([followUser(mia, jo), followUser(jo, mia)]);
   await mia.call('deleteAccount');
   expect(await getProfile(jo, jo)).toMatchObject({ followerCount: 0, followingCount: 0 });
 });
 
 test('a follower list pages through follows with one timestamp', async () => {
   const [mia, ...followers] = await createUsers(server, 23);
-  await Promise.all(followers.map((follower) => follow(follower, mia)));
+  await Promise.all(followers.map((follower) => followUser(follower, mia)));
   await server.database.execute('UPDATE follows SET created_at = now() WHERE followee_id = $1', [
     mia.id,
   ]);
@@ -111,9 +112,9 @@ test('a follower list pages through follows with one timestamp', async () => {
 
 test('a following list is latest first and says whom the viewer follows', async () => {
   const [mia, jo, sam, tom] = await createUsers(server, 4);
-  await follow(jo, sam);
-  await follow(mia, sam);
-  await follow(jo, tom);
+  await followUser(jo, sam);
+  await followUser(mia, sam);
+  await followUser(jo, tom);
   const { items } = await mia.call('listFollowing', { params: { id: jo.id } });
   expect(items).toMatchObject([
     { id: tom.id, isFollowing: false },

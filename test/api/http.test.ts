@@ -3,7 +3,7 @@ import { byteLimits } from '@wayword/contract/limits';
 import { SERVER_TIME_HEADER } from '@wayword/contract/server-config';
 import { expect, test } from 'vitest';
 
-import { authRateLimits } from '../../services/api/src/domain/auth/sign-in-rules';
+import { rateLimits } from '../../services/api/src/domain/rate-limit-table';
 import { setUpTestServer } from '../support/test-server';
 
 const fingerprint = Array(32).fill('AB').join(':');
@@ -17,13 +17,17 @@ const server = setUpTestServer({
   },
 });
 
-async function sendRaw(path, init?) {
+async function sendRawRequest(path, init?) {
   const response = await fetch(`${server.url}${path}`, init);
   return { status: response.status, ...(await response.json()) };
 }
 
-function postRaw(body, contentType = 'application/json') {
-  return sendRaw('/auth/code', { method: 'POST', body, headers: { 'content-type': contentType } });
+function postRawBody(body, contentType = 'application/json') {
+  return sendRawRequest('/auth/code', {
+    method: 'POST',
+    body,
+    headers: { 'content-type': contentType },
+  });
 }
 
 /** Returns a user who has `remainingCount` writes left in the current window. */
@@ -31,7 +35,7 @@ async function createUserNearWriteLimit(remainingCount) {
   const user = await server.createUser();
   await server.database.execute('UPDATE write_counts SET write_count = $2 WHERE user_id = $1', [
     user.id,
-    authRateLimits.writesPerUser.maxCount - remainingCount,
+    rateLimits.writesPerUser.maxCount - remainingCount,
   ]);
   return user;
 }
@@ -48,17 +52,17 @@ test('every endpoint of the contract is served', () => {
 });
 
 test.each([
-  ['an unknown path', () => sendRaw('/nothing'), 404, 'not_found'],
-  ['a malformed path', () => sendRaw('/posts/%E0%A4'), 400, 'invalid_request'],
-  ['malformed JSON', () => postRaw('{"email":'), 400, 'invalid_request'],
-  ['a missing body', () => postRaw(''), 400, 'invalid_request'],
-  ['XML', () => postRaw('<email/>', 'text/xml'), 415, 'unsupported_media_type'],
+  ['an unknown path', () => sendRawRequest('/nothing'), 404, 'not_found'],
+  ['a malformed path', () => sendRawRequest('/posts/%E0%A4'), 400, 'invalid_request'],
+  ['malformed JSON', () => postRawBody('{"email":'), 400, 'invalid_request'],
+  ['a missing body', () => postRawBody(''), 400, 'invalid_request'],
+  ['XML', () => postRawBody('<email/>', 'text/xml'), 415, 'unsupported_media_type'],
 ])('%s gets the common error shape', async (_description, sendRequest, status, code) => {
   expect(await sendRequest()).toMatchObject({ status, code, message: expect.any(String) });
 });
 
 test('an oversize body is refused with the limit', async () => {
-  expect(await postRaw(JSON.stringify({ email: 'a'.repeat(byteLimits.jsonBody) }))).toEqual({
+  expect(await postRawBody(JSON.stringify({ email: 'a'.repeat(byteLimits.jsonBody) }))).toEqual({
     status: 413,
     code: 'payload_too_large',
     message: 'The request body can be at most 1 MB.',
@@ -115,7 +119,7 @@ test('the write limit resets when its window ends', async () => {
 });
 
 test('the iOS association file claims answer, invite and post links', async () => {
-  const { applinks } = await sendRaw('/.well-known/apple-app-site-association');
+  const { applinks } = await sendRawRequest('/.well-known/apple-app-site-association');
   expect(applinks.details).toEqual([
     {
       appIDs: ['TEAM123456.app.wayword'],

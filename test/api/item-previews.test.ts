@@ -41,7 +41,7 @@ async function readItemAfterJobs() {
   return (await listItems(user, trip))[0];
 }
 
-test('a plain link gets its page’s title and picture, with its stamp unchanged', async () => {
+test('a plain link gets its page’s title and picture, with its timestamp unchanged', async () => {
   const imageUrl = site.addPage(await createImage().png().toBuffer(), 'image/png');
   const item = await saveLink(
     site.addPage(`<title>Menu</title><meta property="og:image" content="${imageUrl}">`),
@@ -53,7 +53,7 @@ test('a plain link gets its page’s title and picture, with its stamp unchanged
   });
 });
 
-test('the members are told when a preview arrives', async () => {
+test('the members are notified when a preview arrives', async () => {
   const socket = await server.openEvents(user);
   const item = await saveLink(site.addPage('<title>Menu</title>'));
   await socket.waitForEvent('trip.item.changed');
@@ -63,7 +63,7 @@ test('the members are told when a preview arrives', async () => {
   });
 });
 
-test('a link to a page that refuses us keeps the words it was shared with', async () => {
+test('a link to a page that answers 403 keeps the text it was shared with', async () => {
   await saveLink(site.addResponse(403, {}, '<title>Just a moment…</title>'), {
     fallbackTitle: 'Best tascas',
   });

@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, test } from 'vitest';
 
 import { createLogger } from '../../services/api/src/logger';
 import { createAsk, submitAnswerForm } from '../support/posts';
 import { setUpTestServer } from '../support/test-server';
+import { createTrip } from '../support/trips';
 
 let log = '';
 const logger = createLogger('debug', { write: (line) => void (log += line) });
@@ -13,9 +12,7 @@ const server = setUpTestServer({ logger });
 test('requests are logged by route, without tokens or addresses', async () => {
   const user = await server.createUser();
   const { answerUrl } = await createAsk(user);
-  const trip = await user.call('createTrip', {
-    body: { id: randomUUID(), title: 'Lisbon', destination: 'Lisbon' },
-  });
+  const trip = await createTrip(user);
   await server.openEvents(user);
   await submitAnswerForm(answerUrl);
   await Promise.all(

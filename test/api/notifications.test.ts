@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import { MAX_UNREAD_COUNT } from '@wayword/contract/notification';
 import { beforeEach, expect, test } from 'vitest';
 
 import { createAnswer, createAsk, submitAnswerForm } from '../support/posts';
 import { setUpTestServer } from '../support/test-server';
+import { createTrip } from '../support/trips';
 
 const server = setUpTestServer();
 let mia;
@@ -27,8 +26,7 @@ function insertNotifications(count) {
 }
 
 async function inviteMia() {
-  const id = randomUUID();
-  await jo.call('createTrip', { body: { id, title: 'Porto in May', destination: 'Porto' } });
+  const { id } = await createTrip(jo, { title: 'Porto in May' });
   await mia.call('followUser', { params: { id: jo.id } });
   await jo.call('inviteFollower', { params: { id, userId: mia.id } });
   return { id };

@@ -68,7 +68,7 @@ async function restoreServices() {
 test.each(['database', 'storage'])(
   'without its %s the server is up but not ready',
   async (name) => {
-    proxies[name].cut();
+    proxies[name].disconnect();
     expect((await server.anonymous.request('checkHealth')).status).toBe(200);
     expect(await server.anonymous.request('checkReadiness')).toMatchObject(unavailableReply);
   },
@@ -76,7 +76,7 @@ test.each(['database', 'storage'])(
 
 test('without the database, valid tokens get 503 and not 401', async () => {
   const user = await server.createUser();
-  proxies.database.cut();
+  proxies.database.disconnect();
   const body = { refreshToken: user.refreshToken };
   expect(await user.request('getAccount')).toMatchObject(unavailableReply);
   expect(await user.request('refreshTokens', { body })).toMatchObject(unavailableReply);
@@ -88,7 +88,7 @@ test('a write that loses the database gets 503, and its retry applies once', asy
   const body = buildTip();
   const reply = await stallWrite(directDatabase, user.id, {
     startWrite: () => user.request('createPost', { body }),
-    whileStalled: () => proxies.database.cut(),
+    whileStalled: () => proxies.database.disconnect(),
   });
   expect(reply).toMatchObject(unavailableReply);
 
@@ -97,11 +97,11 @@ test('a write that loses the database gets 503, and its retry applies once', asy
   expect((await user.call('getAccount')).points).toBe(20);
 });
 
-test('after a database outage an open socket is told to refetch and gets events', async () => {
+test('after a database outage an open socket receives ready and later events', async () => {
   const [asker, friend] = [await server.createUser(), await server.createUser()];
   const ask = await createAsk(asker);
   const socket = await server.openEvents(asker);
-  proxies.database.cut();
+  proxies.database.disconnect();
   await restoreServices();
 
   await socket.waitForEvent('ready');
@@ -112,7 +112,7 @@ test('after a database outage an open socket is told to refetch and gets events'
 test('a session that ended during a database outage loses its socket', async () => {
   const user = await server.createUser();
   const socket = await server.openEvents(user);
-  proxies.database.cut();
+  proxies.database.disconnect();
   await directDatabase.execute('DELETE FROM sessions WHERE user_id = $1', [user.id]);
   await restoreServices();
   expect(await socket.closeCode).toBe(socketCloseCodes.unauthenticated);
@@ -121,7 +121,7 @@ test('a session that ended during a database outage loses its socket', async () 
 test('a job queued before a database outage runs after it', async () => {
   const [asker, friend] = [await server.createUser(), await server.createUser()];
   await createAnswer(friend, await createAsk(asker));
-  proxies.database.cut();
+  proxies.database.disconnect();
   await restoreServices();
   await server.runJobs();
   expect(server.inbox.getMessagesTo(asker.email).at(-1).text).toContain(friend.displayName);
@@ -130,7 +130,7 @@ test('a job queued before a database outage runs after it', async () => {
 test('a job that loses the database while it runs is run again', async () => {
   const user = await server.createUser();
   const { storageKey } = await uploadPhoto(user);
-  const deletionRequested = once(objectServer, 'request').then(() => proxies.database.cut());
+  const deletionRequested = once(objectServer, 'request').then(() => proxies.database.disconnect());
   await user.call('deleteAccount');
   await deletionRequested;
   await vi.waitUntil(() => log.includes('purge-media'), 10_000);
@@ -143,7 +143,7 @@ test('a job that loses the database while it runs is run again', async () => {
 
 test('codes requested during a mail outage get 503 and count toward no limit', async () => {
   const email = generateEmail();
-  proxies.mail.cut();
+  proxies.mail.disconnect();
   for (let attempt = 0; attempt < 6; attempt += 1) {
     const reply = await server.anonymous.request('requestCode', { body: { email } });
     expect(reply).toMatchObject(unavailableReply);
@@ -155,7 +155,7 @@ test('codes requested during a mail outage get 503 and count toward no limit', a
 test('an upload during a storage outage gets 503, and its retry is served', async () => {
   const user = await server.createUser();
   const body = buildPhotoForm(await createImage().jpeg().toBuffer(), crypto.randomUUID());
-  proxies.storage.cut();
+  proxies.storage.disconnect();
   expect(await user.request('uploadPhoto', { body })).toMatchObject(unavailableReply);
 
   await restoreServices();
@@ -165,7 +165,7 @@ test('an upload during a storage outage gets 503, and its retry is served', asyn
 
 test('a photo read during a storage outage gets a 503 that is not cached', async () => {
   const { url } = await uploadPhoto(await server.createUser());
-  proxies.storage.cut();
+  proxies.storage.disconnect();
   const { status, headers } = await fetch(url);
   expect([status, headers.get('cache-control')]).toEqual([503, 'no-store']);
 });

@@ -1,7 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
 
-import { block, createTips, createUsers, deleteAllUsers, follow } from '../support/discovery';
-import { createAsk, createTip } from '../support/posts';
+import { blockUser, createUsers, deleteAllUsers, followUser } from '../support/people';
+import { createAsk, createTip, createTips } from '../support/posts';
 import { setUpTestServer } from '../support/test-server';
 import { createTrip } from '../support/trips';
 
@@ -31,7 +31,7 @@ test('someone without tips still has a reason', async () => {
 test.each(['Kyoto', 'Japan'])(
   'people with tips for my trip to %s come first',
   async (destination) => {
-    await Promise.all([createTips(sam, 3), createTips(jo, 2), follow(jo, sam)]);
+    await Promise.all([createTips(sam, 3), createTips(jo, 2), followUser(jo, sam)]);
     await createTip(jo, { city: 'Kyoto', country: 'JP' });
     await createTrip(mia, { destination });
     expect((await listSuggestions())[0]).toEqual({ id: jo.id, reason: '1 tip in Kyoto' });
@@ -39,19 +39,24 @@ test.each(['Kyoto', 'Japan'])(
 );
 
 test('a friend’s followee is suggested with the friend’s name', async () => {
-  await Promise.all([follow(mia, jo), follow(jo, sam)]);
+  await Promise.all([followUser(mia, jo), followUser(jo, sam)]);
   expect(await listSuggestions()).toEqual([
     { id: sam.id, reason: `Followed by ${jo.displayName}` },
   ]);
 });
 
 test('a follower is suggested', async () => {
-  await follow(jo, mia);
+  await followUser(jo, mia);
   expect(await listSuggestions()).toEqual([{ id: jo.id, reason: 'Follows you' }]);
 });
 
 test('I, my followees and blocked people are never suggested', async () => {
   await Promise.all([mia, jo, sam].map((author) => createTip(author)));
-  await Promise.all([follow(mia, jo), follow(jo, mia), follow(jo, sam), block(sam, mia)]);
+  await Promise.all([
+    followUser(mia, jo),
+    followUser(jo, mia),
+    followUser(jo, sam),
+    blockUser(sam, mia),
+  ]);
   expect(await listSuggestions()).toEqual([]);
 });

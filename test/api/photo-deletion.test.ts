@@ -73,14 +73,14 @@ test.each([
   expect(await countStoredCopies(photo)).toBe(2);
 });
 
-test('a photo goes when its two posts are deleted at once', async () => {
+test('a photo is deleted when its two posts are deleted at once', async () => {
   const photo = await uploadPhoto(owner);
   const tips = await Promise.all([1, 2].map(() => createTip(owner, { photoIds: [photo.id] })));
   await Promise.all(tips.map((tip) => owner.call('deletePost', { params: tip })));
   expect(await countStoredCopies(photo)).toBe(0);
 });
 
-test('a photo deleted during a storage outage goes when storage returns', async () => {
+test('a photo deleted during a storage outage is purged when storage recovers', async () => {
   const photo = await uploadPhoto(owner);
   const tip = await createTip(owner, { photoIds: [photo.id] });
   const deleteObject = vi

@@ -42,7 +42,7 @@ async function createParticipant() {
   return { ...user, posts, ask, answerTip, amountsByCause: new Map() };
 }
 
-/** Sends the action and, if it succeeds, records what it should have paid. */
+/** Sends the action and, if it succeeds, records the expected points. */
 async function runAction(users, { kind, actorIndex, targetIndex, postIndex }) {
   const [actor, target] = [users[actorIndex], users[targetIndex]];
   const [ownPost, targetPost] = [actor.posts[postIndex], target.posts[postIndex]];
@@ -111,7 +111,7 @@ function trackTransactionRetries() {
   return retries;
 }
 
-test('concurrent actions pay each cause once, and each balance equals its entries', async () => {
+test('concurrent actions award points once per cause, and each balance equals its entries', async () => {
   const retries = trackTransactionRetries();
   const property = fc.asyncProperty(batchesArbitrary, async (batches) => {
     const users = await Promise.all(Array.from({ length: USER_COUNT }, createParticipant));

@@ -70,7 +70,7 @@ test('hiding and then deleting reverses the points once', async () => {
   expect(await listAmounts()).toEqual([-10, 10]);
 });
 
-test('an answer pays once per ask, even after the first one is removed', async () => {
+test('an answer awards points once per ask, even after the first one is removed', async () => {
   const ask = await createAsk(friend);
   const answer = await createAnswer(user, ask);
   await user.call('removeAnswer', { params: { id: ask.id, answerId: answer.id } });
@@ -78,26 +78,26 @@ test('an answer pays once per ask, even after the first one is removed', async (
   expect(await listAmounts()).toEqual([5]);
 });
 
-test('answering one’s own ask pays nothing', async () => {
+test('answering one’s own ask awards no points', async () => {
   await createAnswer(user, await createAsk(user));
   expect(await getBalance()).toBe(0);
 });
 
-test('a save pays and counts once per saver, and never for the author', async () => {
+test('a save awards points and counts once per saver, and never for the author', async () => {
   const tip = await createTip(user);
   await Promise.all([friend, friend, user].map((saver) => saveToNewTrip(saver, 'post', [tip])));
   expect(await listAmounts()).toEqual([2, 10]);
   expect((await user.call('getPost', { params: tip })).saveCount).toBe(1);
 });
 
-test('a saved guide is counted but pays nothing', async () => {
+test('a saved guide is counted but awards no points', async () => {
   const guide = await createGuide(user);
   await saveToNewTrip(friend, 'post', [guide]);
   expect(await listAmounts()).toEqual([25]);
   expect((await user.call('getPost', { params: guide })).saveCount).toBe(1);
 });
 
-test('a saved answer tip pays once and links to its ask', async () => {
+test('a saved answer tip awards points once and links to its ask', async () => {
   const ask = await createAsk(friend);
   const { tips } = await createAnswer(user, ask);
   await Promise.all([friend, friend, user].map((saver) => saveToNewTrip(saver, 'answerTip', tips)));
@@ -107,7 +107,7 @@ test('a saved answer tip pays once and links to its ask', async () => {
   ]);
 });
 
-test('a follower pays once, ever', async () => {
+test('a follow awards its point once per pair', async () => {
   for (const operation of ['followUser', 'unfollowUser', 'followUser']) {
     await friend.call(operation, { params: user });
   }

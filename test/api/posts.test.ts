@@ -76,7 +76,7 @@ test('a replayed create does not undo a later edit', async () => {
   expect((await author.call('createPost', { body })).body).toBe('Edited');
 });
 
-test('a replayed create does not revive a deleted post', async () => {
+test('a replayed create does not recreate a deleted post', async () => {
   const body = buildTip();
   await author.call('createPost', { body });
   await author.call('deletePost', { params: body });
@@ -143,7 +143,7 @@ test('a user without a profile cannot post', async () => {
   expect(reply.body.code).toBe('profile_incomplete');
 });
 
-test('deleting an ask erases its words and its answers', async () => {
+test('deleting an ask erases its text and its answers', async () => {
   const ask = await createAsk(author, { body: 'Where is the zeppelin museum?' });
   await createAnswer(stranger, ask, { body: 'The zeppelin has left.' });
   await author.call('deletePost', { params: ask });

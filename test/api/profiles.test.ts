@@ -1,14 +1,9 @@
 import { expect, test } from 'vitest';
 
-import {
-  backdatePosts,
-  createTips,
-  createUsers,
-  getIds,
-  readAllPages,
-  setSuspended,
-} from '../support/discovery';
-import { createAsk, createGuide, createTip } from '../support/posts';
+import { backdatePosts } from '../support/backdate-posts';
+import { getIds, readAllPages } from '../support/lists';
+import { createUsers, setSuspended } from '../support/people';
+import { createAsk, createGuide, createTip, createTips } from '../support/posts';
 import { setUpTestServer } from '../support/test-server';
 
 const server = setUpTestServer();

@@ -36,7 +36,7 @@ function listLinks({ select }) {
     .map((link) => link.attribs.href);
 }
 
-test('a tip’s page has its words and author, and previews with its photo', async () => {
+test('a tip’s page has its text and author, and previews with its photo', async () => {
   const photo = await uploadPhoto(author);
   const page = await openPostPage(await createTip(author, { photoIds: [photo.id] }));
   expect(page.text).toMatch(/Inês Rocha.*Lisbon, Portugal.*Cais das Ostras.*Clams first/);

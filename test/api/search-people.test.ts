@@ -1,7 +1,8 @@
 import { beforeAll, expect, test } from 'vitest';
 
-import { createTips, follow, getIds, readAllPages } from '../support/discovery';
-import { createTip } from '../support/posts';
+import { getIds, readAllPages } from '../support/lists';
+import { followUser } from '../support/people';
+import { createTip, createTips } from '../support/posts';
 import { setUpTestServer } from '../support/test-server';
 
 const server = setUpTestServer();
@@ -41,7 +42,11 @@ test('the exact handle comes first, then people I follow, then the most followed
   const [exact, followed, popular, other] = await Promise.all(
     ['kim', 'kim_z', 'kim_y', 'kim_x'].map((handle) => server.createUser({ handle })),
   );
-  await Promise.all([follow(mia, followed), follow(ines, popular), follow(yui, popular)]);
+  await Promise.all([
+    followUser(mia, followed),
+    followUser(ines, popular),
+    followUser(yui, popular),
+  ]);
   expect(getIds(await findPeople('kim'))).toEqual(getIds([exact, followed, popular, other]));
 });
 

@@ -1,7 +1,9 @@
 import { beforeAll, expect, test } from 'vitest';
 
-import { createTips, createUsers, follow, getIds, savePosts } from '../support/discovery';
-import { createAsk, createTip } from '../support/posts';
+import { getIds } from '../support/lists';
+import { createUsers, followUser } from '../support/people';
+import { createAsk, createTip, createTips } from '../support/posts';
+import { savePosts } from '../support/saves';
 import { setUpTestServer } from '../support/test-server';
 
 const server = setUpTestServer();
@@ -66,10 +68,10 @@ test('a place page has the most saved tips first and asks last', async () => {
   expect(getIds((await searchPlace('Hanoi')).items)).toEqual(getIds([saved, newer, ask]));
 });
 
-test('a place page lifts the tips of people I follow', async () => {
+test('a place page boosts the tips of people I follow', async () => {
   const place = { city: 'Quito', country: 'EC' };
   const friend = await server.createUser();
-  await follow(mia, friend);
+  await followUser(mia, friend);
   const tips = [await createTip(friend, place), await createTip(sam, place)];
   expect(getIds((await searchPlace('Quito')).items)).toEqual(getIds(tips));
 });

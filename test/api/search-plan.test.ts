@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 
-import { readAllPages } from '../support/discovery';
+import { readAllPages } from '../support/lists';
 import { setUpTestServer } from '../support/test-server';
 
 // More posts than one scan covers. Post n is n hours old, and has "by<d>x" for each divisor d.

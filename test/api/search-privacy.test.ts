@@ -1,14 +1,8 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import {
-  block,
-  createTips,
-  createUsers,
-  deleteAllUsers,
-  getIds,
-  setSuspended,
-} from '../support/discovery';
-import { createGuide, createTip, updatePost } from '../support/posts';
+import { getIds } from '../support/lists';
+import { blockUser, createUsers, deleteAllUsers, setSuspended } from '../support/people';
+import { createGuide, createTip, createTips, updatePost } from '../support/posts';
 import { setUpTestServer } from '../support/test-server';
 
 const server = setUpTestServer();
@@ -21,15 +15,15 @@ beforeEach(async () => {
   [mia, jo, sam] = await createUsers(server, 3);
 });
 
-function search(query) {
+function runSearch(query) {
   return mia.call('search', { query });
 }
 
 describe.each([
   ['made private', (tip) => updatePost(jo, tip, { visibility: 'private' })],
   ['deleted', (tip) => jo.call('deletePost', { params: { id: tip.id } })],
-  ['by someone I blocked', () => block(mia, jo)],
-  ['by someone who blocked me', () => block(jo, mia)],
+  ['by someone I blocked', () => blockUser(mia, jo)],
+  ['by someone who blocked me', () => blockUser(jo, mia)],
   ['by a suspended author', () => setSuspended(server, jo, true)],
   ['by a deleted account', () => jo.call('deleteAccount')],
 ])('a post %s', (_state, hidePost) => {
@@ -43,7 +37,7 @@ describe.each([
       { place: 'Zagura' },
       { place: 'Morocco' },
     ]) {
-      expect(await search(query)).toEqual(emptyPage);
+      expect(await runSearch(query)).toEqual(emptyPage);
     }
     for (const operationId of ['listCities', 'listSuggestedPeople', 'getFeed']) {
       expect((await mia.call(operationId)).items).toEqual([]);
@@ -60,18 +54,18 @@ describe.each([
 });
 
 test.each([
-  ['blocked', () => block(jo, mia)],
+  ['blocked', () => blockUser(jo, mia)],
   ['suspended', () => setSuspended(server, jo, true)],
 ])('a %s person is not found', async (_state, hidePerson) => {
   await hidePerson();
-  expect(await search({ q: jo.handle })).toEqual(emptyPage);
+  expect(await runSearch({ q: jo.handle })).toEqual(emptyPage);
 });
 
 test('a draft is found only once it is published', async () => {
   const guide = await createGuide(jo, { ...secret, status: 'draft' });
-  expect(await search({ q: 'kasbah' })).toEqual(emptyPage);
+  expect(await runSearch({ q: 'kasbah' })).toEqual(emptyPage);
   await updatePost(jo, guide, { status: 'published' });
-  expect(getIds((await search({ q: 'kasbah' })).items)).toEqual([guide.id]);
+  expect(getIds((await runSearch({ q: 'kasbah' })).items)).toEqual([guide.id]);
 });
 
 test('an edit replaces the words and the city of a post', async () => {
@@ -79,8 +73,8 @@ test('an edit replaces the words and the city of a post', async () => {
     city: 'Fez',
     body: 'A tannery.',
   });
-  expect(await search({ q: 'kasbah' })).toEqual(emptyPage);
-  expect(getIds((await search({ q: 'tannery' })).items)).toEqual([tip.id]);
+  expect(await runSearch({ q: 'kasbah' })).toEqual(emptyPage);
+  expect(getIds((await runSearch({ q: 'tannery' })).items)).toEqual([tip.id]);
   expect((await mia.call('listCities')).items).toEqual([
     { city: 'Fez', country: 'MA', postCount: 1 },
   ]);
@@ -89,9 +83,9 @@ test('an edit replaces the words and the city of a post', async () => {
 test('a blocked person’s words do not change how mine are corrected', async () => {
   await createTips(jo, 2, { body: 'A kasbah.' });
   await createTip(sam, { body: 'A kasbeh.' });
-  await block(mia, jo);
-  expect((await search({ q: 'kasbah' })).correctedQuery).toBe('kasbeh');
-  expect((await search({ q: 'kasboh' })).correctedQuery).toBe('kasbeh');
+  await blockUser(mia, jo);
+  expect((await runSearch({ q: 'kasbah' })).correctedQuery).toBe('kasbeh');
+  expect((await runSearch({ q: 'kasboh' })).correctedQuery).toBe('kasbeh');
 });
 
 test('the index keeps no word or city after concurrent writes and deletions', async () => {

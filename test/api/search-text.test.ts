@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 
-import { createUsers } from '../support/discovery';
+import { createUsers } from '../support/people';
 import { buildSection, createAsk, createGuide, createTip } from '../support/posts';
 import { setUpTestServer } from '../support/test-server';
 
@@ -46,7 +46,7 @@ beforeAll(async () => {
   namesById.set((await createAsk(jo, { categories: ['stay', 'drink'] })).id, 'ask');
 });
 
-async function search(query) {
+async function runSearch(query) {
   const { items, correctedQuery } = await mia.call('search', { query });
   return { names: items.map((post) => namesById.get(post.id)), correctedQuery };
 }
@@ -71,7 +71,7 @@ test.each([
   ['bar rooftop', 'saoPaulo'],
   ['funicular', 'guide'],
 ])('"%s" finds the post "%s" as typed', async (q, name) => {
-  expect(await search({ q })).toEqual({ names: [name], correctedQuery: null });
+  expect(await runSearch({ q })).toEqual({ names: [name], correctedQuery: null });
 });
 
 test.each([
@@ -81,13 +81,13 @@ test.each([
   ['garbour', 'harbour', 'fish'],
   ['Griled fish by the harbor', 'grilled fish by the harbour', 'fish'],
 ])('"%s" is corrected to "%s"', async (q, correctedQuery, name) => {
-  expect(await search({ q })).toEqual({ names: [name], correctedQuery });
+  expect(await runSearch({ q })).toEqual({ names: [name], correctedQuery });
 });
 
 test.each(['zeppelin', 'fish cinnamon', 'うどん', 'bar room', '& (', 'fish2'])(
   '"%s" finds nothing',
   async (q) => {
-    expect(await search({ q })).toEqual({ names: [], correctedQuery: null });
+    expect(await runSearch({ q })).toEqual({ names: [], correctedQuery: null });
   },
 );
 
@@ -102,11 +102,11 @@ test.each([
   [{ q: 'lisbon', type: 'tip', category: 'food', budget: '3,4' }, ['fish']],
   [{ q: 'fish', place: 'Norway' }, []],
 ])('the filters %o leave %o', async (query, names) => {
-  expect((await search(query)).names).toEqual(names);
+  expect((await runSearch(query)).names).toEqual(names);
 });
 
 test('an empty search lists every post', async () => {
-  expect((await search({ q: ' ', place: '' })).names).toHaveLength(namesById.size);
+  expect((await runSearch({ q: ' ', place: '' })).names).toHaveLength(namesById.size);
 });
 
 test('no text or place causes a server error', async () => {

@@ -31,7 +31,7 @@ function createUserOn({ url }) {
   return createUser({ url, inbox: services.inbox });
 }
 
-function connectTo({ url }, user) {
+function createClientFor({ url }, user) {
   return createApiClient(url, user.accessToken);
 }
 
@@ -87,7 +87,7 @@ test('signing out on one process ends the token and socket on the other', async 
   const user = await createUserOn(processes[0]);
   const socket = await openEventSocket(processes[1].url, user.accessToken);
   await user.call('signOut', { body: { refreshToken: user.refreshToken } });
-  expect((await connectTo(processes[1], user).request('getAccount')).status).toBe(401);
+  expect((await createClientFor(processes[1], user).request('getAccount')).status).toBe(401);
   expect(await socket.closeCode).toBe(socketCloseCodes.unauthenticated);
 });
 
@@ -134,7 +134,7 @@ test('a process killed mid-write keeps acknowledged writes and no part of that o
   });
   await expect(interruptedWrite).rejects.toThrow('fetch failed');
 
-  const client = connectTo(processes[0], user);
+  const client = createClientFor(processes[0], user);
   expect((await client.request('getPost', { params: body })).status).toBe(404);
   await client.call('createPost', { body });
   expect((await client.call('getAccount')).points).toBe(20);

@@ -7,7 +7,7 @@ import { setUpTestServer } from '../support/test-server';
 
 const server = setUpTestServer();
 
-function refresh({ refreshToken }) {
+function requestRefresh({ refreshToken }) {
   return server.anonymous.request('refreshTokens', { body: { refreshToken } });
 }
 
@@ -19,7 +19,7 @@ async function getAccessStatus({ accessToken }) {
   return (await createApiClient(server.url, accessToken).request('getAccount')).status;
 }
 
-function ageSessions(user, interval) {
+function backdateSessions(user, interval) {
   return server.database.execute(
     `WITH aged AS (
        UPDATE sessions SET expires_at = expires_at - $2::interval WHERE user_id = $1 RETURNING id
@@ -37,7 +37,7 @@ test.each([undefined, 'unknown'])('the access token %s gets 401', async (accessT
 test('the two tokens are not interchangeable', async () => {
   const { accessToken, refreshToken } = await server.signIn();
   expect(await getAccessStatus({ accessToken: refreshToken })).toBe(401);
-  expect((await refresh({ refreshToken: accessToken })).status).toBe(401);
+  expect((await requestRefresh({ refreshToken: accessToken })).status).toBe(401);
 });
 
 test('concurrent requests are each authenticated as their own user', async () => {
@@ -64,37 +64,37 @@ test.each([
   ['15 minutes', 401],
 ])('an access token that is %s old gets %i', async (age, expectedStatus) => {
   const user = await server.signIn();
-  await ageSessions(user, age);
+  await backdateSessions(user, age);
   expect(await getAccessStatus(user)).toBe(expectedStatus);
 });
 
 test('each refresh extends the session by 180 days', async () => {
   const user = await server.signIn();
-  await ageSessions(user, '179 days');
-  const { body: tokens } = await refresh(user);
-  await ageSessions(user, '179 days');
-  expect(await getAccessStatus((await refresh(tokens)).body)).toBe(200);
+  await backdateSessions(user, '179 days');
+  const { body: tokens } = await requestRefresh(user);
+  await backdateSessions(user, '179 days');
+  expect(await getAccessStatus((await requestRefresh(tokens)).body)).toBe(200);
 });
 
 test('a session that is unused for 180 days ends', async () => {
   const user = await server.signIn();
-  await ageSessions(user, '180 days');
-  expect((await refresh(user)).status).toBe(401);
+  await backdateSessions(user, '180 days');
+  expect((await requestRefresh(user)).status).toBe(401);
 });
 
 test('a refresh whose reply was lost can be repeated', async () => {
   const user = await server.signIn();
-  await refresh(user);
-  const { body: tokens } = await refresh(user);
+  await requestRefresh(user);
+  const { body: tokens } = await requestRefresh(user);
   expect(await getAccessStatus(tokens)).toBe(200);
-  expect((await refresh(tokens)).status).toBe(200);
+  expect((await requestRefresh(tokens)).status).toBe(200);
 });
 
 test('a delayed refresh does not invalidate the tokens from its retry', async () => {
   const user = await server.signIn();
-  const { body: tokens } = await refresh(user);
-  await refresh(user);
-  expect((await refresh(tokens)).status).toBe(200);
+  const { body: tokens } = await requestRefresh(user);
+  await requestRefresh(user);
+  expect((await requestRefresh(tokens)).status).toBe(200);
 });
 
 test.each([
@@ -102,9 +102,9 @@ test.each([
   ['refresh', refresh],
 ])('reuse after the next %s token was used ends the session', async (_kind, presentTokens) => {
   const user = await server.signIn();
-  const { body: nextTokens } = await refresh(user);
+  const { body: nextTokens } = await requestRefresh(user);
   await presentTokens(nextTokens);
-  expect((await refresh(user)).status).toBe(401);
+  expect((await requestRefresh(user)).status).toBe(401);
   expect(await getAccessStatus(nextTokens)).toBe(401);
 });
 
@@ -113,7 +113,7 @@ test('signing out ends the tokens and the socket of that session', async () => {
   const socket = await server.openEvents(user);
   await signOut(user);
   expect(await getAccessStatus(user)).toBe(401);
-  expect((await refresh(user)).status).toBe(401);
+  expect((await requestRefresh(user)).status).toBe(401);
   expect(await socket.closeCode).toBe(socketCloseCodes.unauthenticated);
 });
 

@@ -26,7 +26,7 @@ async function countStatuses(requestCount, sendRequest) {
   return counts;
 }
 
-function ageCode(email, interval) {
+function backdateCode(email, interval) {
   return server.database.execute(
     'UPDATE sign_in_codes SET expires_at = expires_at - $2::interval WHERE email = $1',
     [email, interval],
@@ -84,7 +84,7 @@ test.each([
   ['10 minutes', 400],
 ])('a code that is %s old gets %i', async (age, expectedStatus) => {
   const { email, code } = await receiveCode();
-  await ageCode(email, age);
+  await backdateCode(email, age);
   expect((await verifyCode(email, code)).status).toBe(expectedStatus);
 });
 

@@ -30,7 +30,7 @@ test('the mailer signs in with the percent-encoded password of its URL', async (
   expect(await sendMail('mia@example.test')).toBe('accepted');
 });
 
-test('a recipient that is refused for good is reported as rejected', async () => {
+test('a recipient that is refused permanently is reported as rejected', async () => {
   expect(await sendMail('unknown@example.test')).toBe('rejected');
 });
 
@@ -38,7 +38,7 @@ test('a temporary refusal is an outage', async () => {
   await expect(sendMail('busy@example.test')).rejects.toThrow(ServiceUnavailableError);
 });
 
-test('a wrong password is an outage and not the recipient’s fault', async () => {
+test('a wrong password is an outage and not a rejected recipient', async () => {
   await expect(sendMail('mia@example.test', 'wrong')).rejects.toThrow(ServiceUnavailableError);
 });
 

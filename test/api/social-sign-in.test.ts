@@ -10,7 +10,7 @@ import { setUpTestServer } from '../support/test-server';
 const provider = await startIdentityProvider({ accounts: [] });
 const otherProvider = await startIdentityProvider({ accounts: [] });
 const unreachableProvider = await startTcpProxy(provider.settings.issuer);
-unreachableProvider.cut();
+unreachableProvider.disconnect();
 const providerSettings = [
   provider.settings,
   { ...otherProvider.settings, id: 'other' },

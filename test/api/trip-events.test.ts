@@ -1,7 +1,15 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { setUpTestServer } from '../support/test-server';
-import { addItem, buildItem, createSharedTrip, createTrip, editItem, joinTrip, removeItem } from '../support/trips';
+import {
+  addItem,
+  buildItem,
+  createSharedTrip,
+  createTrip,
+  editItem,
+  joinTrip,
+  removeItem,
+} from '../support/trips';
 
 const server = setUpTestServer();
 let owner, editor, trip;
@@ -20,7 +28,12 @@ describe('events', () => {
     const socket = await server.openEvents(editor);
     const item = await addItem(owner, trip);
     await changeItem(item);
-    const expected = { type: 'trip.item.changed', tripId: trip.id, itemId: item.id, actorId: owner.id };
+    const expected = {
+      type: 'trip.item.changed',
+      tripId: trip.id,
+      itemId: item.id,
+      actorId: owner.id,
+    };
     expect(await socket.waitForEvent('trip.item.changed')).toEqual(expected);
     expect(await socket.waitForEvent('trip.item.changed')).toEqual(expected);
   });
@@ -31,13 +44,13 @@ describe('events', () => {
     expect(await socket.waitForEvent('trip.item.changed')).toMatchObject({ itemId: null });
   });
 
-  test('deleting a trip tells its members', async () => {
+  test('deleting a trip notifies its members', async () => {
     const socket = await server.openEvents(editor);
     await owner.call('deleteTrip', { params: trip });
     expect(await socket.waitForEvent('trip.removed')).toMatchObject({ tripId: trip.id });
   });
 
-  test('a removed member is told, and then gets no more of the trip’s events', async () => {
+  test('a removed member is notified, and then gets no more of the trip’s events', async () => {
     const socket = await server.openEvents(editor);
     await owner.call('removeMember', { params: { id: trip.id, userId: editor.id } });
     await addItem(owner, trip);

@@ -95,7 +95,7 @@ describe('exporting for a map app', () => {
     );
   });
 
-  test('an export holds only the words that its viewer may read', async () => {
+  test('an export holds only the text that its viewer may read', async () => {
     const editor = await server.createUser();
     const trip = await createSharedTrip(user, editor);
     const tip = await createTip(user, { visibility: 'private' });

@@ -29,15 +29,23 @@ describe('merging', () => {
     expect(await listItems(ana, trip)).toEqual([result.item]);
   });
 
-  test('when the earlier rename arrives last, the later name stands', async () => {
+  test('when the earlier rename arrives last, the later name is kept', async () => {
     await editItem(ana, item, { title: 'Later', updatedAt: createInstant(2) });
     const result = await editItem(ben, item, { title: 'Earlier', updatedAt: createInstant(1) });
-    expect(result).toMatchObject({ applied: false, conflictingFields: ['title'], item: { title: 'Later' } });
+    expect(result).toMatchObject({
+      applied: false,
+      conflictingFields: ['title'],
+      item: { title: 'Later' },
+    });
   });
 
   test('a restamped tick survives beside a later rename', async () => {
     await editItem(ana, item, { title: 'Later', updatedAt: createInstant(2) });
-    await editItem(ben, item, { visited: true, editedAt: createInstant(1), updatedAt: createInstant(3) });
+    await editItem(ben, item, {
+      visited: true,
+      editedAt: createInstant(1),
+      updatedAt: createInstant(3),
+    });
     expect(await listItems(ana, trip)).toMatchObject([{ title: 'Later', visited: true }]);
   });
 
@@ -48,19 +56,31 @@ describe('merging', () => {
 
   test('the item keeps the note that another member replaced', async () => {
     await editItem(ben, item, { note: 'Walk in' });
-    expect(await listItems(ana, trip)).toMatchObject([{ note: 'Walk in', replacedNote: 'Book ahead' }]);
+    expect(await listItems(ana, trip)).toMatchObject([
+      { note: 'Walk in', replacedNote: 'Book ahead' },
+    ]);
   });
 
   test('concurrent edits of different fields all survive', async () => {
-    const edits = [{ title: 'Dinner' }, { note: 'Late' }, { visited: true }, { category: 'food' }, { day: 2 }];
-    await Promise.all(edits.map((edit) => editItem(ben, item, { ...edit, updatedAt: createInstant(1) })));
+    const edits = [
+      { title: 'Dinner' },
+      { note: 'Late' },
+      { visited: true },
+      { category: 'food' },
+      { day: 2 },
+    ];
+    await Promise.all(
+      edits.map((edit) => editItem(ben, item, { ...edit, updatedAt: createInstant(1) })),
+    );
     expect(await listItems(ana, trip)).toMatchObject([Object.assign({}, ...edits)]);
   });
 
-  test('of concurrent renames, the one with the latest stamp stands', async () => {
+  test('of concurrent renames, the one with the latest timestamp is kept', async () => {
     const minutes = [3, 12, 7, 1, 9, 5, 11, 2];
     await Promise.all(
-      minutes.map((minute) => editItem(ben, item, { title: `At ${minute}`, updatedAt: createInstant(minute) })),
+      minutes.map((minute) =>
+        editItem(ben, item, { title: `At ${minute}`, updatedAt: createInstant(minute) }),
+      ),
     );
     expect(await listItems(ana, trip)).toMatchObject([{ title: 'At 12' }]);
   });
@@ -91,7 +111,7 @@ describe('moving', () => {
     }
   });
 
-  test('items that two devices put at one position are re-spaced with their stamps unchanged', async () => {
+  test('items that two devices put at one position are re-spaced with their timestamps unchanged', async () => {
     await addItem(ben, trip, { position: item.position, updatedAt: item.updatedAt });
     const [first, second] = await listItems(ana, trip);
     expect(second.position).toBeGreaterThan(first.position);

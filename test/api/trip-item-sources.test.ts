@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
+import { blockUser } from '../support/people';
 import { uploadPhoto } from '../support/photos';
 import {
   buildAnswerTip,
@@ -10,7 +11,14 @@ import {
   updatePost,
 } from '../support/posts';
 import { setUpTestServer } from '../support/test-server';
-import { addItem, buildItem, createSharedTrip, createTrip, listItems, removeItem } from '../support/trips';
+import {
+  addItem,
+  buildItem,
+  createSharedTrip,
+  createTrip,
+  listItems,
+  removeItem,
+} from '../support/trips';
 
 const MAP_LINK = 'https://maps.apple.com/?ll=38.7,-9.1&q=Museum';
 const server = setUpTestServer();
@@ -20,10 +28,6 @@ beforeEach(async () => {
   [owner, editor, author] = await Promise.all([1, 2, 3].map(() => server.createUser()));
   trip = await createSharedTrip(owner, editor);
 });
-
-function block(blocker, blocked) {
-  return blocker.call('blockUser', { params: blocked });
-}
 
 async function getPoints(user) {
   return (await user.call('getAccount')).points;
@@ -42,7 +46,7 @@ describe('a saved post', () => {
     item = await addItem(owner, trip, { sourceType: 'post', sourceId: tip.id, note: 'Friday' });
   });
 
-  test('is read with its place, words and author', () => {
+  test('is read with its place, text and author', () => {
     expect(item).toMatchObject({ title: tip.placeName, category: 'food', lat: 38.7, lng: -9.1 });
     expect(item.source).toEqual({
       postId: tip.id,
@@ -52,7 +56,7 @@ describe('a saved post', () => {
     });
   });
 
-  test('shows the post’s current words and photo', async () => {
+  test('shows the post’s current text and photo', async () => {
     const photo = await uploadPhoto(author);
     await updatePost(author, tip, { body: 'Closed on Mondays.', photoIds: [photo.id] });
     expect(await listItems(editor, trip)).toMatchObject([
@@ -67,7 +71,7 @@ describe('a saved post', () => {
   test.each([
     ['deleted', () => author.call('deletePost', { params: tip })],
     ['made private', () => updatePost(author, tip, { visibility: 'private' })],
-    ['blocked', () => block(author, editor)],
+    ['blocked', () => blockUser(author, editor)],
   ])('keeps only its place and the members’ note once it is %s', async (_change, hidePost) => {
     await hidePost();
     expect(await listItems(editor, trip)).toEqual([{ ...item, source: null }]);
@@ -75,18 +79,18 @@ describe('a saved post', () => {
   });
 
   test('stays whole for a member whom a block does not concern', async () => {
-    await block(author, editor);
+    await blockUser(author, editor);
     expect(await listItems(owner, trip)).toEqual([item]);
   });
 
-  test('pays its author once per saver', async () => {
+  test('awards points to its author once per saver', async () => {
     const source = { sourceType: 'post', sourceId: tip.id };
     await addItem(owner, await createTrip(owner), source);
     await addItem(editor, trip, source);
     expect(await getPoints(author)).toBe(10 + 2 + 2);
   });
 
-  test('pays nothing when another member restores it', async () => {
+  test('awards no points when another member restores it', async () => {
     await removeItem(editor, item);
     await addItem(editor, trip, { sourceType: 'post', restoresItemId: item.id });
     expect(await getPoints(author)).toBe(10 + 2);
@@ -98,10 +102,13 @@ describe('a saved post', () => {
   });
 });
 
-test('a saved guide is titled after its city, not with its author’s words', async () => {
+test('a saved guide is titled after its city, not with its author’s text', async () => {
   const guide = await createGuide(author);
   const item = await addItem(owner, trip, { sourceType: 'post', sourceId: guide.id });
-  expect(item).toMatchObject({ title: 'Guide to Lisbon', source: { postId: guide.id, postType: 'guide' } });
+  expect(item).toMatchObject({
+    title: 'Guide to Lisbon',
+    source: { postId: guide.id, postType: 'guide' },
+  });
 });
 
 test('another user’s private post cannot be saved', async () => {
@@ -110,7 +117,7 @@ test('another user’s private post cannot be saved', async () => {
   expect((await owner.request('addItem', { params: trip, body })).status).toBe(404);
 });
 
-test('saving one’s own private post does not show its words to the members', async () => {
+test('saving one’s own private post does not show its text to the members', async () => {
   const tip = await createTip(owner, { visibility: 'private' });
   await addItem(owner, trip, { sourceType: 'post', sourceId: tip.id });
   expect(await listItems(editor, trip)).toMatchObject([{ title: tip.placeName, source: null }]);
@@ -123,7 +130,10 @@ describe('a tip saved from a private ask', () => {
     ask = await createAsk(owner);
     answer = await createAnswer(author, ask, { tips: [buildAnswerTip({ url: MAP_LINK })] });
     await createAnswer(editor, ask, {
-      tips: [buildAnswerTip({ placeName: 'the TILE muséum!', note: 'Go early.' }), buildAnswerTip({ placeName: 'Zoo' })],
+      tips: [
+        buildAnswerTip({ placeName: 'the TILE muséum!', note: 'Go early.' }),
+        buildAnswerTip({ placeName: 'Zoo' }),
+      ],
     });
     await updatePost(owner, ask, { visibility: 'private' });
     item = await addItem(owner, trip, { sourceType: 'answerTip', sourceId: answer.tips[0].id });
@@ -133,7 +143,7 @@ describe('a tip saved from a private ask', () => {
     expect(item).toMatchObject({ title: 'The tile museum', url: MAP_LINK, lat: 38.7, lng: -9.1 });
   });
 
-  test('shows everyone’s words on that place, the saved tip first', () => {
+  test('shows everyone’s text on that place, the saved tip first', () => {
     expect(item.source.recommendations).toEqual([
       { name: author.displayName, userId: author.id, text: 'For a rainy day.' },
       { name: editor.displayName, userId: editor.id, text: 'Go early.' },
@@ -141,7 +151,9 @@ describe('a tip saved from a private ask', () => {
   });
 
   test('is read by the members, who still cannot open the ask', async () => {
-    expect(await listItems(editor, trip)).toEqual([{ ...item, source: { ...item.source, postId: null } }]);
+    expect(await listItems(editor, trip)).toEqual([
+      { ...item, source: { ...item.source, postId: null } },
+    ]);
     expect(await listPostIds(editor)).toEqual([]);
   });
 
@@ -155,27 +167,33 @@ describe('a tip saved from a private ask', () => {
     expect(reply.status).toBe(404);
   });
 
-  test('keeps its words when a member removes and restores it', async () => {
+  test('keeps its text when a member removes and restores it', async () => {
     await removeItem(editor, item);
-    const restored = await addItem(editor, trip, { sourceType: 'answerTip', restoresItemId: item.id });
+    const restored = await addItem(editor, trip, {
+      sourceType: 'answerTip',
+      restoresItemId: item.id,
+    });
     expect(restored.source.recommendations).toEqual(item.source.recommendations);
   });
 
-  test('pays the tip’s author', async () => {
+  test('awards points to the tip’s author', async () => {
     expect(await getPoints(author)).toBe(5 + 2);
   });
 
-  test('leaves out the words of someone whom the viewer blocked', async () => {
-    await block(owner, editor);
+  test('leaves out the text of someone whom the viewer blocked', async () => {
+    await blockUser(owner, editor);
     const [{ source }] = await listItems(owner, trip);
     expect(source.recommendations.map(({ userId }) => userId)).toEqual([author.id]);
   });
 
   test.each([
     ['the ask is deleted', () => owner.call('deletePost', { params: ask })],
-    ['the answer is removed', () => owner.call('removeAnswer', { params: { id: ask.id, answerId: answer.id } })],
-    ['its author is blocked', () => block(editor, author)],
-    ['the asker is blocked', () => block(editor, owner)],
+    [
+      'the answer is removed',
+      () => owner.call('removeAnswer', { params: { id: ask.id, answerId: answer.id } }),
+    ],
+    ['its author is blocked', () => blockUser(editor, author)],
+    ['the asker is blocked', () => blockUser(editor, owner)],
   ])('keeps only its name and pin once %s', async (_change, hideTip) => {
     await hideTip();
     expect(await listItems(editor, trip)).toEqual([{ ...item, source: null, url: null }]);

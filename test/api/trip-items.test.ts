@@ -37,7 +37,12 @@ function requestBatch(items) {
 describe('adding', () => {
   test('an editor’s note is seen by the owner', async () => {
     const item = await addItem(editor, trip, { note: 'Book ahead', day: 2, recommendedBy: 'Dad' });
-    expect(item).toMatchObject({ addedBy: editor.id, note: 'Book ahead', day: 2, recommendedBy: 'Dad' });
+    expect(item).toMatchObject({
+      addedBy: editor.id,
+      note: 'Book ahead',
+      day: 2,
+      recommendedBy: 'Dad',
+    });
     expect(await listItems(owner, trip)).toEqual([item]);
   });
 
@@ -63,7 +68,7 @@ describe('adding', () => {
     expect((await requestAdd(buildItem({ id }))).body.code).toBe('id_conflict');
   });
 
-  test('a creation stamp from a fast clock does not lock the item', async () => {
+  test('a creation timestamp from a fast clock does not lock the item', async () => {
     const item = await addItem(owner, trip, { updatedAt: '2999-01-01T00:00:00Z' });
     expect((await editItem(editor, item, { visited: true })).applied).toBe(true);
   });
@@ -82,7 +87,10 @@ describe('a batch', () => {
   });
 
   test('adds nothing if one item is refused', async () => {
-    const reply = await requestBatch([buildItem(), buildItem({ sourceType: 'post', sourceId: randomUUID() })]);
+    const reply = await requestBatch([
+      buildItem(),
+      buildItem({ sourceType: 'post', sourceId: randomUUID() }),
+    ]);
     expect(reply.status).toBe(404);
     expect(await listItems(owner, trip)).toEqual([]);
   });
@@ -119,15 +127,18 @@ describe('a removed item', () => {
     expect(await removeItem(editor, item)).toEqual({ item: null, applied: true });
   });
 
-  test('is not revived by a replayed create', async () => {
+  test('is not recreated by a replayed create', async () => {
     expect((await requestAdd(body)).body.code).toBe('item_removed');
   });
 
-  test.each([{ title: 'Dinner' }, { day: 1 }])('is not revived by the edit %j', async (changes) => {
-    const edit = { ...changes, updatedAt: new Date().toISOString() };
-    const reply = await owner.request('editItem', { params: getItemParams(item), body: edit });
-    expect(reply.body.code).toBe('item_removed');
-  });
+  test.each([{ title: 'Dinner' }, { day: 1 }])(
+    'is not recreated by the edit %j',
+    async (changes) => {
+      const edit = { ...changes, updatedAt: new Date().toISOString() };
+      const reply = await owner.request('editItem', { params: getItemParams(item), body: edit });
+      expect(reply.body.code).toBe('item_removed');
+    },
+  );
 
   test('is restored whole under a new id', async () => {
     const restored = await addItem(editor, trip, { sourceType: 'note', restoresItemId: item.id });
@@ -154,11 +165,13 @@ describe('a removed item', () => {
       [31, 0],
     ])('on day %i has %i rows', async (dayCount, expectedRowCount) => {
       await sweepAfterDays(dayCount);
-      const rowCount = await server.database.execute('SELECT FROM trip_items WHERE id = $1', [item.id]);
+      const rowCount = await server.database.execute('SELECT FROM trip_items WHERE id = $1', [
+        item.id,
+      ]);
       expect(rowCount).toBe(expectedRowCount);
     });
 
-    test('is still not revived by a replayed create', async () => {
+    test('is still not recreated by a replayed create', async () => {
       await sweepAfterDays(31);
       expect((await requestAdd(body)).body.code).toBe('item_removed');
     });

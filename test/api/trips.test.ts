@@ -1,7 +1,14 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 
 import { setUpTestServer } from '../support/test-server';
-import { addItem, buildItem, buildTrip, createSharedTrip, createTrip, listItems } from '../support/trips';
+import {
+  addItem,
+  buildItem,
+  buildTrip,
+  createSharedTrip,
+  createTrip,
+  listItems,
+} from '../support/trips';
 
 const server = setUpTestServer();
 let owner, editor, stranger;
@@ -97,7 +104,10 @@ describe('editing', () => {
 
   test('a start date after the stored end date is refused', async () => {
     const { id } = await createTrip(owner);
-    const reply = await owner.request('updateTrip', { params: { id }, body: { startDate: '2031-06-01' } });
+    const reply = await owner.request('updateTrip', {
+      params: { id },
+      body: { startDate: '2031-06-01' },
+    });
     expect(reply.body.fields).toHaveProperty('endDate');
   });
 
@@ -137,11 +147,13 @@ describe('deleting', () => {
 
   test('replayed deletions all succeed', async () => {
     const trip = await createTrip(owner);
-    const replies = await Promise.all([1, 2, 3].map(() => owner.request('deleteTrip', { params: trip })));
+    const replies = await Promise.all(
+      [1, 2, 3].map(() => owner.request('deleteTrip', { params: trip })),
+    );
     expect(replies.map((reply) => reply.status)).toEqual([204, 204, 204]);
   });
 
-  test('a replayed create does not revive a deleted trip', async () => {
+  test('a replayed create does not recreate a deleted trip', async () => {
     const body = buildTrip();
     await createTrip(owner, body);
     await owner.call('deleteTrip', { params: body });

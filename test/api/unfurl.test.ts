@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
-import { previewRateLimit } from '../../services/api/src/domain/link-preview/fetch-link-preview';
+import { rateLimits } from '../../services/api/src/domain/rate-limit-table';
 import { startPageServer } from '../support/page-server';
 import { createImage } from '../support/photos';
 import { setUpTestServer } from '../support/test-server';
@@ -18,7 +18,7 @@ beforeAll(async () => {
 
 afterAll(() => site.stop());
 
-function unfurl(url) {
+function unfurlLink(url) {
   return user.call('unfurlLink', { body: { url } });
 }
 
@@ -38,7 +38,7 @@ describe('the title', () => {
     ['survives endless nesting', `<title>Menu</title>${'<b>'.repeat(300_000)}`, 'Menu'],
     ['is never a bot check’s', '<title>Just a moment...</title>', null],
   ])('%s', async (_behaviour, html, expected) => {
-    expect((await unfurl(site.addPage(html))).title).toBe(expected);
+    expect((await unfurlLink(site.addPage(html))).title).toBe(expected);
   });
 
   test.each([
@@ -53,7 +53,7 @@ describe('the title', () => {
     'is read in the encoding that the page declares (%#)',
     async (contentType, bytes, expected) => {
       const url = site.addPage(Buffer.from(bytes, 'latin1'), contentType);
-      expect((await unfurl(url)).title).toBe(expected);
+      expect((await unfurlLink(url)).title).toBe(expected);
     },
   );
 });
@@ -65,14 +65,14 @@ describe('the picture', () => {
   }
 
   test('is served as our own JPEG', async () => {
-    const { imageUrl } = await unfurl(addPageWithPicture(await createImage().png().toBuffer()));
+    const { imageUrl } = await unfurlLink(addPageWithPicture(await createImage().png().toBuffer()));
     expect(imageUrl).toContain(`${server.url}/media/`);
     const bytes = await (await fetch(imageUrl)).arrayBuffer();
     expect((await sharp(bytes).metadata()).format).toBe('jpeg');
   });
 
   test('is left out when it is not an image', async () => {
-    expect(await unfurl(addPageWithPicture('<svg/>'))).toMatchObject({
+    expect(await unfurlLink(addPageWithPicture('<svg/>'))).toMatchObject({
       title: 'Menu',
       imageUrl: null,
     });
@@ -80,10 +80,14 @@ describe('the picture', () => {
 });
 
 test('a map link gives its name and pin without being fetched', async () => {
-  expect(await unfurl(MAP_LINK)).toMatchObject({ title: 'Casa Azul', lat: 41.1456, lng: -8.6109 });
+  expect(await unfurlLink(MAP_LINK)).toMatchObject({
+    title: 'Casa Azul',
+    lat: 41.1456,
+    lng: -8.6109,
+  });
 });
 
-test('a page that refuses us is an error, not a title', async () => {
+test('a page that answers 403 is an error, not a title', async () => {
   const url = site.addResponse(403, {}, '<title>Just a moment…</title>');
   expect((await user.request('unfurlLink', { body: { url } })).body.code).toBe('unfurl_failed');
 });
@@ -91,7 +95,7 @@ test('a page that refuses us is an error, not a title', async () => {
 test('previews past the rate limit are refused', async () => {
   const busyUser = await server.createUser();
   const replies = await Promise.all(
-    Array.from({ length: previewRateLimit.maxCount + 1 }, () =>
+    Array.from({ length: rateLimits.linkPreviewsPerUser.maxCount + 1 }, () =>
       busyUser.request('unfurlLink', { body: { url: MAP_LINK } }),
     ),
   );

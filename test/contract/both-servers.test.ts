@@ -142,7 +142,7 @@ describe.each(Object.entries(servers))('the %s server', (_name, server) => {
     expect(result).toMatchObject({ applied: false, conflictingFields: [] });
   });
 
-  test('caps a stamp from the future at its own time', async () => {
+  test('caps a timestamp from the future at its own time', async () => {
     const edit = { visited: true, updatedAt: '2999-01-01T00:00:00.000Z' };
 
     const { item } = await editItem(mia, await createSharedItem(), edit);
@@ -176,7 +176,7 @@ describe.each(Object.entries(servers))('the %s server', (_name, server) => {
     expect((await mia.call('addItems', request)).items).toEqual([items[1]]);
   });
 
-  test('keeps a saved tip’s place, but not its words, once the tip is deleted', async () => {
+  test('keeps a saved tip’s place, but not its text, once the tip is deleted', async () => {
     const [trip, tip] = await Promise.all([createSharedTrip(mia), createTip(tom)]);
     const item = await addItem(mia, trip, { sourceType: 'post', sourceId: tip.id });
     expect(item.source).toMatchObject({ postId: tip.id, recommendations: [{ text: tip.body }] });
@@ -186,7 +186,7 @@ describe.each(Object.entries(servers))('the %s server', (_name, server) => {
     expect(await listItems(mia, trip)).toMatchObject([{ title: tip.placeName, source: null }]);
   });
 
-  test('pays once for a tip that is sent twice', async () => {
+  test('awards points once for a tip that is sent twice', async () => {
     const [author, body] = [await server.createUser(), buildTip()];
 
     await author.call('createPost', { body });

@@ -39,7 +39,7 @@ test('replaying an edit changes nothing', () => {
   expect(mergeEdit(first.item, 'ben', 1, { title: 'Dinner' })).toEqual(first);
 });
 
-test('a stamp from the future is capped at now', () => {
+test('a timestamp from the future is capped at now', () => {
   expect(mergeEdit(ITEM, 'ben', 24 * 60, { visited: true }).item.updatedAt).toBe(NOW);
 });
 

@@ -2,7 +2,7 @@ import {
   compareItemPositions,
   getPositionBetween,
   POSITION_STEP,
-  respaceCrowdedItems,
+  respaceItems,
 } from '@wayword/contract/item-position';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -12,17 +12,17 @@ function createItems(positions) {
 }
 
 test('items with room between them are not re-spaced', () => {
-  expect(respaceCrowdedItems(createItems([1, 1.5, POSITION_STEP]))).toEqual([]);
+  expect(respaceItems(createItems([1, 1.5, POSITION_STEP]))).toEqual([]);
 });
 
 test('equal positions on different days are not re-spaced', () => {
   const items = createItems([1, 1]).map((item, index) => ({ ...item, day: index + 1 }));
-  expect(respaceCrowdedItems(items)).toEqual([]);
+  expect(respaceItems(items)).toEqual([]);
 });
 
 test('a tie moves only the second of the two items', () => {
   const items = createItems([POSITION_STEP, POSITION_STEP, 2 * POSITION_STEP]);
-  expect(respaceCrowdedItems(items).map((item) => item.id)).toEqual(['item-1']);
+  expect(respaceItems(items).map((item) => item.id)).toEqual(['item-1']);
 });
 
 test('re-spacing keeps the order and leaves room between all neighbours', () => {
@@ -32,7 +32,7 @@ test('re-spacing keeps the order and leaves room between all neighbours', () => 
   );
   const property = fc.property(fc.array(position, { minLength: 2 }), (positions) => {
     const items = createItems(positions).sort(compareItemPositions);
-    const changes = new Map(respaceCrowdedItems(items).map((item) => [item.id, item.position]));
+    const changes = new Map(respaceItems(items).map((item) => [item.id, item.position]));
     const respaced = items.map((item) => changes.get(item.id) ?? item.position);
     for (let index = 1; index < respaced.length; index++) {
       expect(respaced[index]).toBeGreaterThan(respaced[index - 1]);

@@ -21,7 +21,7 @@ export interface ApiInput {
   headers?: Record<string, string>;
 }
 
-export interface ApiReply {
+interface ApiReply {
   status: number;
   headers: Headers;
   body: any;

@@ -5,8 +5,6 @@ import { WebSocket } from 'ws';
 
 const EVENT_TIMEOUT_MS = 15_000;
 
-export type EventSocket = Awaited<ReturnType<typeof connectEventSocket>>;
-
 /** Connects to /events without authenticating. */
 export async function connectEventSocket(serverUrl: string) {
   const socket = new WebSocket(`${serverUrl.replace(/^http/, 'ws')}/events`);

@@ -1,8 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type OutgoingHttpHeaders, type RequestListener } from 'node:http';
-import type { AddressInfo } from 'node:net';
 
-export type PageServer = Awaited<ReturnType<typeof startPageServer>>;
+import { listen } from '../../dev/server/listen';
 
 /** Starts a web site on 127.0.0.1 for link previews. Each `add` function returns the new URL. */
 export async function startPageServer() {
@@ -14,8 +13,7 @@ export async function startPageServer() {
     else response.writeHead(404).end();
   });
   server.on('connection', () => connectionCount++);
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const origin = `http://127.0.0.1:${await listen(server)}`;
 
   function addHandler(handler: RequestListener) {
     const path = `/page-${handlers.size}`;

@@ -11,8 +11,6 @@ export const PERSONAL_MARKER = 'zanzibarbara';
 /** Appears in all that a stranger may not read. */
 export const PRIVATE_MARKER = 'confidentialissimo';
 
-export type PopulatedAccount = Awaited<ReturnType<typeof createPopulatedAccount>>;
-
 async function createPosts(user, friend) {
   const [avatar, photo] = [await uploadPhoto(user), await uploadPhoto(user)];
   await user.call('updateAccount', { body: { avatarPhotoId: avatar.id } });

@@ -35,6 +35,13 @@ export function createTip(author: ApiClient, fields?: object) {
   return author.call('createPost', { body: buildTip(fields) });
 }
 
+/** Publishes `count` tips, and returns them oldest first. */
+export async function createTips(author: ApiClient, count: number, fields?: object) {
+  const tips = [];
+  for (let index = 0; index < count; index++) tips.push(await createTip(author, fields));
+  return tips;
+}
+
 export function createAsk(author: ApiClient, fields?: object) {
   return author.call('createPost', { body: buildAsk(fields) });
 }

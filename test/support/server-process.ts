@@ -8,8 +8,6 @@ import { withFreePort } from './free-port';
 
 const POLL_INTERVAL_MS = 50;
 
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
-
 /** Runs a bundled entry point with only the settings in `environment`, and collects its output. */
 export function spawnEntryPoint(
   path: string,

@@ -3,13 +3,13 @@ import { connect, createServer, type Socket } from 'node:net';
 
 import { listen } from '../../dev/server/listen';
 
-/** Forwards a loopback port to the service at `targetUrl`, and can cut it off. */
+/** Forwards a loopback port to the service at `targetUrl`, and can simulate its outage. */
 export async function startTcpProxy(targetUrl: string, defaultPort?: number) {
   const target = new URL(targetUrl);
   const sockets = new Set<Socket>();
-  let isCut = false;
+  let isDisconnected = false;
 
-  function forward(source: Socket, destination: Socket) {
+  function pipeSocket(source: Socket, destination: Socket) {
     sockets.add(source);
     source.setNoDelay().pipe(destination);
     source.on('error', () => destination.destroy());
@@ -17,28 +17,28 @@ export async function startTcpProxy(targetUrl: string, defaultPort?: number) {
   }
 
   const server = createServer((client) => {
-    if (isCut) return void client.destroy();
+    if (isDisconnected) return void client.destroy();
     const upstream = connect(Number(target.port || defaultPort), target.hostname);
-    forward(client, upstream);
-    forward(upstream, client);
+    pipeSocket(client, upstream);
+    pipeSocket(upstream, client);
   });
   const url = new URL(targetUrl);
   url.host = `127.0.0.1:${await listen(server)}`;
 
-  function cut() {
-    isCut = true;
+  function disconnect() {
+    isDisconnected = true;
     for (const socket of sockets) socket.destroy();
   }
 
   return {
     /** `targetUrl` with the proxy's host and port. */
     url: url.href,
-    cut,
+    disconnect,
     restore() {
-      isCut = false;
+      isDisconnected = false;
     },
     async stop() {
-      cut();
+      disconnect();
       await once(server.close(), 'close');
     },
   };

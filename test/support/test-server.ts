@@ -13,7 +13,7 @@ import { runQueuedJobs } from './jobs';
 import { createLoopbackFetcher } from './loopback-fetcher';
 import { createUser, signIn, type UserOptions } from './users';
 
-export interface TestServerOptions {
+interface TestServerOptions {
   /** Overrides the default settings. */
   environment?: Environment;
   adapters?: Partial<Adapters>;

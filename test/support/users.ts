@@ -6,7 +6,7 @@ import type { AccountChanges } from '@wayword/contract/user';
 import type { MailInbox } from '../../dev/server/mail-inbox';
 import { createApiClient, type ApiClient } from './api-client';
 
-export interface ServerAddress {
+interface ServerAddress {
   url: string;
   inbox: MailInbox;
 }

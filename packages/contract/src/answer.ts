@@ -8,7 +8,7 @@ import { userSummarySchema } from './user';
 
 export const FORMER_TRAVELLER_NAME = 'Former traveller';
 
-export const answerTipSchema = z
+const answerTipSchema = z
   .object({
     id: z.string(),
     answerId: z.string(),

@@ -3,9 +3,9 @@ import { parseMapLink } from './map-link';
 import { extractLink } from './shared-text';
 import { countCodePoints, normalizeText, removeUnprintableCharacters, sanitizeLine } from './text';
 
-/** `title` is empty for a link that came without words. */
-export type ChatTip = { title: string; note: string; url: string | null };
-export type ChatMessage = { senderName: string | null; tips: ChatTip[] };
+/** `title` is empty for a link without accompanying text. */
+type ChatTip = { title: string; note: string; url: string | null };
+type ChatMessage = { senderName: string | null; tips: ChatTip[] };
 
 /** What messengers put before each copied message: "[03/05/2027, 14:02] Marta: ". */
 const SENDER_PREFIX = /^\u200E?\[[^\]]{0,20}\d[:.]\d\d[^\]]{0,20}\] ([^:]{1,60}): /;

@@ -37,14 +37,18 @@ export function formatLinkTitle(url: string): string {
   return sanitizeLine(url.replace(/^https?:\/\/(www\.)?|\/$/g, ''), textLimits.title);
 }
 
-/** Whether the item's title only stands in for the one that its page's preview will give. */
+/** Whether the item's title is a placeholder that its page's preview will replace. */
 export function hasProvisionalTitle(input: Pick<NewItem, 'sourceType' | 'title' | 'url'>): boolean {
   if (input.sourceType !== 'web' || input.title !== undefined || !input.url) return false;
   return parseMapLink(input.url) === null;
 }
 
 /** The title of an item that was given none. Empty if it has no link or note either. */
-export function getFallbackTitle({ url, fallbackTitle, note = '' }: Pick<NewItem, 'url' | 'fallbackTitle' | 'note'>): string {
+export function getFallbackTitle({
+  url,
+  fallbackTitle,
+  note = '',
+}: Pick<NewItem, 'url' | 'fallbackTitle' | 'note'>): string {
   if (!url) return fallbackTitle || sanitizeLine(note.split('\n', 1).join(''), textLimits.title);
   const mapPlace = parseMapLink(url);
   return mapPlace?.name || fallbackTitle || (mapPlace ? UNNAMED_PIN_TITLE : formatLinkTitle(url));

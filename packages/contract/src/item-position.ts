@@ -32,16 +32,16 @@ export function getLastPosition(items: readonly PositionedItem[]): number | unde
  * Returns new positions for the items that are too close to the previous one of their day, and for
  * those that they push along. The order within each day does not change.
  */
-export function respaceCrowdedItems(items: readonly ItemPlacement[]): PositionedItem[] {
+export function respaceItems(items: readonly ItemPlacement[]): PositionedItem[] {
   const previousByDay = new Map<number | null, { position: number; wasRespaced: boolean }>();
   const respacedItems: PositionedItem[] = [];
   for (const { id, day, position } of [...items].sort(compareItemPositions)) {
     const previous = previousByDay.get(day);
     const requiredGap = previous?.wasRespaced ? RESPACED_GAP : MINIMUM_GAP;
-    const isCrowded = previous !== undefined && position - previous.position < requiredGap;
-    const newPosition = isCrowded ? previous.position + RESPACED_GAP : position;
-    if (isCrowded) respacedItems.push({ id, position: newPosition });
-    previousByDay.set(day, { position: newPosition, wasRespaced: isCrowded });
+    const isGapTooSmall = previous !== undefined && position - previous.position < requiredGap;
+    const newPosition = isGapTooSmall ? previous.position + RESPACED_GAP : position;
+    if (isGapTooSmall) respacedItems.push({ id, position: newPosition });
+    previousByDay.set(day, { position: newPosition, wasRespaced: isGapTooSmall });
   }
   return respacedItems;
 }

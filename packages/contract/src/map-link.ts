@@ -3,7 +3,7 @@ import { textLimits } from './limits';
 import { sanitizeLine } from './text';
 
 /** What a map link says about its place. At least one of the two is set. */
-export type MapPlace = { name: string | null; pin: Coordinates | null };
+type MapPlace = { name: string | null; pin: Coordinates | null };
 
 const GOOGLE_HOST = /(^|\.)google(\.[a-z]{2,3}){1,2}$/;
 const APPLE_HOST = /^maps\.apple(\.com)?$/;

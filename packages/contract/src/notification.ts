@@ -12,7 +12,7 @@ const notificationTypeSchema = z.enum([
 ]);
 export type NotificationType = z.infer<typeof notificationTypeSchema>;
 
-export const notificationSchema = z
+const notificationSchema = z
   .object({
     id: z.string(),
     type: notificationTypeSchema,

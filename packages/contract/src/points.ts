@@ -21,7 +21,7 @@ export const pointAmounts: Record<PointReason, number> = {
 };
 
 /** A negative `amount` reverses an entry of the same reason. `subject` is null once it is gone. */
-export const pointEntrySchema = z
+const pointEntrySchema = z
   .object({
     id: z.string(),
     reason: pointReasonSchema,

@@ -84,7 +84,7 @@ export function getPostHeading(post: Pick<Post, 'title' | 'placeName' | 'body'>)
 
 /**
  * The title of a trip item that saves `post`. It outlives the post, so it names the place and
- * holds none of the author's words.
+ * holds none of the author's text.
  */
 export function getSavedPostTitle(post: Pick<Post, 'type' | 'placeName' | 'city'>): string {
   const fallbackTitles: Record<PostType, string> = {

@@ -11,8 +11,8 @@ const CLOSING_PUNCTUATION = /^[)>\]]?[.!?,;]*/;
 const LEADING_SEPARATOR = /^[\s:|–—-]+/;
 
 /**
- * Splits `text` into its first web link and the words around it. A link written out in full is
- * preferred to a bare host, and a bare host also stays among the words.
+ * Splits `text` into its first web link and the remaining text. A link written out in full is
+ * preferred to a bare host, and a bare host also stays in `remainder`.
  */
 export function extractLink(text: string): { url: string | null; remainder: string } {
   const links = find(text, 'url').filter(({ value }) => {
@@ -31,7 +31,7 @@ export function extractLink(text: string): { url: string | null; remainder: stri
 }
 
 /** The parts of a share. Apps differ in which part holds the link. */
-export type SharedContent = { url?: string; text?: string; title?: string };
+type SharedContent = { url?: string; text?: string; title?: string };
 
 /** `title` is the sender's wording, which is used when the page gives none. It may be empty. */
 export type SharedLink = { url: string; title: string };

@@ -13,7 +13,7 @@ import { optionalLinkSchema } from './link';
 import { postTypeSchema } from './post';
 import { createTextSchema, formatCount } from './text';
 
-export const sourceTypeSchema = z.enum(['post', 'answerTip', 'web', 'note']);
+const sourceTypeSchema = z.enum(['post', 'answerTip', 'web', 'note']);
 export type SourceType = z.infer<typeof sourceTypeSchema>;
 
 const recommendationSchema = z.object({
@@ -28,7 +28,7 @@ export type Recommendation = z.infer<typeof recommendationSchema>;
  * stored. For an answer tip, `postId` is the ask, and `recommendations` holds the saved tip first
  * and then the ask's other tips on the same place.
  */
-export const itemSourceSchema = z
+const itemSourceSchema = z
   .object({
     postId: z.string().nullable().meta({ description: 'Null when the viewer cannot open it.' }),
     postType: postTypeSchema,
@@ -152,11 +152,5 @@ export type NewItem = z.infer<typeof newItemSchema>;
 export const TRIP_FULL_MESSAGE = `A trip can hold at most ${formatCount(countLimits.tripItems)} items.`;
 
 export const newItemBatchSchema = z.object({
-  items: z
-    .array(newItemSchema)
-    .min(1)
-    .max(
-      countLimits.tripItems,
-      TRIP_FULL_MESSAGE,
-    ),
+  items: z.array(newItemSchema).min(1).max(countLimits.tripItems, TRIP_FULL_MESSAGE),
 });

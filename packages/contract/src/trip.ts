@@ -12,7 +12,7 @@ const tripRoleSchema = z.enum(['owner', 'editor']);
 export type TripRole = z.infer<typeof tripRoleSchema>;
 
 /** `user` is null when a block or a suspension hides the member from the viewer. */
-export const tripMemberSchema = z
+const tripMemberSchema = z
   .object({
     userId: z.string(),
     role: tripRoleSchema,

@@ -16,7 +16,7 @@ import { StartupError } from './startup-error';
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
-export interface ServerOptions {
+interface ServerOptions {
   settings: Settings;
   adapters: Adapters;
   /** Adds the routes that lead to the web app: / and /app/. */

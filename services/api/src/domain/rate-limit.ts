@@ -1,8 +1,9 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 import type { Queryable } from '../postgres/database';
-import { incrementRateLimit, type RateLimit } from '../postgres/rate-limiter';
+import { incrementRateLimit } from '../postgres/rate-limiter';
 import { DomainError } from './domain-error';
+import type { RateLimitRule } from './rate-limit-table';
 
 export class RateLimitError extends DomainError {
   readonly retryAfterSeconds: number;
@@ -21,10 +22,9 @@ export class RateLimitError extends DomainError {
  */
 export async function consumeRateLimit(
   database: Queryable,
-  limit: RateLimit,
+  limit: RateLimitRule,
   key: string,
-  reason?: string,
 ): Promise<void> {
   const retryAfterSeconds = await incrementRateLimit(database, limit, key);
-  if (retryAfterSeconds > 0) throw new RateLimitError(retryAfterSeconds, reason);
+  if (retryAfterSeconds > 0) throw new RateLimitError(retryAfterSeconds, limit.reason);
 }

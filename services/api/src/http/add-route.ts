@@ -10,7 +10,7 @@ import { buildRouteSchema } from './route-schema';
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
 
-export interface RouteInput<Route extends Endpoint> {
+interface RouteInput<Route extends Endpoint> {
   userId: Route['access'] extends 'public' ? undefined : string;
   params: Parsed<Route['params']>;
   query: Parsed<Route['query']>;

@@ -39,7 +39,7 @@ function translateRequestError(error: unknown, request: FastifyRequest): DomainE
   return new DomainError('invalid_request', message);
 }
 
-/** Returns what the caller is told about `error`, and logs it if the caller did not cause it. */
+/** Converts `error` to the error in the reply, and logs it unless the caller caused it. */
 export function translateError(error: unknown, request: FastifyRequest): DomainError {
   if (error instanceof DomainError) return error;
   if (error instanceof ZodError) return translateValidationError(error);
@@ -50,19 +50,24 @@ export function translateError(error: unknown, request: FastifyRequest): DomainE
     const service = error instanceof ServiceUnavailableError ? error.service : 'database';
     return new DomainError('unavailable', unavailableMessages[service]);
   }
-  const refusal = translateRequestError(error, request);
-  if (refusal) return refusal;
+  const requestError = translateRequestError(error, request);
+  if (requestError) return requestError;
   request.log.error({ req: request, err: error }, 'Unhandled error');
   return new DomainError('internal_error', 'Something went wrong on our side. Please try again.');
 }
 
-export function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
-  const { code, message, fields } = translateError(error, request);
+/** Sets the status code of `error` and the headers that belong to it. */
+export function setErrorStatus(reply: FastifyReply, error: DomainError): FastifyReply {
   if (error instanceof RateLimitError) reply.header('retry-after', error.retryAfterSeconds);
-  if (code === 'unavailable') reply.header('retry-after', UNAVAILABLE_RETRY_SECONDS);
-  if (code === 'unauthenticated') reply.header('www-authenticate', 'Bearer');
-  reply
-    .code(errorStatusByCode[code])
+  if (error.code === 'unavailable') reply.header('retry-after', UNAVAILABLE_RETRY_SECONDS);
+  if (error.code === 'unauthenticated') reply.header('www-authenticate', 'Bearer');
+  return reply.code(errorStatusByCode[error.code]);
+}
+
+export function sendError(cause: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const error = translateError(cause, request);
+  const { code, message, fields } = error;
+  setErrorStatus(reply, error)
     .header('cache-control', 'no-store')
     .type('application/json')
     .send({ code, message, fields } satisfies ErrorBody);

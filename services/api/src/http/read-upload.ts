@@ -12,25 +12,22 @@ import { formatMegabytes } from './error-handler';
 
 const partLimits = { files: 1, fields: 10, fieldSize: 1024 };
 
-interface Upload {
-  filename: string;
-  /** The text parts, before or after the file. They are not validated. */
-  fields: Record<string, unknown>;
-}
+/** The text parts, before or after the file. They are not validated. */
+type UploadFields = Record<string, unknown>;
 
-/** Reads a multipart body with one `file` part of at most `maxBytes`, which goes to `writeChunk`. */
+/** Reads a multipart body with one `file` part of at most `maxBytes`, passed to `writeChunk`. */
 async function receiveUpload(
   request: FastifyRequest,
   maxBytes: number,
   writeChunk: (chunk: Buffer) => unknown,
-): Promise<Upload> {
+): Promise<UploadFields> {
   if (!request.isMultipart()) {
     const message = 'Send the file as multipart/form-data.';
     throw createFieldError('file', message, 'unsupported_media_type');
   }
 
-  const fields: Upload['fields'] = {};
-  let file: Pick<Upload, 'filename'> | undefined;
+  const fields: UploadFields = {};
+  let hasFile = false;
   let isTruncated = false;
   try {
     for await (const part of request.parts({ limits: { ...partLimits, fileSize: maxBytes } })) {
@@ -38,7 +35,7 @@ async function receiveUpload(
         fields[part.fieldname] = part.value;
       } else {
         for await (const chunk of part.file) await writeChunk(chunk);
-        file = { filename: part.filename };
+        hasFile = true;
         isTruncated = part.file.truncated;
       }
     }
@@ -52,33 +49,30 @@ async function receiveUpload(
     const message = `The file can be at most ${formatMegabytes(maxBytes)}.`;
     throw createFieldError('file', message, 'payload_too_large');
   }
-  if (!file) throw createFieldError('file', 'Choose a file.');
-  return { ...file, fields };
+  if (!hasFile) throw createFieldError('file', 'Choose a file.');
+  return fields;
 }
 
 /** Reads the uploaded file into memory. */
-export async function readUpload(
-  request: FastifyRequest,
-  maxBytes: number,
-): Promise<Upload & { bytes: Buffer }> {
+export async function readUpload(request: FastifyRequest, maxBytes: number): Promise<Buffer> {
   const chunks: Buffer[] = [];
-  const upload = await receiveUpload(request, maxBytes, (chunk) => chunks.push(chunk));
-  return { ...upload, bytes: Buffer.concat(chunks) };
+  await receiveUpload(request, maxBytes, (chunk) => chunks.push(chunk));
+  return Buffer.concat(chunks);
 }
 
 /** Keeps the uploaded file on disk until `work` settles, so that waiting uploads hold no memory. */
 export async function withUploadOnDisk<Result>(
   request: FastifyRequest,
   maxBytes: number,
-  work: (upload: Upload & { path: string }) => Promise<Result>,
+  work: (path: string, fields: UploadFields) => Promise<Result>,
 ): Promise<Result> {
   const path = join(tmpdir(), `wayword-upload-${randomUUID()}`);
   const file = await open(path, 'ax', 0o600).catch(throwStorageUnavailable);
   try {
-    const upload = await receiveUpload(request, maxBytes, (chunk) =>
+    const fields = await receiveUpload(request, maxBytes, (chunk) =>
       file.appendFile(chunk).catch(throwStorageUnavailable),
     );
-    return await work({ ...upload, path });
+    return await work(path, fields);
   } finally {
     await file.close();
     await rm(path, { force: true });

@@ -20,7 +20,6 @@ type AddRoutes = (app: FastifyInstance, context: Context) => void | Promise<void
 
 /** Each entry gets a Fastify scope of its own, so its plugins and hooks affect only its routes. */
 export const routeList: AddRoutes[] = [
-  // One area per line.
   addSystemRoutes,
   addAppLinkRoutes,
   addNotificationRoutes,

@@ -26,7 +26,7 @@ async function discoverKeySet(issuer: string): Promise<JWTVerifyGetKey> {
   return createRemoteJWKSet(new URL(discovery.jwks_uri), { timeoutDuration: TIMEOUT_MS });
 }
 
-/** Tells a token that matches no published key from a failure to download the keys. */
+/** Distinguishes a token that matches no published key from a failure to download the keys. */
 function isKeyMismatch(error: unknown): boolean {
   return (
     error instanceof errors.JWKSNoMatchingKey ||

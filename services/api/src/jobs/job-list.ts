@@ -9,7 +9,6 @@ import { recoverJobsJob } from './recover-jobs';
 
 /** Every job that a worker can run. */
 export const jobList: Job<unknown>[] = [
-  // One job per line.
   mailMissedAnswersJob,
   fillItemPreviewJob,
   purgeMediaJob,

@@ -2,7 +2,6 @@ export interface MailMessage {
   to: string;
   subject: string;
   text: string;
-  html?: string;
   headers?: Record<string, string>;
 }
 

@@ -6,14 +6,14 @@ import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
 
 import type { Context } from '../domain/context';
-import { translateError } from '../http/error-handler';
+import { setErrorStatus, translateError } from '../http/error-handler';
 import { addAnswerPage } from './answer-page';
 import { addFonts } from './fonts';
 import { addInvitePage } from './invite-page';
 import { addLegalPages } from './legal-pages';
 import { addPostPage } from './post-page';
 import { addPreviewPosters } from './preview-posters';
-import { sendPage, setErrorStatus } from './send-page';
+import { sendPage } from './send-page';
 import { addMalformedLinkRoutes } from './shared-links';
 import { stylesheet } from './stylesheet';
 import { addUnsubscribePage } from './unsubscribe-page';

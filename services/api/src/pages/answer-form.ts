@@ -2,7 +2,7 @@ import { guestAnswerSchema, type GuestAnswer } from '@wayword/contract/answer';
 import { countLimits } from '@wayword/contract/limits';
 import * as z from 'zod';
 
-export interface TipRow {
+interface TipRow {
   placeName: string;
   note: string;
   url: string;

@@ -7,7 +7,7 @@ import { answerByLink } from '../domain/answer/answer-by-link';
 import { getAskByToken } from '../domain/answer/get-ask';
 import type { Context } from '../domain/context';
 import type { DomainError } from '../domain/domain-error';
-import { translateError } from '../http/error-handler';
+import { setErrorStatus, translateError } from '../http/error-handler';
 import {
   emptyAnswerForm,
   emptyTipRow,
@@ -18,7 +18,7 @@ import {
 } from './answer-form';
 import { formatAskSummary } from './post-text';
 import { getPreviewPoster } from './preview-posters';
-import { sendPage, setErrorStatus } from './send-page';
+import { sendPage } from './send-page';
 
 type AnswerRoute = { Params: { token: string } };
 
@@ -37,7 +37,7 @@ function buildAskView({ settings }: Context, token: string, ask: Post) {
 }
 
 /** Every refusal shows what was typed, even when the ask itself can no longer be read. */
-async function sendRefusal(
+async function sendFormError(
   context: Context,
   reply: FastifyReply,
   token: string,
@@ -65,7 +65,7 @@ export function addAnswerPage(app: FastifyInstance, context: Context): void {
       const expectsPrivacy = form.shownVisibility === 'private';
       await answerByLink(context, token, validateAnswerForm(form), { expectsPrivacy });
     } catch (error) {
-      return sendRefusal(context, reply, token, form, translateError(error, request));
+      return sendFormError(context, reply, token, form, translateError(error, request));
     }
     return reply.redirect(`/a/${token}/sent`, 303);
   });

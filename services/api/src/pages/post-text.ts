@@ -3,7 +3,7 @@ import { formatDateRange, formatMonth } from '@wayword/contract/date-format';
 import { budgetLabels, type Category } from '@wayword/contract/fields';
 import type { Post } from '@wayword/contract/post';
 
-const soughtCategoryLabels: Record<Category, string> = {
+const askCategoryLabels: Record<Category, string> = {
   food: 'Food',
   drink: 'Drinks',
   stay: 'Stays',
@@ -18,7 +18,7 @@ export function formatAskSummary(ask: Post): string {
   const dates = formatDateRange(ask.travelFrom ?? null, ask.travelTo ?? null);
   const month = ask.travelMonth && formatMonth(ask.travelMonth);
   const budget = ask.budgetBand && `${budgetLabels[ask.budgetBand]} budget`;
-  const categories = ask.categories?.map((category) => soughtCategoryLabels[category]).join(', ');
+  const categories = ask.categories?.map((category) => askCategoryLabels[category]).join(', ');
   return [dates ?? month, budget, categories].filter(Boolean).join(' · ');
 }
 

@@ -9,7 +9,7 @@ import { DomainError } from '../domain/domain-error';
 const previewSize = { width: 1200, height: 630 };
 const posterNameSchema = z.union([z.literal('world'), countryCodeSchema]);
 
-export interface PreviewImage {
+interface PreviewImage {
   url: string;
   width: number;
   height: number;

@@ -1,6 +1,6 @@
 import type { Queryable } from './database';
 
-export interface AffectedTrip {
+interface AffectedTrip {
   tripId: string;
   isOwned: boolean;
   otherMemberIds: string[];

@@ -3,10 +3,10 @@ import type { Account, AccountChanges } from '@wayword/contract/user';
 
 import type { Queryable } from './database';
 
-export type AccountRow = Omit<Account, 'avatarUrl'> & { avatarKey: string | null };
+type AccountRow = Omit<Account, 'avatarUrl'> & { avatarKey: string | null };
 
 /** An `undefined` property leaves its column unchanged. */
-export type AccountUpdate = Omit<AccountChanges, 'avatarPhotoId'> & { avatarKey?: string | null };
+type AccountUpdate = Omit<AccountChanges, 'avatarPhotoId'> & { avatarKey?: string | null };
 
 export function findAccount(database: Queryable, userId: string): Promise<AccountRow | undefined> {
   return database.queryOne(

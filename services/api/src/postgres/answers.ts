@@ -9,7 +9,7 @@ import { buildUserHiddenSql } from './visibility';
 export type AnswerRecord = NewAnswer & Pick<Answer, 'authorId' | 'guestName' | 'source'>;
 
 /** The `UserSummaryRow` columns are null if `authorId` is. */
-export type AnswerRow = Omit<Answer, 'author'> & UserSummaryRow;
+type AnswerRow = Omit<Answer, 'author'> & UserSummaryRow;
 
 const selectAnswersSql = `
   SELECT answer.id, answer.ask_id AS "askId", answer.author_id AS "authorId", answer.body,

@@ -14,7 +14,7 @@ const notifyStatement = prepareStatement(
   `SELECT FROM unnest($1::text[]) AS payload, pg_notify('${CHANNEL_NAME}', payload)`,
 );
 
-export interface ChannelHandlers {
+interface ChannelHandlers {
   onPayload(payload: string): void;
   /** Payloads sent while the connection was down are lost. A rejection forces another reconnect. */
   onReconnect(): Promise<void>;

@@ -25,7 +25,7 @@ export interface PreparedStatement {
   timeoutMs?: number;
 }
 
-export type Statement = string | PreparedStatement;
+type Statement = string | PreparedStatement;
 
 /** The pool or an open transaction. */
 export interface Queryable {

@@ -9,10 +9,8 @@ export interface JobDefinition<Context, Payload> {
   run(context: Context, payload: Payload): Promise<void>;
 }
 
-export interface EnqueueOptions {
+interface EnqueueOptions {
   delayMs?: number;
-  /** A pending job with the same key takes the new payload and keeps its original run time. */
-  key?: string;
   /** Among the jobs that are due, those with a lower number run first. The default is 0. */
   priority?: number;
 }
@@ -22,17 +20,15 @@ export async function enqueueJob<Context, Payload>(
   database: Queryable,
   job: JobDefinition<Context, Payload>,
   payload: Payload,
-  { delayMs = 0, key, priority = 0 }: EnqueueOptions = {},
+  { delayMs = 0, priority = 0 }: EnqueueOptions = {},
 ): Promise<void> {
   await database.execute(
     `SELECT FROM graphile_worker.add_job(
        $1, $2::json,
        run_at => now() + $3 * interval '1 millisecond',
-       job_key => $4,
-       priority => $5,
-       job_key_mode => 'preserve_run_at'
+       priority => $4
      )`,
-    [job.name, JSON.stringify(payload ?? {}), delayMs, key ?? null, priority],
+    [job.name, JSON.stringify(payload ?? {}), delayMs, priority],
   );
 }
 

@@ -18,7 +18,7 @@ import type { JobDefinition } from './job-queue';
 const CONCURRENCY = 2;
 const RESTART_DELAY_MS = 1_000;
 
-export interface JobWorker {
+interface JobWorker {
   /** Waits for running jobs, then closes the worker's connections. */
   stop(): Promise<void>;
 }

@@ -8,7 +8,7 @@ import { migrateJobSchema } from './job-worker';
 
 const migrationsDirectory = fileURLToPath(new URL('./migrations', import.meta.url));
 
-/** Applies pending migrations. Processes that start together take turns under an advisory lock. */
+/** Applies pending migrations. An advisory lock serializes processes that start concurrently. */
 export async function migrateDatabase(databaseUrl: string, logger: Logger): Promise<void> {
   await withConnection(databaseUrl, async (client) => {
     // One lock covers both schemas. Closing the connection releases it.

@@ -4,14 +4,7 @@ import type { MissedAnswer } from '../mail/missed-answers-mail';
 import type { Queryable } from './database';
 import { buildUserHiddenSql } from './visibility';
 
-/** Makes the jobs that e-mail one asker take turns, without locking rows that requests write. */
-export async function lockAnswerMail(transaction: Queryable, userId: string): Promise<void> {
-  await transaction.execute(`SELECT pg_advisory_xact_lock(hashtextextended('mail:' || $1, 0))`, [
-    userId,
-  ]);
-}
-
-/** Resolves to undefined unless the user can be e-mailed about answers and wants to be. */
+/** Resolves to undefined unless the user has an address, is subscribed and is not suspended. */
 export function findAnswerMailRecipient(
   database: Queryable,
   userId: string,

@@ -5,11 +5,11 @@ import {
 } from '@wayword/contract/notification';
 
 import { prepareStatement, type Queryable } from './database';
-import type { Keyset } from './keyset';
+import { PAGE_QUERY_LIMIT, type Keyset } from './keyset';
 import { buildUserSummaryColumnsSql, mapUserSummary, type UserSummaryRow } from './user-summary';
 import { buildPostVisibleSql, buildUserHiddenSql } from './visibility';
 
-export interface NewNotification {
+interface NewNotification {
   userId: string;
   type: NotificationType;
   /** Null for an answer by link. */
@@ -56,7 +56,7 @@ const listStatement = prepareStatement(`
     ask.id AS "postId", trip.id AS "tripId", coalesce(ask.city, trip.title) AS "subjectName",
     invitation.user_id IS NOT NULL AS "invitationPending"
   ${visibleNotificationsSql} AND (notification.created_at, notification.id) < ($2, $3)
-  ORDER BY notification.created_at DESC, notification.id DESC LIMIT $4`);
+  ORDER BY notification.created_at DESC, notification.id DESC LIMIT ${PAGE_QUERY_LIMIT}`);
 
 const countUnreadStatement = prepareStatement(`
   SELECT count(*) FROM (
@@ -67,9 +67,8 @@ export function listNotificationRows(
   database: Queryable,
   userId: string,
   before: Keyset,
-  limit: number,
 ): Promise<NotificationRow[]> {
-  return database.query(listStatement, [userId, before.createdAt, before.id, limit]);
+  return database.query(listStatement, [userId, before.createdAt, before.id]);
 }
 
 export async function countUnreadNotifications(

@@ -1,12 +1,12 @@
-// To avoid deadlocks, every transaction locks in this order: a trip, posts by id, users by id.
 // These functions lock users, so a transaction calls one of them once, after its other locks.
 
 import { pointAmounts, type PointReason } from '@wayword/contract/points';
 
 import { prepareStatement, type Queryable } from './database';
+import { lockUsers } from './locks';
 import { buildPostPublicSql } from './visibility';
 
-export interface PointAward {
+interface PointAward {
   userId: string;
   reason: Exclude<PointReason, 'tip_published' | 'guide_published'>;
   /** The ask, the saved tip or the follower. */
@@ -19,10 +19,6 @@ const addEntriesToBalancesSql = `
   UPDATE users SET points = points + total.amount
   FROM (SELECT user_id, sum(amount) AS amount FROM entry GROUP BY user_id) total
   WHERE users.id = total.user_id`;
-
-const lockUsers = prepareStatement(
-  'SELECT FROM users WHERE id = ANY ($1::uuid[]) ORDER BY id FOR NO KEY UPDATE',
-);
 
 const insertAwards = prepareStatement(`
   WITH entry AS (
@@ -51,11 +47,11 @@ const insertPublishingDifference = prepareStatement(`
     RETURNING user_id, amount
   ) ${addEntriesToBalancesSql}`);
 
-/** Pays each award unless an identical one has ever been paid. */
+/** Inserts an entry for each of `awards`, unless an identical entry exists. */
 export async function awardPointsOnce(transaction: Queryable, awards: PointAward[]): Promise<void> {
   if (awards.length === 0) return;
   const userIds = awards.map((award) => award.userId);
-  await transaction.execute(lockUsers, [userIds]);
+  await lockUsers(transaction, userIds);
   await transaction.execute(insertAwards, [
     userIds,
     awards.map((award) => award.reason),
@@ -69,7 +65,7 @@ export async function awardPointsOnce(transaction: Queryable, awards: PointAward
  * Adds the entry, positive or negative, after which the author holds the post's publishing points
  * exactly if it is public and published. `transaction` must hold the lock on the post.
  */
-export async function settlePublishingPoints(
+export async function reconcilePublishingPoints(
   transaction: Queryable,
   postId: string,
 ): Promise<void> {

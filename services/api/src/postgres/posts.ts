@@ -12,7 +12,7 @@ export interface LockedPost {
   isVisible: boolean;
 }
 
-export interface PostRecord {
+interface PostRecord {
   authorId: string;
   revisionId: string;
   content: NewPost;
@@ -38,13 +38,6 @@ const upsertPostStatement = prepareStatement(`
       ELSE posts.created_at
     END,
     updated_at = now()`);
-
-/** Makes concurrent creations of one id take turns, before there is a row to lock. */
-export async function lockPostId(transaction: Queryable, postId: string): Promise<void> {
-  await transaction.execute(`SELECT pg_advisory_xact_lock(hashtextextended('post:' || $1, 0))`, [
-    postId,
-  ]);
-}
 
 /** Locks the post against edits, deletion and answers, whether or not the viewer may see it. */
 export function lockPost(
@@ -81,7 +74,7 @@ export async function upsertPost(
   ]);
 }
 
-/** Erases everything but the post's id, author and type. Answers go with their ask. */
+/** Erases everything but the post's id, author and type. An ask's answers cascade. */
 export async function markPostDeleted(transaction: Queryable, postId: string): Promise<void> {
   await transaction.execute(
     `WITH ask AS (DELETE FROM asks WHERE post_id = $1),

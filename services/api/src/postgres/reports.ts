@@ -1,6 +1,7 @@
 import type { NewReport } from '@wayword/contract/report';
 
 import type { Queryable } from './database';
+import { personVisibleSql } from './people/person-row';
 import { buildPostVisibleSql, buildUserHiddenSql } from './visibility';
 
 export interface OpenReport extends Required<NewReport> {
@@ -11,16 +12,14 @@ export interface OpenReport extends Required<NewReport> {
   subjectText: string;
 }
 
-/** For each type, a statement that yields a row if the user $2 may see the subject $1. */
+/** For each type, a statement that yields a row if the viewer `$1` may see the subject `$2`. */
 const visibleSubjectSql: Record<NewReport['subjectType'], string> = {
-  post: `SELECT FROM posts post WHERE id = $1 AND ${buildPostVisibleSql('post', '$2')}`,
+  post: `SELECT FROM posts post WHERE id = $2 AND ${buildPostVisibleSql('post', '$1')}`,
   answer: `
     SELECT FROM answers answer JOIN posts ask ON ask.id = answer.ask_id
-    WHERE answer.id = $1 AND ${buildPostVisibleSql('ask', '$2')}
-      AND NOT ${buildUserHiddenSql('answer.author_id', '$2')}`,
-  user: `
-    SELECT FROM users
-    WHERE id = $1 AND handle IS NOT NULL AND NOT ${buildUserHiddenSql('users.id', '$2')}`,
+    WHERE answer.id = $2 AND ${buildPostVisibleSql('ask', '$1')}
+      AND NOT ${buildUserHiddenSql('answer.author_id', '$1')}`,
+  user: `SELECT FROM users person WHERE id = $2 AND ${personVisibleSql}`,
 };
 
 export async function isSubjectVisible(
@@ -28,7 +27,7 @@ export async function isSubjectVisible(
   viewerId: string,
   { subjectType, subjectId }: NewReport,
 ): Promise<boolean> {
-  return (await database.execute(visibleSubjectSql[subjectType], [subjectId, viewerId])) > 0;
+  return (await database.execute(visibleSubjectSql[subjectType], [viewerId, subjectId])) > 0;
 }
 
 /** Returns false if the id is taken. */
@@ -80,13 +79,12 @@ export function listOpenReports(database: Queryable): Promise<OpenReport[]> {
   );
 }
 
-/** Resolves the open reports on a subject and returns their number. */
-export function resolveReports(
+export async function resolveReports(
   database: Queryable,
   subjectType: NewReport['subjectType'],
   subjectId: string,
-): Promise<number> {
-  return database.execute(
+): Promise<void> {
+  await database.execute(
     `UPDATE reports SET resolved_at = now()
      WHERE subject_type = $1 AND subject_id = $2 AND resolved_at IS NULL`,
     [subjectType, subjectId],

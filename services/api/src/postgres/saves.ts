@@ -2,7 +2,7 @@ import type { PostType } from '@wayword/contract/post';
 
 import { prepareStatement, type Queryable } from './database';
 
-export interface SavedSource {
+interface SavedSource {
   id: string;
   authorId: string;
 }

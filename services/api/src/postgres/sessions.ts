@@ -8,7 +8,7 @@ export interface NewTokenPair {
   refreshTokenHash: Buffer;
 }
 
-export interface RefreshTokenRow {
+interface RefreshTokenRow {
   tokenId: string;
   sessionId: string;
   userId: string;

@@ -1,20 +1,20 @@
 import type { Queryable } from './database';
+import { acquireAdvisoryLock } from './locks';
 
 interface IdentityKey {
   issuer: string;
   subject: string;
 }
 
-/** Returns the identity's user, if any. Concurrent sign-ins with one identity take turns. */
+/** Returns the identity's user, if any. Concurrent sign-ins with one identity are serialized. */
 export async function lockIdentityUserId(
   transaction: Queryable,
   { issuer, subject }: IdentityKey,
 ): Promise<string | undefined> {
-  const key = [issuer, subject];
-  await transaction.execute('SELECT pg_advisory_xact_lock(hashtext($1), hashtext($2))', key);
+  await acquireAdvisoryLock(transaction, `identity:${issuer} ${subject}`);
   const identity = await transaction.queryOne<{ userId: string }>(
     'SELECT user_id AS "userId" FROM social_identities WHERE issuer = $1 AND subject = $2',
-    key,
+    [issuer, subject],
   );
   return identity?.userId;
 }

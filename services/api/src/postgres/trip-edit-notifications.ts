@@ -4,7 +4,7 @@ const BURST_INTERVAL = '30 minutes';
 
 /**
  * Common table expressions that notify the other members of the trip `$2` of an edit by `$1`, at
- * most once per burst and only if `condition` holds. Concurrent edits queue on the editor's
+ * most once per burst and only if `condition` holds. Concurrent edits block on the editor's
  * membership row, so only the first one starts the burst.
  */
 export function buildEditNotificationSql(condition = 'true'): string {

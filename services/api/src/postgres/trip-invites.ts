@@ -3,7 +3,7 @@ import type { InvitePreview } from '@wayword/contract/trip';
 import type { Queryable } from './database';
 import { buildUserHiddenSql } from './visibility';
 
-export interface Invitation {
+interface Invitation {
   tripId: string;
   userId: string;
   invitedBy: string;

@@ -4,7 +4,7 @@ import type { Queryable } from './database';
 import { titleReplaceableSql } from './trip-items';
 import { buildMemberIdsSql } from './trips';
 
-export interface ItemPreview {
+interface ItemPreview {
   title: string | null;
   imageKey: string | null;
   pin: Coordinates | null;

@@ -21,7 +21,7 @@ const postSourceSql = `
   WHERE item.source_type = 'post' AND post.id = item.source_id
     AND ${buildPostVisibleSql('post', '$1')}`;
 
-/** The words of `tip`, then those of the ask's other tips on the same place, oldest first. */
+/** The note of `tip`, then those of the ask's other tips on the same place, oldest first. */
 const recommendationsSql = `
   SELECT json_agg(recommendation) FROM (
     SELECT coalesce(responder.display_name, response.guest_name, '${FORMER_TRAVELLER_NAME}') AS name,

@@ -9,7 +9,7 @@ import { UnfurlError, type WebFetcher } from './web-fetcher';
 const CONNECT_TIMEOUT_MS = 5_000;
 const USER_AGENT = 'Mozilla/5.0 (compatible; Wayword link preview)';
 
-function createRefusal(hostname: string): UnfurlError {
+function createForbiddenAddressError(hostname: string): UnfurlError {
   return new UnfurlError(`Refused to connect to ${hostname}`, { isTransient: false });
 }
 
@@ -19,7 +19,10 @@ function createGuardedLookup(isAllowed: (ipAddress: string) => boolean): LookupF
     lookup(hostname, { ...options, all: true }, (error, addresses) => {
       if (error) return callback(error, []);
       const allowedAddresses = addresses.filter(({ address }) => isAllowed(address));
-      callback(allowedAddresses.length === 0 ? createRefusal(hostname) : null, allowedAddresses);
+      callback(
+        allowedAddresses.length === 0 ? createForbiddenAddressError(hostname) : null,
+        allowedAddresses,
+      );
     });
   };
 }
@@ -31,7 +34,8 @@ function createGuardedConnector(allowedNetworks: string[]): buildConnector.conne
     const isAllowed = (ipAddress: string): boolean =>
       isConnectionAllowed(ipAddress, port, allowedNetworks);
     // An IP literal is never looked up, so the lookup's check would not see it.
-    if (isIP(hostname) && !isAllowed(hostname)) return callback(createRefusal(hostname), null);
+    if (isIP(hostname) && !isAllowed(hostname))
+      return callback(createForbiddenAddressError(hostname), null);
     const connect = buildConnector({
       lookup: createGuardedLookup(isAllowed),
       // Makes the socket ask the lookup for a list of addresses.

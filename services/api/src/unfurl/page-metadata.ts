@@ -4,7 +4,7 @@ import { decodeBuffer } from 'encoding-sniffer';
 
 import { scanMarkup } from './scan-markup';
 
-export interface PageMetadata {
+interface PageMetadata {
   title: string | null;
   /** As the page writes it, so possibly relative. */
   imageReference: string | null;

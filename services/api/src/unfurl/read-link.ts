@@ -6,7 +6,7 @@ import { parseMapLink } from '@wayword/contract/map-link';
 import { parsePageMetadata } from './page-metadata';
 import { UnfurlError, type FetchOptions, type WebFetcher, type WebResponse } from './web-fetcher';
 
-export interface LinkContent {
+interface LinkContent {
   title: string | null;
   pin: Coordinates | null;
   /** The picture as the site served it. It is not validated. */
@@ -33,7 +33,7 @@ function assertSuccessStatus(status: number): void {
   throw new UnfurlError(`The response has status ${status}`, { isTransient });
 }
 
-/** Stops at a map link without fetching it, since its URL says more than its page. */
+/** Stops at a map link without fetching it, because the name and pin are in its URL. */
 async function followRedirects(
   fetcher: WebFetcher,
   firstUrl: string,

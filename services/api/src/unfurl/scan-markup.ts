@@ -5,7 +5,7 @@ const MAX_DEPTH = 256;
 
 export type Attributes = Record<string, string | undefined>;
 
-export interface MarkupHandlers {
+interface MarkupHandlers {
   onOpenTag(name: string, attributes: Attributes): void;
   /** `isImplied` is true unless the document has a closing tag for the element. */
   onCloseTag(name: string, isImplied: boolean): void;

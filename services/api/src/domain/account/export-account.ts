@@ -2,15 +2,15 @@ import { mapPhoto } from '../../media/photo-url';
 import { listOwnPhotos, readExportLists } from '../../postgres/account-export';
 import type { Context } from '../context';
 import { consumeRateLimit } from '../rate-limit';
+import { rateLimits } from '../rate-limit-table';
 import { getAccount } from './get-account';
 
 const FORMAT_VERSION = 1;
-const exportsPerUser = { name: 'exports', maxCount: 10, windowSeconds: 60 * 60 };
 
 /** Returns the user's data as JSON. It holds no token, and no address but the user's own. */
 export async function exportAccount(context: Context, userId: string): Promise<string> {
   const { database, settings } = context;
-  await consumeRateLimit(database, exportsPerUser, userId, 'You’ve just downloaded your data.');
+  await consumeRateLimit(database, rateLimits.exportsPerUser, userId);
   const photos = await listOwnPhotos(database, userId);
   const document = {
     formatVersion: FORMAT_VERSION,

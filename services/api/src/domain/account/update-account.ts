@@ -20,7 +20,7 @@ async function resolveAvatarKey(
   return photo.storageKey;
 }
 
-/** A handle belongs to one user. An avatar is the user's own photo, and goes when it is replaced. */
+/** A handle belongs to one user. An avatar is the user's own photo, deleted when replaced. */
 export function updateAccount(
   context: Context,
   userId: string,

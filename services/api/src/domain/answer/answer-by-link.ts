@@ -12,11 +12,11 @@ import type { Context } from '../context';
 import { DomainError } from '../domain-error';
 import { RateLimitError } from '../rate-limit';
 import { deriveUuid } from '../token';
-import { checkAskOpen, deliverAnswer } from './deliver-answer';
+import { assertAskOpen, deliverAnswer } from './deliver-answer';
 import { getAskByToken } from './get-ask';
 
-/** The ask may have been made public after its page told the responder that it was private. */
-function checkAskPrivate(ask: Post): void {
+/** The ask may have been made public after its page was rendered as private. */
+function assertAskPrivate(ask: Post): void {
   if (ask.visibility === 'private') return;
   throw new DomainError(
     'invalid_request',
@@ -34,7 +34,7 @@ async function consumeHourlyLimit(transaction: Queryable, askId: string): Promis
 }
 
 /**
- * The answer's id is derived from its words, so sending them twice makes one answer. Only accepted
+ * The answer's id is derived from its content, so a resubmission stores one answer. Only accepted
  * answers count toward the hourly limit, which is exact because it is read under the ask's lock.
  */
 export async function answerByLink(
@@ -50,8 +50,8 @@ export async function answerByLink(
     await lockPost(transaction, null, askId);
     const ask = await getAskByToken(context, answerToken, transaction);
     if (await isAnswerIdUsed(transaction, answerId)) return;
-    checkAskOpen(ask);
-    if (expectsPrivacy) checkAskPrivate(ask);
+    assertAskOpen(ask);
+    if (expectsPrivacy) assertAskPrivate(ask);
     await consumeHourlyLimit(transaction, askId);
     await deliverAnswer(context, transaction, ask, {
       id: answerId,

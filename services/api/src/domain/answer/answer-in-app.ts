@@ -8,7 +8,7 @@ import { awardPointsOnce } from '../../postgres/points';
 import { lockPost } from '../../postgres/posts';
 import type { Context } from '../context';
 import { createIdConflictError, DomainError } from '../domain-error';
-import { checkAskOpen, deliverAnswer } from './deliver-answer';
+import { assertAskOpen, deliverAnswer } from './deliver-answer';
 import { getAsk } from './get-ask';
 
 async function addAnswer(
@@ -18,7 +18,7 @@ async function addAnswer(
   authorId: string,
   answer: NewAnswer,
 ): Promise<void> {
-  checkAskOpen(ask);
+  assertAskOpen(ask);
   for (const tip of answer.tips) {
     if (await isDeletedId(transaction, tip.id)) throw createIdConflictError();
   }
@@ -30,7 +30,7 @@ async function addAnswer(
   ]);
 }
 
-/** Pays once per ask and user, never on one's own ask. Repeating an id returns the same answer. */
+/** Awards points once per ask and user, never to the asker. A repeated id returns its answer. */
 export function answerInApp(
   context: Context,
   userId: string,

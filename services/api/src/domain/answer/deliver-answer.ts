@@ -8,11 +8,11 @@ import { createIdConflictError, DomainError } from '../domain-error';
 import { notifyUser } from '../notification/notify-user';
 import { scheduleMissedAnswersMail } from './mail-missed-answers';
 
-export function checkAskOpen(ask: Post): void {
+export function assertAskOpen(ask: Post): void {
   if (ask.closed) throw new DomainError('ask_closed', 'This ask is closed.');
 }
 
-/** Stores an answer to `ask`, which `transaction` has locked, and tells the asker. */
+/** Stores an answer to `ask`, which `transaction` has locked, and notifies the asker. */
 export async function deliverAnswer(
   context: Context,
   transaction: Queryable,

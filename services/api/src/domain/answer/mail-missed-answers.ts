@@ -1,10 +1,10 @@
 import { buildMissedAnswersMail } from '../../mail/missed-answers-mail';
 import type { Queryable } from '../../postgres/database';
 import { enqueueJob } from '../../postgres/job-queue';
+import { acquireAdvisoryLock } from '../../postgres/locks';
 import {
   findAnswerMailRecipient,
   listMissedAnswers,
-  lockAnswerMail,
   markAnswersEmailed,
 } from '../../postgres/missed-answers';
 import type { Context, Job } from '../context';
@@ -22,7 +22,8 @@ function mailMissedAnswers(
   { askerId, answerId }: AnswerReference,
 ): Promise<void> {
   return database.transaction(async (transaction) => {
-    await lockAnswerMail(transaction, askerId);
+    // A row lock would block the asker's requests for as long as the SMTP call takes.
+    await acquireAdvisoryLock(transaction, `mail:${askerId}`);
     const recipient = await findAnswerMailRecipient(transaction, askerId);
     if (!recipient) return;
     const answers = await listMissedAnswers(transaction, askerId);

@@ -4,7 +4,7 @@ import { lockPost } from '../../postgres/posts';
 import type { Context } from '../context';
 import { DomainError } from '../domain-error';
 
-/** Only the asker and the answer's author can remove it, and sending it again does not revive it. */
+/** Only the asker and the answer's author can remove it, and a replay does not recreate it. */
 export function removeAnswer(
   context: Context,
   userId: string,

@@ -8,11 +8,11 @@ import {
 import type { Queryable } from '../../postgres/database';
 import { promoteTokenPair } from '../../postgres/sessions';
 import { RateLimitError } from '../rate-limit';
+import { rateLimits } from '../rate-limit-table';
 import { hashToken } from '../token';
-import { authRateLimits } from './sign-in-rules';
 import { createUnauthenticatedError } from './unauthenticated-error';
 
-export interface Caller {
+interface Caller {
   userId: string;
   sessionId: string;
   hasProfile: boolean;
@@ -26,7 +26,7 @@ export type Authenticate = (accessToken: string, options: { isWrite: boolean }) 
  * at once in every process. Requests that arrive in one event loop turn share one statement.
  */
 export function createAuthenticator(database: Queryable): Authenticate {
-  const { maxCount, windowSeconds } = authRateLimits.writesPerUser;
+  const { maxCount, windowSeconds } = rateLimits.writesPerUser;
   const loader = new DataLoader<AccessTokenUse, AccessTokenRow | undefined>(
     async (uses) => {
       const rows = await recordAccessTokenUses(database, uses, windowSeconds);

@@ -5,7 +5,7 @@ import { insertTokenPair, type NewTokenPair } from '../../postgres/sessions';
 import { generateSessionToken, hashToken } from '../token';
 import { ACCESS_TOKEN_LIFETIME_MINUTES } from './sign-in-rules';
 
-/** Only the tokens' hashes are stored, so a copy of the database signs nobody in. */
+/** Only the tokens' hashes are stored, so a copy of the database holds no usable token. */
 export async function issueTokens(
   transaction: Queryable,
   pair: Pick<NewTokenPair, 'id' | 'sessionId' | 'parentId'>,

@@ -5,9 +5,10 @@ import type { Tokens } from '@wayword/contract/auth';
 import { lockRefreshToken, renewSession } from '../../postgres/sessions';
 import type { Context } from '../context';
 import { consumeRateLimit } from '../rate-limit';
+import { rateLimits } from '../rate-limit-table';
 import { hashToken } from '../token';
 import { issueTokens } from './issue-tokens';
-import { authRateLimits, SESSION_LIFETIME_DAYS } from './sign-in-rules';
+import { SESSION_LIFETIME_DAYS } from './sign-in-rules';
 import { endSession } from './sign-out';
 import { createUnauthenticatedError } from './unauthenticated-error';
 
@@ -25,7 +26,7 @@ export async function refreshTokens(context: Context, refreshToken: string): Pro
       return undefined;
     }
     const { sessionId, tokenId } = presented;
-    await consumeRateLimit(transaction, authRateLimits.refreshesPerSession, sessionId);
+    await consumeRateLimit(transaction, rateLimits.refreshesPerSession, sessionId);
     await renewSession(transaction, presented, SESSION_LIFETIME_DAYS);
     return issueTokens(transaction, { id: randomUUID(), sessionId, parentId: tokenId });
   });

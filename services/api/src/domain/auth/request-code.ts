@@ -4,8 +4,9 @@ import { replaceSignInCode } from '../../postgres/sign-in-codes';
 import type { Context } from '../context';
 import { createFieldError } from '../domain-error';
 import { consumeRateLimit } from '../rate-limit';
+import { rateLimits } from '../rate-limit-table';
 import { generateSignInCode, hashSignInCode } from './sign-in-code';
-import { authRateLimits, CODE_LIFETIME_MINUTES } from './sign-in-rules';
+import { CODE_LIFETIME_MINUTES } from './sign-in-rules';
 
 /**
  * The outcome never depends on whether `email` has an account. A request that is refused by one
@@ -17,14 +18,12 @@ export async function requestCode(
   clientNetwork: string,
 ): Promise<void> {
   const limits = [
-    [authRateLimits.codesPerNetwork, clientNetwork],
-    [authRateLimits.codesPerDay, email],
-    [authRateLimits.codesPerHour, email],
+    [rateLimits.codesPerNetwork, clientNetwork],
+    [rateLimits.codesPerDay, email],
+    [rateLimits.codesPerHour, email],
   ] as const;
   await database.transaction(async (transaction) => {
-    for (const [limit, key] of limits) {
-      await consumeRateLimit(transaction, limit, key, 'Too many codes were requested.');
-    }
+    for (const [limit, key] of limits) await consumeRateLimit(transaction, limit, key);
   });
 
   const code = generateSignInCode();

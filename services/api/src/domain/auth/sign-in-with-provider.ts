@@ -8,7 +8,7 @@ import { insertIdentity, lockIdentityUserId } from '../../postgres/social-identi
 import type { Context } from '../context';
 import { createFieldError, DomainError } from '../domain-error';
 import { consumeRateLimit } from '../rate-limit';
-import { authRateLimits } from './sign-in-rules';
+import { rateLimits } from '../rate-limit-table';
 import { startSession } from './start-session';
 
 async function registerIdentity(transaction: Queryable, identity: Identity): Promise<string> {
@@ -31,7 +31,7 @@ export async function signInWithProvider(
 ): Promise<SignInResult> {
   const provider = context.settings.oidcProviders.find(({ id }) => id === credentials.provider);
   if (!provider) throw createFieldError('provider', 'That way of signing in isn’t offered here.');
-  await consumeRateLimit(context.database, authRateLimits.socialSignInsPerNetwork, clientNetwork);
+  await consumeRateLimit(context.database, rateLimits.socialSignInsPerNetwork, clientNetwork);
 
   const identity = await context.identityVerifier.verify(provider, credentials.token);
   if (!identity) {

@@ -9,7 +9,7 @@ import { readInterests } from '../../postgres/feed/interests';
 import { readNewestPosts } from '../../postgres/feed/listings';
 import { createFilterMask } from '../../postgres/search/category-mask';
 import type { Context } from '../context';
-import { listPlaceReadings, parseDestination } from '../search/parse-place';
+import { listPlaceInterpretations, parseDestination } from '../search/parse-place';
 import { rankDiscoverCandidates } from './discover-ranking';
 import { readRankedPage, type Ranking } from './ranked-page';
 
@@ -24,7 +24,7 @@ async function rankForViewer(
     savedCategoryMask: saves.reduce((mask, save) => mask | save.categoryMask, 0),
     tripPlaces: trips.map((trip) => parseDestination(trip.destination, trip.country)),
     homeCityKeys: homeCity
-      ? listPlaceReadings(homeCity).flatMap((place) => place.cityKey ?? [])
+      ? listPlaceInterpretations(homeCity).flatMap((place) => place.cityKey ?? [])
       : [],
   });
   return { rankedIds: rankDiscoverCandidates(candidates, saves), maxListingId };

@@ -6,7 +6,7 @@ const SAVE_WEIGHT = 0.6;
 const CATEGORY_WEIGHT = 1.5;
 const BUDGET_WEIGHT = 1;
 const AGE_PENALTY_PER_DAY = 1 / 14;
-/** Below every personal bonus: an old tip for the viewer's trip beats a new one for elsewhere. */
+/** Below every personal bonus: an old tip for the viewer's trip outranks an unrelated new one. */
 const MAX_AGE_PENALTY = 2;
 const CITY_REPEAT_PENALTY = 0.25;
 
@@ -22,7 +22,7 @@ const sourceBonuses: Record<CandidateSource, number> = {
   homeAsk: 3.5,
   friendsFollow: 2.5,
   savedCategory: 0,
-  hottest: 0,
+  topScore: 0,
   newest: 0,
 };
 
@@ -51,13 +51,13 @@ export function rankDiscoverCandidates(
     const score = entriesById.get(id)?.score ?? scoreCandidate(candidate, saves);
     entriesById.set(id, { id, authorId, cityKey, score: score + sourceBonuses[source] });
   }
-  const variedByCity = penalizeRepeats(
+  const rankedByCity = penalizeRepeats(
     [...entriesById.values()],
     (entry) => entry.cityKey,
     (repeatCount) => repeatCount * CITY_REPEAT_PENALTY,
   );
   return penalizeRepeats(
-    variedByCity,
+    rankedByCity,
     (entry) => entry.authorId,
     (repeatCount) => Math.floor(repeatCount / POSTS_PER_AUTHOR_ROUND) * AUTHOR_ROUND_PENALTY,
   ).map((entry) => entry.id);

@@ -26,7 +26,7 @@ type Position = z.infer<typeof positionSchema>;
 
 export type Ranking = Pick<Position, 'rankedIds' | 'maxListingId'>;
 
-export interface RankedList {
+interface RankedList {
   /** Ranks the best listings. It runs for the first page only. */
   rank(): Promise<Ranking>;
   /** Reads one page of everything else that belongs in the list. */

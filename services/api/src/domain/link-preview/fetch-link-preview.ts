@@ -1,27 +1,21 @@
 import type { Coordinates } from '@wayword/contract/coordinates';
 import type { Photo } from '@wayword/contract/photo';
 
-import type { RateLimit } from '../../postgres/rate-limiter';
 import { readLink } from '../../unfurl/read-link';
 import type { Context } from '../context';
 import { DomainError } from '../domain-error';
 import { storePhoto } from '../photo/store-photo';
 import { consumeRateLimit } from '../rate-limit';
+import { rateLimits } from '../rate-limit-table';
 
-export interface FetchedPreview {
+interface FetchedPreview {
   title: string | null;
   pin: Coordinates | null;
   photo: Photo | null;
 }
 
-export const previewRateLimit: RateLimit = {
-  name: 'link_previews',
-  maxCount: 120,
-  windowSeconds: 10 * 60,
-};
-
 /** A picture that is refused as a photo is left out of the preview. */
-async function storePicture(
+async function storePreviewImage(
   context: Context,
   userId: string,
   bytes: Buffer,
@@ -43,7 +37,11 @@ export async function fetchLinkPreview(
   userId: string,
   url: string,
 ): Promise<FetchedPreview> {
-  await consumeRateLimit(context.database, previewRateLimit, userId, 'That’s a lot of links.');
+  await consumeRateLimit(context.database, rateLimits.linkPreviewsPerUser, userId);
   const { title, pin, imageBytes } = await readLink(context.webFetcher, url);
-  return { title, pin, photo: imageBytes && (await storePicture(context, userId, imageBytes)) };
+  return {
+    title,
+    pin,
+    photo: imageBytes && (await storePreviewImage(context, userId, imageBytes)),
+  };
 }

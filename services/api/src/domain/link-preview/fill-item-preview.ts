@@ -12,7 +12,7 @@ interface PreviewRequest {
 }
 
 const RETRY_DELAYS_MINUTES = [1, 10, 60, 24 * 60];
-/** Jobs with a lower number run first, so slow sites cannot hold up e-mail. */
+/** Jobs with a lower number run first, so slow sites cannot delay e-mail. */
 const PREVIEW_PRIORITY = 1;
 
 function enqueuePreview(
@@ -56,7 +56,7 @@ async function runPreviewRequest(context: Context, request: PreviewRequest): Pro
 }
 
 export const fillItemPreviewJob: Job<PreviewRequest> = {
-  name: 'fill_item_preview',
+  name: 'fill-item-preview',
   run: runPreviewRequest,
 };
 

@@ -4,8 +4,7 @@ import { insertReport, isOwnReport, isSubjectVisible } from '../../postgres/repo
 import type { Context } from '../context';
 import { createIdConflictError, DomainError } from '../domain-error';
 import { consumeRateLimit } from '../rate-limit';
-
-const reportsPerUser = { name: 'reports', maxCount: 60, windowSeconds: 60 * 60 };
+import { rateLimits } from '../rate-limit-table';
 
 /** A user can report only what they may see, so a report reveals nothing about hidden content. */
 export function createReport(context: Context, userId: string, report: NewReport): Promise<void> {
@@ -17,6 +16,6 @@ export function createReport(context: Context, userId: string, report: NewReport
     if (!(await isSubjectVisible(transaction, userId, report))) {
       throw new DomainError('not_found', 'That’s no longer there, so there’s nothing to report.');
     }
-    await consumeRateLimit(transaction, reportsPerUser, userId, 'You’ve sent a lot of reports.');
+    await consumeRateLimit(transaction, rateLimits.reportsPerUser, userId);
   });
 }

@@ -5,7 +5,7 @@ import type { Queryable } from '../../postgres/database';
 import { insertNotification } from '../../postgres/notifications';
 import type { Context } from '../context';
 
-export interface UserNotification {
+interface UserNotification {
   userId: string;
   /** Null for an answer by link. */
   actorId: string | null;

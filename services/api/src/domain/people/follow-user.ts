@@ -6,8 +6,8 @@ import { notifyUser } from '../notification/notify-user';
 import { assertPersonVisible, createPersonNotFoundError } from './person';
 
 /**
- * No follow exists across a block. A pair earns one point and one notification ever, so following
- * again and again gains nothing and fills nobody's notifications.
+ * No follow exists across a block. A pair earns one point and one notification ever, so a repeated
+ * follow only publishes the event.
  */
 export async function followUser(
   context: Context,

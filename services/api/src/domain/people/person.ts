@@ -3,7 +3,7 @@ import { formatQuantity } from '@wayword/contract/text';
 import type { Person } from '@wayword/contract/user';
 
 import type { Queryable } from '../../postgres/database';
-import type { PersonRow, TipTally } from '../../postgres/people/person-row';
+import type { PersonRow, TipSummary } from '../../postgres/people/person-row';
 import { isPersonVisible } from '../../postgres/people/profiles';
 import { mapUserSummary } from '../../postgres/user-summary';
 import { DomainError } from '../domain-error';
@@ -25,6 +25,6 @@ export function mapPerson(publicUrl: string, row: PersonRow, reason: string | nu
   return { ...mapUserSummary(publicUrl, row), isFollowing: row.isFollowing, reason };
 }
 
-export function describeTips({ tipCount, city, country }: TipTally): string {
+export function describeTips({ tipCount, city, country }: TipSummary): string {
   return `${formatQuantity(tipCount, 'tip')} in ${city ?? getCountryName(country)}`;
 }

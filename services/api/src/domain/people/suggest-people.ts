@@ -14,7 +14,7 @@ function describeSuggestion({ source, friendName, tips }: SuggestionRow): string
   return source === 'active' ? 'Active on Wayword' : 'Followed by other travellers';
 }
 
-/** Every suggestion has a reason, and rests only on what the viewer could see elsewhere. */
+/** Every suggestion has a reason, and uses only data that is visible to the viewer. */
 export async function suggestPeople(
   { database, settings }: Context,
   viewerId: string,

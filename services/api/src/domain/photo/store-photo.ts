@@ -13,20 +13,12 @@ import {
 import { buildObjectName, mapPhoto, photoSizes } from '../../media/photo-url';
 import { clearMediaDeletions, scheduleMediaDeletion } from '../../postgres/media-deletions';
 import { findPhoto, insertPhoto, type OwnedPhoto } from '../../postgres/photos';
-import type { RateLimit } from '../../postgres/rate-limiter';
 import type { Context } from '../context';
 import { createFieldError, createIdConflictError } from '../domain-error';
 
 const UNFINISHED_UPLOAD_TIMEOUT_MINUTES = 10;
 
-/** Allows for three guides with the maximum number of photos, queued offline and sent at once. */
-export const PHOTO_UPLOAD_LIMIT: RateLimit = {
-  name: 'photo-upload',
-  maxCount: 1_000,
-  windowSeconds: 3_600,
-};
-
-const refusals: Record<PhotoRejection, { code: ErrorCode; message: string }> = {
+const errorsByRejection: Record<PhotoRejection, { code: ErrorCode; message: string }> = {
   unsupportedFormat: {
     code: 'unsupported_media_type',
     message: 'A photo must be a JPEG, PNG, WebP or AVIF file.',
@@ -45,10 +37,10 @@ const refusals: Record<PhotoRejection, { code: ErrorCode; message: string }> = {
   },
 };
 
-async function encodeOrRefuse(source: PhotoSource): Promise<EncodedPhoto> {
+async function encodeOrThrow(source: PhotoSource): Promise<EncodedPhoto> {
   const result = await encodePhoto(source);
   if (!('rejection' in result)) return result;
-  const { code, message } = refusals[result.rejection];
+  const { code, message } = errorsByRejection[result.rejection];
   throw createFieldError('file', message, code);
 }
 
@@ -59,7 +51,7 @@ async function createPhoto(
   source: PhotoSource,
   id: string,
 ): Promise<OwnedPhoto | undefined> {
-  const { copies, width, height } = await encodeOrRefuse(source);
+  const { copies, width, height } = await encodeOrThrow(source);
   const storageKey = randomBytes(16).toString('hex');
   const photo = { id, ownerId, storageKey, width, height };
 

@@ -3,8 +3,8 @@ import { awardPointsOnce } from '../../postgres/points';
 import { findAnswerTipsByOthers, insertPostSaves } from '../../postgres/saves';
 
 /**
- * Counts a post's save, and pays a tip's author, once per saver and never for one's own. The caller
- * has checked that the saver may see each source, and calls this once per transaction.
+ * Counts a post's save, and awards a tip's points, once per saver and never for one's own. The
+ * caller has checked that the saver may see each source, and calls this once per transaction.
  */
 export async function recordSaves(
   transaction: Queryable,

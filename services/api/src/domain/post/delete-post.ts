@@ -1,18 +1,18 @@
 import { replacePostPhotos } from '../../postgres/photos';
-import { settlePublishingPoints } from '../../postgres/points';
+import { reconcilePublishingPoints } from '../../postgres/points';
 import { markPostDeleted } from '../../postgres/posts';
 import { indexPost } from '../../postgres/search/indexing';
 import type { Context } from '../context';
 import { releasePhotos } from '../photo/release-photos';
 import { lockOwnPost } from './post-access';
 
-/** Deleting erases the post's words and photos and reverses its publishing points, once. */
+/** Deleting erases the post's text and photos and reverses its publishing points, once. */
 export function deletePost(context: Context, userId: string, postId: string): Promise<void> {
   return context.database.transaction(async (transaction) => {
     const post = await lockOwnPost(transaction, userId, postId);
     if (post.status === 'deleted') return;
     await markPostDeleted(transaction, postId);
-    await settlePublishingPoints(transaction, postId);
+    await reconcilePublishingPoints(transaction, postId);
     await releasePhotos(transaction, await replacePostPhotos(transaction, postId, []));
     await indexPost(transaction, postId);
   });

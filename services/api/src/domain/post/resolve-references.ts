@@ -10,7 +10,7 @@ import { createFieldError } from '../domain-error';
 
 /**
  * A post uses only its author's photos. One that was deleted in the meantime, from another device,
- * is left out, so that the words of the post are still saved.
+ * is left out, so that the post's text is still saved.
  */
 export async function resolvePhotos(
   transaction: Queryable,

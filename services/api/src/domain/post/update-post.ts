@@ -25,13 +25,13 @@ function applyChanges(post: PostDetail, changes: PostChanges): NewPost {
   });
 }
 
-function checkGuideRevision(guide: PostDetail, { baseRevisionId }: PostChanges): void {
+function assertCurrentRevision(guide: PostDetail, { baseRevisionId }: PostChanges): void {
   if (baseRevisionId === undefined || baseRevisionId === guide.revisionId) return;
   throw new DomainError('guide_conflict', 'This guide was changed on another device.');
 }
 
-/** Those who answered a private ask were told that other travellers would not see their words. */
-async function checkAskAudience(
+/** A private ask's page states that its answers are not public, so they must stay private. */
+async function assertVisibilityChangeAllowed(
   transaction: Queryable,
   ask: PostDetail,
   { visibility }: PostChanges,
@@ -55,8 +55,8 @@ export async function updatePost(
     const revisionId = changes.revisionId ?? randomUUID();
     const isReplay = !(await insertPostRevision(transaction, postId, revisionId));
     if (isReplay) return;
-    if (post.type === 'guide') checkGuideRevision(post, changes);
-    if (post.type === 'ask') await checkAskAudience(transaction, post, changes);
+    if (post.type === 'guide') assertCurrentRevision(post, changes);
+    if (post.type === 'ask') await assertVisibilityChangeAllowed(transaction, post, changes);
 
     if (changes.closed !== undefined) await setAskClosed(transaction, postId, changes.closed);
     await writePost(transaction, userId, applyChanges(post, changes), revisionId);

@@ -4,7 +4,7 @@ import { upsertAsk } from '../../postgres/asks';
 import type { Queryable } from '../../postgres/database';
 import { replaceGuideSections } from '../../postgres/guide-sections';
 import { replacePostPhotos } from '../../postgres/photos';
-import { settlePublishingPoints } from '../../postgres/points';
+import { reconcilePublishingPoints } from '../../postgres/points';
 import { upsertPost } from '../../postgres/posts';
 import { indexPost } from '../../postgres/search/indexing';
 import { releasePhotos } from '../photo/release-photos';
@@ -30,7 +30,7 @@ export async function writePost(
   await upsertPost(transaction, { authorId, revisionId, content, photos });
   if (content.type === 'ask') await upsertAsk(transaction, content, generateLinkToken());
   if (content.type === 'guide') await replaceGuideSections(transaction, content.id, sections);
-  await settlePublishingPoints(transaction, content.id);
+  await reconcilePublishingPoints(transaction, content.id);
 
   const usedPhotos = [...photos, ...sections.flatMap((section) => section.photos)];
   const usedPhotoIds = usedPhotos.map((photo) => photo.id);

@@ -24,7 +24,7 @@ function scoreCandidate({ type, saveCount, isFollowed, ageDays }: PlaceCandidate
 }
 
 function rankCandidates(candidates: PlaceCandidate[]): number[] {
-  const variedByAuthor = penalizeRepeats(
+  const rankedByAuthor = penalizeRepeats(
     candidates.map((candidate) => ({
       id: candidate.id,
       score: scoreCandidate(candidate),
@@ -34,7 +34,7 @@ function rankCandidates(candidates: PlaceCandidate[]): number[] {
     (repeatCount) => repeatCount * AUTHOR_REPEAT_PENALTY,
   );
   return penalizeRepeats(
-    variedByAuthor,
+    rankedByAuthor,
     (entry) => entry.candidate.categoryMask,
     (repeatCount) => repeatCount * CATEGORY_REPEAT_PENALTY,
   ).map((entry) => entry.id);

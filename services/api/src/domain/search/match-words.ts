@@ -11,7 +11,7 @@ export interface WordCount {
   postCount: number;
 }
 
-export interface WordMatches {
+interface WordMatches {
   rows: ListingRow[];
   wordCounts: WordCount[];
 }

@@ -14,7 +14,7 @@ function createPlace(name: string, country: string | null): Place {
 }
 
 /** Reads "Lisbon, Portugal", "Lisbon, PT" and "Portland, Oregon". */
-function listCommaReadings(text: string): Place[] {
+function parseCommaSeparatedPlace(text: string): Place[] {
   const name = text.slice(0, text.lastIndexOf(','));
   const firstName = text.slice(0, text.indexOf(','));
   const suffix = text.slice(name.length + 1);
@@ -26,7 +26,7 @@ function listCommaReadings(text: string): Place[] {
 }
 
 /** Reads "Lisbon Portugal". */
-function listSpaceReadings(text: string): Place[] {
+function parseSpaceSeparatedPlace(text: string): Place[] {
   const words = text.split(/\s+/);
   for (
     let index = Math.max(1, words.length - MAX_COUNTRY_NAME_WORDS);
@@ -40,11 +40,14 @@ function listSpaceReadings(text: string): Place[] {
 }
 
 /** The places that typed `text` could name, the most literal first. */
-export function listPlaceReadings(text: string): Place[] {
+export function listPlaceInterpretations(text: string): Place[] {
   const country = findCountryByName(text);
   const wholeName: Place = { cityKey: createNameKey(text), country: null };
   if (country) return [{ cityKey: null, country: country.code }, wholeName];
-  return [wholeName, ...(text.includes(',') ? listCommaReadings(text) : listSpaceReadings(text))];
+  return [
+    wholeName,
+    ...(text.includes(',') ? parseCommaSeparatedPlace(text) : parseSpaceSeparatedPlace(text)),
+  ];
 }
 
 /** The place of a trip. What follows a comma in `destination` only qualifies the name before it. */

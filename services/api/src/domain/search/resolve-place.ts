@@ -9,20 +9,20 @@ import {
 } from '../../postgres/search/cities';
 import type { Place } from '../../postgres/search/place';
 import { findClosestName, isCorrectable } from '../../postgres/search/spelling';
-import { listPlaceReadings } from './parse-place';
+import { listPlaceInterpretations } from './parse-place';
 
-export interface ResolvedPlace {
+interface ResolvedPlace {
   place: Place;
   /** Set when the typed name was completed or corrected. */
   correctedName?: string;
 }
 
-function pickCity(cities: CityRow[], country: string | null): ResolvedPlace | undefined {
+function selectCity(cities: CityRow[], country: string | null): ResolvedPlace | undefined {
   const city = cities.find((row) => country === null || row.country === country);
   return city && { place: { cityKey: city.cityKey, country }, correctedName: city.city };
 }
 
-function pickCountry(nameKey: string | undefined): ResolvedPlace | undefined {
+function selectCountry(nameKey: string | undefined): ResolvedPlace | undefined {
   const country = getCountriesByNameKey().get(nameKey ?? '');
   return (
     country && { place: { cityKey: null, country: country.code }, correctedName: country.name }
@@ -30,7 +30,7 @@ function pickCountry(nameKey: string | undefined): ResolvedPlace | undefined {
 }
 
 /** Completes `nameKey` or else corrects its spelling, to a city before a country. */
-async function guessPlace(
+async function findApproximatePlace(
   database: Queryable,
   viewerId: string,
   nameKey: string,
@@ -38,12 +38,12 @@ async function guessPlace(
 ): Promise<ResolvedPlace | undefined> {
   const countryKeys = country === null ? [...getCountriesByNameKey().keys()] : [];
   const completion =
-    pickCity(await findCitiesByPrefix(database, viewerId, nameKey), country) ??
-    pickCountry(countryKeys.find((key) => key.startsWith(nameKey)));
+    selectCity(await findCitiesByPrefix(database, viewerId, nameKey), country) ??
+    selectCountry(countryKeys.find((key) => key.startsWith(nameKey)));
   if (completion || !isCorrectable(nameKey)) return completion;
   return (
-    pickCity(await findSimilarCities(database, viewerId, nameKey), country) ??
-    pickCountry(await findClosestName(database, nameKey, countryKeys))
+    selectCity(await findSimilarCities(database, viewerId, nameKey), country) ??
+    selectCountry(await findClosestName(database, nameKey, countryKeys))
   );
 }
 
@@ -53,23 +53,23 @@ export async function resolvePlace(
   viewerId: string,
   text: string,
 ): Promise<ResolvedPlace | undefined> {
-  const readings = listPlaceReadings(text);
+  const interpretations = listPlaceInterpretations(text);
   const cities = await findCitiesByKeys(
     database,
     viewerId,
-    readings.flatMap(({ cityKey }) => cityKey ?? []),
+    interpretations.flatMap(({ cityKey }) => cityKey ?? []),
   );
-  const place = readings.find(
+  const place = interpretations.find(
     ({ cityKey, country }) =>
       cityKey === null ||
-      pickCity(
+      selectCity(
         cities.filter((city) => city.cityKey === cityKey),
         country,
       ),
   );
   if (place) return { place };
-  const loosest = readings.at(-1);
-  return loosest?.cityKey
-    ? guessPlace(database, viewerId, loosest.cityKey, loosest.country)
+  const leastSpecific = interpretations.at(-1);
+  return leastSpecific?.cityKey
+    ? findApproximatePlace(database, viewerId, leastSpecific.cityKey, leastSpecific.country)
     : undefined;
 }

@@ -22,7 +22,7 @@ async function searchPosts(
   return searchText(context, viewerId, { text: query.q ?? '', filters }, query.cursor);
 }
 
-/** Every result, correction and count rests only on what the viewer may see. */
+/** Every result, correction and count is derived only from what the viewer may see. */
 export async function searchPostsAndPeople(
   context: Context,
   viewerId: string,

@@ -6,11 +6,11 @@ import { findSimilarWords, isCorrectable } from '../../postgres/search/spelling'
 import { matchWords, type WordCount } from './match-words';
 
 const MAX_CORRECTED_WORDS = 2;
-/** Posts have typos too. A word in use gives way only to one that is this much more common. */
+/** Posts have typos too. An indexed word is replaced only by one this many times as frequent. */
 const MIN_FREQUENCY_RATIO = 20;
 
 /** The words that no post uses, or else the rarest. Use by blocked people alone counts as none. */
-async function findSuspectWords(
+async function findWordsToCorrect(
   database: Queryable,
   viewerId: string,
   wordCounts: WordCount[],
@@ -26,7 +26,7 @@ async function findSuspectWords(
 }
 
 /**
- * Lists respellings of `text`, the likeliest first. They may rest on posts that are hidden from the
+ * Lists respellings of `text`, the likeliest first. They may come from posts that are hidden from the
  * viewer, so show one only if it finds a visible post.
  */
 export async function suggestCorrections(
@@ -35,11 +35,11 @@ export async function suggestCorrections(
   text: string,
   wordCounts: WordCount[],
 ): Promise<string[]> {
-  const suspects = await findSuspectWords(database, viewerId, wordCounts);
-  if (suspects.length === 0 || suspects.length > MAX_CORRECTED_WORDS) return [];
+  const wordsToCorrect = await findWordsToCorrect(database, viewerId, wordCounts);
+  if (wordsToCorrect.length === 0 || wordsToCorrect.length > MAX_CORRECTED_WORDS) return [];
 
   let corrections = [splitQueryWords(text)];
-  for (const { word, postCount } of suspects) {
+  for (const { word, postCount } of wordsToCorrect) {
     if (!isCorrectable(word)) return [];
     const replacements = await findSimilarWords(database, word, postCount * MIN_FREQUENCY_RATIO);
     corrections = corrections.flatMap((words) =>

@@ -1,4 +1,4 @@
-import { getLastPosition, respaceCrowdedItems } from '@wayword/contract/item-position';
+import { getLastPosition, respaceItems } from '@wayword/contract/item-position';
 import { countLimits } from '@wayword/contract/limits';
 import { TRIP_FULL_MESSAGE, type NewItem, type TripItem } from '@wayword/contract/trip-item';
 
@@ -16,7 +16,7 @@ import { createFieldError, createIdConflictError } from '../domain-error';
 import { requestItemPreview } from '../link-preview/fill-item-preview';
 import { recordSaves } from '../points/record-saves';
 import { lockTripAsMember } from '../trip/trip-access';
-import { announceItemChange } from './announce-item-change';
+import { notifyItemChange } from './notify-item-change';
 import { buildNewItems, listSourceIds } from './build-new-items';
 import { createItemRemovedError } from './item-errors';
 
@@ -49,7 +49,7 @@ async function storeItems(
   const lastPosition = getLastPosition(placements);
   const items = await buildNewItems(transaction, { userId, trip, lastPosition }, inputs);
   await insertItems(transaction, trip.id, items);
-  await updateItemPositions(transaction, respaceCrowdedItems([...placements, ...items]));
+  await updateItemPositions(transaction, respaceItems([...placements, ...items]));
 
   for (const item of items) {
     if (item.needsPreview) await requestItemPreview(transaction, item.id);
@@ -62,7 +62,7 @@ async function storeItems(
 }
 
 /**
- * Adds all of `inputs` or none. A repeated id adds nothing, pays nothing and revives nothing: the
+ * Adds all of `inputs` or none. A repeated id inserts nothing and awards no points: the
  * result holds that item as it is now, or omits it if it was removed.
  */
 export async function addItems(
@@ -79,7 +79,7 @@ export async function addItems(
     if (!firstInput) return;
     await storeItems(transaction, userId, trip, newInputs);
     const itemId = newInputs.length === 1 ? firstInput.id : null;
-    await announceItemChange(context, transaction, trip, { actorId: userId, itemId });
+    await notifyItemChange(context, transaction, trip, { actorId: userId, itemId });
   });
   const itemIds = inputs.map((input) => input.id);
   return listItems(database, settings.publicUrl, userId, tripId, itemIds);

@@ -21,7 +21,7 @@ import { listStoredItems, type StoredItem } from '../../postgres/trip-items';
 import { DomainError } from '../domain-error';
 import { createItemNotFoundError } from './item-errors';
 
-export interface BuiltItem extends StoredItem {
+interface BuiltItem extends StoredItem {
   /** True if the item is a copy of a removed one, which is not a new save of its source. */
   isRestored: boolean;
   needsPreview: boolean;

@@ -1,5 +1,5 @@
 import { mergeItemEdit, type MergeResult } from '@wayword/contract/item-merge';
-import { respaceCrowdedItems } from '@wayword/contract/item-position';
+import { respaceItems } from '@wayword/contract/item-position';
 import { clampItemDay } from '@wayword/contract/trip';
 import {
   itemEditResultSchema,
@@ -57,7 +57,7 @@ function editUnderLock(
     if (!result) throw new Error(`Item ${target.itemId} changed while it was locked`);
     if (!result.applied || !isMove(edit)) return result;
 
-    const respacedItems = respaceCrowdedItems(await listItemPlacements(transaction, trip.id));
+    const respacedItems = respaceItems(await listItemPlacements(transaction, trip.id));
     await updateItemPositions(transaction, respacedItems);
     const respacedItem = respacedItems.find((item) => item.id === target.itemId);
     return { ...result, item: { ...result.item, ...respacedItem } };

@@ -1,10 +1,10 @@
 import { listUsedItemIds, markItemRemoved } from '../../postgres/trip-items';
 import type { Context } from '../context';
 import { lockTripAsMember } from '../trip/trip-access';
-import { announceItemChange } from './announce-item-change';
+import { notifyItemChange } from './notify-item-change';
 import { createItemNotFoundError } from './item-errors';
 
-/** Removal is final, whatever edits are stamped later. Repeating it succeeds and tells nobody. */
+/** Removal is final, even against edits with a later `updatedAt`. A replay notifies nobody. */
 export function removeItem(
   context: Context,
   userId: string,
@@ -14,7 +14,7 @@ export function removeItem(
   return context.database.transaction(async (transaction) => {
     const trip = await lockTripAsMember(transaction, userId, tripId);
     if (await markItemRemoved(transaction, tripId, itemId)) {
-      await announceItemChange(context, transaction, trip, { actorId: userId, itemId });
+      await notifyItemChange(context, transaction, trip, { actorId: userId, itemId });
       return;
     }
     const [used] = await listUsedItemIds(transaction, [itemId]);

@@ -25,7 +25,7 @@ async function sweepRemovedItems({ database }: Context): Promise<void> {
 }
 
 export const sweepRemovedItemsJob: Job = {
-  name: 'sweep_removed_items',
+  name: 'sweep-removed-items',
   cron: '20 3 * * *',
   run: sweepRemovedItems,
 };

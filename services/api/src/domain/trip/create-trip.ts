@@ -8,7 +8,7 @@ import { generateLinkToken } from '../token';
 import { getTrip } from './get-trip';
 import { createTripNotFoundError } from './trip-access';
 
-/** Repeating `input.id` returns the trip as it is now, and never revives a deleted one. */
+/** Repeating `input.id` returns the trip as it is now, and never recreates a deleted one. */
 export async function createTrip(context: Context, ownerId: string, input: NewTrip): Promise<Trip> {
   const fields = { country: null, startDate: null, endDate: null, bucketList: false, ...input };
   await context.database.transaction(async (transaction) => {

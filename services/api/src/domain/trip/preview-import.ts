@@ -2,12 +2,10 @@ import type { ImportResult } from '@wayword/contract/place-import';
 
 import { PlaceFileError } from '../../place-files/place-file-error';
 import { readPlaceFile } from '../../place-files/read-place-file';
-import type { RateLimit } from '../../postgres/rate-limiter';
 import type { Context } from '../context';
 import { createFieldError } from '../domain-error';
 import { consumeRateLimit } from '../rate-limit';
-
-const importRateLimit: RateLimit = { name: 'imports', maxCount: 200, windowSeconds: 60 * 60 };
+import { rateLimits } from '../rate-limit-table';
 
 /** Stores nothing. The app adds the places that the user ticks as one batch of items. */
 export async function previewImport(
@@ -15,7 +13,7 @@ export async function previewImport(
   userId: string,
   bytes: Buffer,
 ): Promise<ImportResult> {
-  await consumeRateLimit(database, importRateLimit, userId, 'That’s a lot of files.');
+  await consumeRateLimit(database, rateLimits.importsPerUser, userId);
   try {
     return readPlaceFile(bytes);
   } catch (error) {

@@ -7,6 +7,7 @@ import { getAccount } from '../../domain/account/get-account';
 import { updateAccount } from '../../domain/account/update-account';
 import type { Context } from '../../domain/context';
 import { createReport } from '../../domain/moderation/create-report';
+import { listPoints } from '../../domain/points/list-points';
 import { addRoute } from '../add-route';
 
 export function addAccountRoutes(app: FastifyInstance, context: Context): void {
@@ -24,6 +25,10 @@ export function addAccountRoutes(app: FastifyInstance, context: Context): void {
     reply.header('content-disposition', 'attachment; filename="wayword-data.json"');
     return json;
   });
+
+  addRoute(app, accountEndpoints.listPoints, ({ userId, query }) =>
+    listPoints(context, userId, query.cursor),
+  );
 
   addRoute(app, accountEndpoints.createReport, async ({ userId, body }) => {
     await createReport(context, userId, body);

@@ -2,7 +2,6 @@ import { accountEndpoints } from '@wayword/contract/endpoints/account';
 import type { FastifyInstance } from 'fastify';
 
 import type { Context } from '../../domain/context';
-import { PAGE_QUERY_LIMIT } from '../../postgres/keyset';
 import { buildPage, decodeKeyset } from '../../domain/cursor';
 import {
   countUnreadNotifications,
@@ -16,7 +15,7 @@ export function addNotificationRoutes(app: FastifyInstance, { database, settings
   addRoute(app, accountEndpoints.listNotifications, async ({ userId, query }) => {
     const before = decodeKeyset(query.cursor);
     const [rows, unreadCount] = await Promise.all([
-      listNotificationRows(database, userId, before, PAGE_QUERY_LIMIT),
+      listNotificationRows(database, userId, before),
       countUnreadNotifications(database, userId),
     ]);
     return { ...buildPage(rows, (row) => mapNotification(settings.publicUrl, row)), unreadCount };

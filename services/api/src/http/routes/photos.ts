@@ -6,8 +6,9 @@ import * as z from 'zod';
 
 import type { Context } from '../../domain/context';
 import { DomainError } from '../../domain/domain-error';
-import { PHOTO_UPLOAD_LIMIT, storePhoto } from '../../domain/photo/store-photo';
+import { storePhoto } from '../../domain/photo/store-photo';
 import { consumeRateLimit } from '../../domain/rate-limit';
+import { rateLimits } from '../../domain/rate-limit-table';
 import { isObjectName } from '../../media/photo-url';
 import { addRoute } from '../add-route';
 import { withUploadOnDisk } from '../read-upload';
@@ -24,8 +25,8 @@ const mediaHeaders = {
 
 export function addPhotoRoutes(app: FastifyInstance, context: Context): void {
   addRoute(app, postEndpoints.uploadPhoto, async ({ userId, request }) => {
-    await consumeRateLimit(context.database, PHOTO_UPLOAD_LIMIT, userId);
-    return withUploadOnDisk(request, byteLimits.photo, ({ path, fields }) =>
+    await consumeRateLimit(context.database, rateLimits.photoUploadsPerUser, userId);
+    return withUploadOnDisk(request, byteLimits.photo, (path, fields) =>
       storePhoto(context, userId, path, uploadFieldsSchema.parse(fields).id),
     );
   });

@@ -1,4 +1,3 @@
-import { accountEndpoints } from '@wayword/contract/endpoints/account';
 import { postEndpoints } from '@wayword/contract/endpoints/posts';
 import type { FastifyInstance } from 'fastify';
 
@@ -7,7 +6,6 @@ import { listAnswers } from '../../domain/answer/list-answers';
 import { removeAnswer } from '../../domain/answer/remove-answer';
 import { resolveAnswerLink } from '../../domain/answer/resolve-answer-link';
 import type { Context } from '../../domain/context';
-import { listPoints } from '../../domain/points/list-points';
 import { createPost } from '../../domain/post/create-post';
 import { deletePost } from '../../domain/post/delete-post';
 import { getPost } from '../../domain/post/get-post';
@@ -41,9 +39,5 @@ export function addPostRoutes(app: FastifyInstance, context: Context): void {
 
   addRoute(app, postEndpoints.removeAnswer, ({ userId, params }) =>
     removeAnswer(context, userId, params.id, params.answerId),
-  );
-
-  addRoute(app, accountEndpoints.listPoints, ({ userId, query }) =>
-    listPoints(context, userId, query.cursor),
   );
 }

@@ -6,7 +6,7 @@ import type { Context } from '../../domain/context';
 import { pingDatabase } from '../../postgres/health';
 import { addRoute } from '../add-route';
 
-function reportHealthy(reply: FastifyReply): { status: 'ok' } {
+function buildHealthReply(reply: FastifyReply): { status: 'ok' } {
   reply.header(SERVER_TIME_HEADER, Date.now());
   return { status: 'ok' };
 }
@@ -14,11 +14,11 @@ function reportHealthy(reply: FastifyReply): { status: 'ok' } {
 export function addSystemRoutes(app: FastifyInstance, context: Context): void {
   const { settings } = context;
 
-  addRoute(app, systemEndpoints.checkHealth, ({ reply }) => reportHealthy(reply));
+  addRoute(app, systemEndpoints.checkHealth, ({ reply }) => buildHealthReply(reply));
 
   addRoute(app, systemEndpoints.checkReadiness, async ({ reply }) => {
     await Promise.all([pingDatabase(context.database), context.mediaStore.checkAvailability()]);
-    return reportHealthy(reply);
+    return buildHealthReply(reply);
   });
 
   addRoute(app, systemEndpoints.getConfig, () => ({

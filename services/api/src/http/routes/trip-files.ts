@@ -11,7 +11,7 @@ import { readUpload } from '../read-upload';
 
 export function addTripFileRoutes(app: FastifyInstance, context: Context): void {
   addRoute(app, tripEndpoints.importPlaces, async ({ userId, request }) => {
-    const { bytes } = await readUpload(request, byteLimits.importFile);
+    const bytes = await readUpload(request, byteLimits.importFile);
     return previewImport(context, userId, bytes);
   });
 

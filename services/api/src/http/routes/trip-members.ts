@@ -2,7 +2,10 @@ import { tripMemberEndpoints } from '@wayword/contract/endpoints/trip-members';
 import type { FastifyInstance } from 'fastify';
 
 import type { Context } from '../../domain/context';
-import { acceptInvitation, declineInvitation } from '../../domain/trip-member/answer-invitation';
+import {
+  acceptInvitation,
+  declineInvitation,
+} from '../../domain/trip-member/respond-to-invitation';
 import { inviteFollower } from '../../domain/trip-member/invite-follower';
 import { joinTrip, previewInvite } from '../../domain/trip-member/join-trip';
 import { leaveTrip, removeMember } from '../../domain/trip-member/remove-member';

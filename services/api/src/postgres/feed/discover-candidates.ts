@@ -7,7 +7,7 @@ import { friendsFollowsSql } from './interests';
 import { maxListingIdSql } from './listings';
 
 export type CandidateSource =
-  | 'hottest'
+  | 'topScore'
   | 'newest'
   | 'savedCategory'
   | 'tripCity'
@@ -30,7 +30,7 @@ export interface DiscoverCandidate {
   isSaved: boolean;
 }
 
-export interface CandidateQuery {
+interface CandidateQuery {
   filterMask: number;
   /** Zero when the viewer has saved nothing. */
   savedCategoryMask: number;
@@ -59,7 +59,7 @@ function buildRepeatedSourceSql(rowsSql: string, sourceSql: string): string {
 
 // Every source reads a bounded number of rows from one index, whatever the number of posts.
 const sourcesSql = [
-  buildSourceSql('hottest', 'true', 'score', 60),
+  buildSourceSql('topScore', 'true', 'score', 60),
   buildSourceSql('newest', 'true', 'spread_at', 20),
   buildSourceSql(
     'savedCategory',

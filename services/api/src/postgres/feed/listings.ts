@@ -13,7 +13,7 @@ import {
   type ListingRow,
 } from './post-page';
 
-export interface RankedRow extends PostRow {
+interface RankedRow extends PostRow {
   /** The position of its listing among the requested ids, from 1. */
   rank: number;
 }

@@ -3,7 +3,7 @@ import { buildPostColumnsSql, postAuthorJoinSql, type PostRow } from '../post-ro
 import { buildPostVisibleSql } from '../visibility';
 
 /** A position in a list of listings that is sorted by time and id, newest first. */
-export interface ListingPosition {
+interface ListingPosition {
   sortedAt: string;
   listingId: number;
 }

@@ -1,12 +1,9 @@
 import { prepareStatement, type PreparedStatement, type Queryable } from '../database';
 import { PAGE_QUERY_LIMIT, type Keyset } from '../keyset';
+import { lockUsers } from '../locks';
 import { personColumnsSql, personVisibleSql, type PersonRow } from './person-row';
 
 export type FollowList = 'followers' | 'following';
-
-const lockUsers = prepareStatement(
-  'SELECT FROM users WHERE id IN ($1, $2) AND handle IS NOT NULL ORDER BY id FOR NO KEY UPDATE',
-);
 
 const insertStatement = prepareStatement(`
   INSERT INTO follows (follower_id, followee_id) VALUES ($1, $2) ON CONFLICT DO NOTHING
@@ -38,7 +35,7 @@ export async function lockUserPair(
   firstId: string,
   secondId: string,
 ): Promise<boolean> {
-  return (await transaction.execute(lockUsers, [firstId, secondId])) === 2;
+  return (await lockUsers(transaction, [firstId, secondId])) === 2;
 }
 
 /** Returns nothing if the follow exists. `isFirstTime` is false if it has existed before. */

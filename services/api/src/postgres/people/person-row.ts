@@ -8,7 +8,7 @@ export interface PersonRow extends UserSummaryRow {
 }
 
 /** A number of public tips in one city, or in the whole country when `city` is null. */
-export interface TipTally {
+export interface TipSummary {
   tipCount: number;
   city: string | null;
   country: string;
@@ -30,8 +30,8 @@ export const mainCityKeySql = `(
   ORDER BY tip_count DESC LIMIT 1
 )`;
 
-/** The person's `TipTally` in the city with the SQL expression `cityKey`, or NULL for no tips. */
-export function buildTipTallySql(cityKey: string): string {
+/** The person's `TipSummary` in the city with the SQL expression `cityKey`, or NULL for no tips. */
+export function buildTipSummarySql(cityKey: string): string {
   return `(
     SELECT json_build_object(
       'tipCount', sum(tip_count), 'country', country,

@@ -7,7 +7,7 @@ import { buildPostColumnsSql, postAuthorJoinSql, type PostRow } from '../post-ro
 import { buildBlockedIdsSql, buildPostVisibleSql } from '../visibility';
 import { personColumnsSql, personVisibleSql, type PersonRow } from './person-row';
 
-export type ProfileRow = PersonRow & Omit<Profile, keyof UserSummary>;
+type ProfileRow = PersonRow & Omit<Profile, keyof UserSummary>;
 
 // The counts leave out people in a block with the viewer, as the lists do.
 const selectProfile = prepareStatement(`

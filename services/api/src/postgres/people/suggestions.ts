@@ -2,13 +2,13 @@ import { prepareStatement, type Queryable } from '../database';
 import { friendsFollowsSql } from '../feed/interests';
 import type { Place } from '../search/place';
 import {
-  buildTipTallySql,
+  buildTipSummarySql,
   isFollowingSql,
   mainCityKeySql,
   personColumnsSql,
   personVisibleSql,
   type PersonRow,
-  type TipTally,
+  type TipSummary,
 } from './person-row';
 
 /** In the order in which they are suggested. */
@@ -19,7 +19,7 @@ export interface SuggestionRow extends PersonRow {
   /** For `friends`: one of the viewer's followees who follows this person. */
   friendName: string | null;
   /** For `destination`, the tips in that city. */
-  tips: TipTally | null;
+  tips: TipSummary | null;
 }
 
 const selectSuggestions = prepareStatement(`
@@ -60,8 +60,8 @@ const selectSuggestions = prepareStatement(`
       LIMIT 1
     ) AS "friendName",
     CASE
-      WHEN suggestion.source = 'destination' THEN ${buildTipTallySql('suggestion.city_key')}
-      WHEN suggestion.source IN ('popular', 'active') THEN ${buildTipTallySql(mainCityKeySql)}
+      WHEN suggestion.source = 'destination' THEN ${buildTipSummarySql('suggestion.city_key')}
+      WHEN suggestion.source IN ('popular', 'active') THEN ${buildTipSummarySql(mainCityKeySql)}
     END AS tips
   FROM (SELECT * FROM ranked ORDER BY priority, weight DESC, user_id) suggestion, LATERAL (
     SELECT * FROM users person

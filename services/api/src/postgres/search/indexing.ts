@@ -1,4 +1,5 @@
 import { prepareStatement, type Queryable } from '../database';
+import { buildPostPublicSql } from '../visibility';
 import { createCategoryMask } from './category-mask';
 import { buildPostDocument, type IndexedPost } from './post-document';
 import { buildProfileDocument } from './profile-document';
@@ -11,8 +12,7 @@ const selectIndexedPost = prepareStatement(`
       SELECT string_agg(heading || ' ' || body, ' ' ORDER BY position)
       FROM guide_sections WHERE guide_id = post.id
     )) AS text,
-    post.visibility = 'public' AND post.status = 'published' AND author.suspended_at IS NULL
-      AS "isPublic",
+    ${buildPostPublicSql('post')} AND author.suspended_at IS NULL AS "isPublic",
     (SELECT id FROM listings WHERE post_id = post.id) AS "listingId"
   FROM posts post
   JOIN users author ON author.id = post.author_id
@@ -86,7 +86,7 @@ export async function indexProfile(transaction: Queryable, userId: string): Prom
 export async function indexAccount(transaction: Queryable, userId: string): Promise<void> {
   await indexProfile(transaction, userId);
   const posts = await transaction.query<{ id: string }>(
-    `SELECT id FROM posts WHERE author_id = $1 AND visibility = 'public' AND status = 'published'
+    `SELECT id FROM posts WHERE author_id = $1 AND ${buildPostPublicSql('posts')}
      ORDER BY created_at FOR NO KEY UPDATE`,
     [userId],
   );

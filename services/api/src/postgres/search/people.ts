@@ -1,18 +1,18 @@
 import { prepareStatement, type Queryable } from '../database';
 import {
-  buildTipTallySql,
+  buildTipSummarySql,
   mainCityKeySql,
   personColumnsSql,
   personVisibleSql,
   type PersonRow,
-  type TipTally,
+  type TipSummary,
 } from '../people/person-row';
 import { formatTsquery } from './lexemes';
 import { prepareForPlace, type Place } from './place';
 import { createPrefixLexeme } from './profile-document';
 
 export interface FoundPersonRow extends PersonRow {
-  tips: TipTally | null;
+  tips: TipSummary | null;
 }
 
 const matchesNameSql = `(SELECT document @@ $3::tsquery FROM profile_documents WHERE user_id = known.id)`;
@@ -39,7 +39,7 @@ const selectPeopleByName = prepareStatement(`
     UNION ALL SELECT user_id, 3 FROM (${buildIndexMatchesSql('$4')}) word_match
     UNION ALL SELECT user_id, 4 FROM prefix_match
   )
-  SELECT ${personColumnsSql}, coalesce(${buildTipTallySql('$5')}, ${buildTipTallySql(mainCityKeySql)}) AS tips
+  SELECT ${personColumnsSql}, coalesce(${buildTipSummarySql('$5')}, ${buildTipSummarySql(mainCityKeySql)}) AS tips
   FROM (
     SELECT person.*, priority
     FROM (SELECT id, min(priority) AS priority FROM candidate GROUP BY id) best, LATERAL (
@@ -51,7 +51,7 @@ const selectPeopleByName = prepareStatement(`
 
 const selectPlaceAuthors = prepareForPlace(
   (placeSql) => `
-    SELECT ${personColumnsSql}, to_json(tally) AS tips
+    SELECT ${personColumnsSql}, to_json(summary) AS tips
     FROM (
       SELECT DISTINCT author_id FROM (
         SELECT author_id FROM author_cities WHERE ${placeSql} AND tip_count > 0 AND author_id <> $1
@@ -62,12 +62,12 @@ const selectPlaceAuthors = prepareForPlace(
       SELECT sum(tip_count) AS "tipCount", min(country) AS country,
         CASE WHEN $2 IS NOT NULL THEN (array_agg(city ORDER BY tip_count DESC))[1] END AS city
       FROM author_cities WHERE author_id = person.id AND ${placeSql}
-    ) tally
+    ) summary
     WHERE ${personVisibleSql}
     ORDER BY "tipCount" DESC, person.handle LIMIT 3`,
 );
 
-export interface NameQuery {
+interface NameQuery {
   /** The query as a handle, if it is a valid one. */
   handle: string | undefined;
   /** Each must begin a lexeme of the name or handle. */

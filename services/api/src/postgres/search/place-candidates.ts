@@ -45,7 +45,7 @@ const selectCandidates = prepareForPlace(
     ) candidate`,
 );
 
-/** Reads the most saved and the hottest listings of `place`. */
+/** Reads the most saved and the highest-scoring listings of `place`. */
 export function readPlaceCandidates(
   database: Queryable,
   viewerId: string,

@@ -4,7 +4,7 @@ import type { LockedTrip } from '../../postgres/trips';
 import type { Context } from '../context';
 
 /** Every member gets the event, the actor's other devices too. Only the others are notified. */
-export async function announceItemChange(
+export async function notifyItemChange(
   { events }: Context,
   transaction: Queryable,
   trip: LockedTrip,
