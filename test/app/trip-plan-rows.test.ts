@@ -124,7 +124,7 @@ describe('rows by category and for the map', () => {
       'On the map · 1',
       'clams',
       'Notes · 1',
-      'keys without pin',
+      'keys',
     ]);
   });
 });

@@ -85,7 +85,7 @@ export function usePlanList({ scrollTarget, ...content }: PlanListProps): {
         </View>
       ),
     }),
-    [initialScrollIndex, layouts, styles],
+    [initialScrollIndex, layouts, setIsLaidOut, styles],
   );
   return { listProps, cellContent: { ...content, viewerId: me.id } };
 }
