@@ -5,6 +5,7 @@ import { recoverJobsJob } from '../../services/api/src/jobs/recover-jobs';
 import { createDatabase, prepareStatement } from '../../services/api/src/postgres/database';
 import { enqueueJob } from '../../services/api/src/postgres/job-queue';
 import { ServiceUnavailableError } from '../../services/api/src/service-unavailable-error';
+import { waitForBlockedStatement } from '../support/stall-write';
 import { setUpTestServer } from '../support/test-server';
 
 const server = setUpTestServer();
@@ -58,6 +59,19 @@ test('a deadlocked transaction runs again, and only its last callbacks are calle
     if (attempt === 1) await transaction.execute('DO $$ BEGIN RAISE deadlock_detected; END $$');
   });
   expect(committedAttempts).toEqual([2]);
+});
+
+test('a deadlocked statement outside a transaction runs again', async () => {
+  const { pendingResults } = await server.database.transaction(async (transaction) => {
+    await transaction.execute('SELECT pg_advisory_xact_lock(1)');
+    const statement = 'SELECT pg_advisory_xact_lock(2), pg_advisory_xact_lock(1)';
+    const pendingResults = Promise.allSettled([server.database.execute(statement)]);
+    // PostgreSQL aborts the session that has waited longest.
+    await waitForBlockedStatement(server.database);
+    await transaction.execute('SELECT pg_advisory_xact_lock(2)');
+    return { pendingResults };
+  });
+  expect(await pendingResults).toMatchObject([{ status: 'fulfilled' }]);
 });
 
 test('options in DATABASE_URL are applied without replacing the UTC time zone', async () => {

@@ -99,7 +99,7 @@ test('a delayed refresh does not invalidate the tokens from its retry', async ()
 
 test.each([
   ['access', getAccessStatus],
-  ['refresh', refresh],
+  ['refresh', requestRefresh],
 ])('reuse after the next %s token was used ends the session', async (_kind, presentTokens) => {
   const user = await server.signIn();
   const { body: nextTokens } = await requestRefresh(user);

@@ -18,8 +18,6 @@ export type Fault =
   /** Something other than the server answers with an HTML page. */
   | { type: 'captivePortal'; status?: number };
 
-export type FaultSwitch = ReturnType<typeof createFaultSwitch>;
-
 /** Wraps `fetch`, of the in-memory or the real server, so that any call can be made to go wrong. */
 export function createFaultSwitch(
   fetch: Fetch,

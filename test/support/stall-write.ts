@@ -2,6 +2,12 @@ import { vi } from 'vitest';
 
 import type { Database } from '../../services/api/src/postgres/database';
 
+export function waitForBlockedStatement(database: Database) {
+  const statement = `SELECT FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+  return vi.waitUntil(() => database.execute(statement), 10_000);
+}
+
 /**
  * Holds a write in the middle of its transaction, by locking the row of `userId` that it updates,
  * while `whileStalled` runs. Settles as the write does.
@@ -16,13 +22,7 @@ export async function stallWrite<Result>(
     const write = steps.startWrite();
     // The caller handles a rejection once the lock is released.
     write.catch(() => {});
-    await vi.waitUntil(
-      () =>
-        database.execute(
-          `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-        ),
-      10_000,
-    );
+    await waitForBlockedStatement(database);
     await steps.whileStalled();
     return { write };
   });

@@ -4,7 +4,7 @@ import {
   buildPage,
   generateToken,
   MEMORY_SERVER_URL,
-  Refusal,
+  RequestError,
   sumPoints,
   type Handlers,
   type ServerState,
@@ -44,7 +44,7 @@ export function startSession(state: ServerState, email: string) {
   return { ...tokens, user: getAccount(state, userId) };
 }
 
-export function endSessions(state: ServerState, isEnded: (session: StoredSession) => boolean) {
+function endSessions(state: ServerState, isEnded: (session: StoredSession) => boolean) {
   const endedSessions = [...state.sessions].filter(isEnded);
   for (const session of endedSessions) state.sessions.delete(session);
   if (endedSessions.length > 0) state.realtime.closeAll();
@@ -65,18 +65,18 @@ export const accountHandlers: Handlers = {
   verifyCode({ state, body }) {
     if (state.codesByEmail.get(body.email) !== body.code) {
       const message = 'That code is wrong or has expired.';
-      throw new Refusal('invalid_code', message, { code: message });
+      throw new RequestError('invalid_code', message, { code: message });
     }
     state.codesByEmail.delete(body.email);
     return startSession(state, body.email);
   },
   refreshTokens({ state, body: { refreshToken } }) {
     const session = [...state.sessions].find(
-      (each) => each.refreshToken === refreshToken || each.previousRefreshToken === refreshToken,
+      (entry) => entry.refreshToken === refreshToken || entry.previousRefreshToken === refreshToken,
     );
     if (!session) {
-      endSessions(state, (each) => each.retiredRefreshTokens.includes(refreshToken));
-      throw new Refusal('unauthenticated');
+      endSessions(state, (entry) => entry.retiredRefreshTokens.includes(refreshToken));
+      throw new RequestError('unauthenticated');
     }
     const tokens = { accessToken: generateToken(), refreshToken: generateToken() };
     session.retiredRefreshTokens.push(refreshToken);
@@ -93,7 +93,7 @@ export const accountHandlers: Handlers = {
     const otherUsers = [...state.users.values()].filter(({ id }) => id !== userId);
     if (otherUsers.some(({ handle }) => handle === changes.handle)) {
       const message = 'That handle is taken.';
-      throw new Refusal('handle_taken', message, { handle: message });
+      throw new RequestError('handle_taken', message, { handle: message });
     }
     const user = Object.assign(state.users.get(userId)!, changes);
     if (avatarPhotoId !== undefined)
@@ -118,10 +118,10 @@ export const accountHandlers: Handlers = {
     const isInvited = (tripId: string) =>
       state.trips.get(tripId)?.invitedUserIds.has(userId) ?? false;
     const notifications = state.notifications
-      .filter((each) => each.userId === userId)
-      .map((each) => ({
-        ...each,
-        invitationPending: each.type === 'trip.invited' && isInvited(each.tripId!),
+      .filter((entry) => entry.userId === userId)
+      .map((entry) => ({
+        ...entry,
+        invitationPending: entry.type === 'trip.invited' && isInvited(entry.tripId!),
       }));
     const unreadCount = notifications.filter(({ read }) => !read).length;
     return { ...buildPage(notifications, query.cursor), unreadCount };

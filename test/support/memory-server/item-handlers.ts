@@ -4,7 +4,7 @@ import { getLastPosition } from '@wayword/contract/item-position';
 import type { NewItem } from '@wayword/contract/trip-item';
 
 import {
-  Refusal,
+  RequestError,
   type HandlerInput,
   type Handlers,
   type StoredItem,
@@ -25,7 +25,7 @@ function publishItemChange(
 
 function requireItem(trip: StoredTrip, itemId: string) {
   const item = trip.items.get(itemId);
-  if (!item) throw new Refusal('not_found');
+  if (!item) throw new RequestError('not_found');
   return item;
 }
 
@@ -33,7 +33,8 @@ function buildStoredItem(input: HandlerInput, trip: StoredTrip, newItem: NewItem
   const { state, userId } = input;
   const restoredItem = trip.items.get(newItem.restoresItemId!);
   const defaults = restoredItem ?? findSource(input, newItem)?.defaults;
-  if (newItem.sourceId && !defaults) throw new Refusal('not_found', 'That tip isn’t available.');
+  if (newItem.sourceId && !defaults)
+    throw new RequestError('not_found', 'That tip isn’t available.');
 
   const lastPosition = getLastPosition([...trip.items.values()]);
   const [updatedAt] = [newItem.updatedAt, state.getInstant()].sort();
@@ -68,7 +69,7 @@ function addItems(input: HandlerInput, newItems: NewItem[]) {
 export const itemHandlers: Handlers = {
   addItem(input) {
     const [item] = addItems(input, [input.body]);
-    if (!item) throw new Refusal('item_removed', ITEM_REMOVED_MESSAGE);
+    if (!item) throw new RequestError('item_removed', ITEM_REMOVED_MESSAGE);
     return item;
   },
   addItems: (input) => ({ items: addItems(input, input.body.items), nextCursor: null }),
@@ -76,7 +77,7 @@ export const itemHandlers: Handlers = {
     const { state, userId, params, body } = input;
     const trip = requireTrip(input);
     const item = requireItem(trip, params.itemId);
-    if (item.isRemoved) throw new Refusal('item_removed', ITEM_REMOVED_MESSAGE);
+    if (item.isRemoved) throw new RequestError('item_removed', ITEM_REMOVED_MESSAGE);
 
     const result = mergeItemEdit(item, body, { editorId: userId, now: state.getInstant() });
     trip.items.set(item.id, result.item);

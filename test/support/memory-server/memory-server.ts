@@ -17,7 +17,7 @@ import { addAnswer, postHandlers } from './post-handlers';
 import {
   createServerState,
   MEMORY_SERVER_URL,
-  Refusal,
+  RequestError,
   type HandlerInput,
   type Handlers,
 } from './state';
@@ -29,7 +29,7 @@ function parseRequestPart(schema: z.ZodType | undefined, value: unknown) {
   const result = schema?.safeParse(value);
   if (!result?.error) return result?.data;
   const fields = collectFieldErrors(result.error);
-  throw new Refusal('invalid_request', Object.values(fields)[0], fields);
+  throw new RequestError('invalid_request', Object.values(fields)[0], fields);
 }
 
 /**
@@ -65,9 +65,9 @@ export function createMemoryServer(getTime: () => number = () => Date.now()) {
     const userId = state.authenticate(
       request.headers.get('authorization')?.replace('Bearer ', ''),
     )!;
-    if (endpoint.access !== 'public' && !userId) throw new Refusal('unauthenticated');
+    if (endpoint.access !== 'public' && !userId) throw new RequestError('unauthenticated');
     if (endpoint.access === 'profile' && !getAccount(state, userId).profileComplete) {
-      throw new Refusal('profile_incomplete');
+      throw new RequestError('profile_incomplete');
     }
 
     const result = await handler({
@@ -88,7 +88,7 @@ export function createMemoryServer(getTime: () => number = () => Date.now()) {
     try {
       return await routeRequest(request);
     } catch (error) {
-      if (!(error instanceof Refusal)) {
+      if (!(error instanceof RequestError)) {
         defects.push(error);
         throw error;
       }

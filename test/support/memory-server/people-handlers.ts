@@ -4,7 +4,7 @@ import {
   getUserSummary,
   isBlockedPair,
   notifyUser,
-  Refusal,
+  RequestError,
   setPointsHeld,
   type HandlerInput,
   type Handlers,
@@ -26,7 +26,7 @@ export function listPeople(
 
 function requirePerson(input: HandlerInput) {
   const [person] = listPeople(input, ({ id }) => id === input.params.id);
-  if (!person) throw new Refusal('not_found');
+  if (!person) throw new RequestError('not_found');
   return person;
 }
 
@@ -49,7 +49,7 @@ export const peopleHandlers: Handlers = {
   followUser(input) {
     const { state, userId } = input;
     const { id, isFollowing } = requirePerson(input);
-    if (id === userId) throw new Refusal('invalid_request');
+    if (id === userId) throw new RequestError('invalid_request');
     if (isFollowing) return;
     state.follows.add(`${userId} ${id}`);
     setPointsHeld(state, id, 'follower_gained', userId);

@@ -11,7 +11,7 @@ import {
   isBlockedPair,
   MEMORY_SERVER_URL,
   notifyUser,
-  Refusal,
+  RequestError,
   setPointsHeld,
   type HandlerInput,
   type Handlers,
@@ -36,20 +36,20 @@ export function findVisiblePost(
 
 function requirePost({ state, userId, params }: HandlerInput) {
   const post = findVisiblePost(state, userId, params.id);
-  if (!post) throw new Refusal('not_found');
+  if (!post) throw new RequestError('not_found');
   return post;
 }
 
 function requireOwnPost(input: HandlerInput) {
   const post = requirePost(input);
-  if (post.authorId !== input.userId) throw new Refusal('forbidden');
+  if (post.authorId !== input.userId) throw new RequestError('forbidden');
   return post;
 }
 
 function requirePhotos(state: ServerState, photoIds: string[] = []) {
   if (photoIds.some((id) => !state.photos.has(id))) {
     const message = 'A photo has not been uploaded.';
-    throw new Refusal('invalid_request', message, { photoIds: message });
+    throw new RequestError('invalid_request', message, { photoIds: message });
   }
   return photoIds.map((id) => state.photos.get(id)!);
 }
@@ -88,7 +88,7 @@ export function addAnswer(
   responder: Pick<Answer, 'author' | 'guestName'>,
 ) {
   const ask = state.posts.get(askId)!;
-  if (ask.closed) throw new Refusal('ask_closed', 'This ask is closed.');
+  if (ask.closed) throw new RequestError('ask_closed', 'This ask is closed.');
   const answer: Answer = {
     ...input,
     ...responder,
@@ -114,7 +114,7 @@ export function addAnswer(
 
 export const postHandlers: Handlers = {
   createPost({ state, userId, body }) {
-    if (state.deletedIds.has(body.id)) throw new Refusal('not_found');
+    if (state.deletedIds.has(body.id)) throw new RequestError('not_found');
     if (state.posts.has(body.id)) return state.posts.get(body.id);
     const answerUrl = `${MEMORY_SERVER_URL}/a/${generateToken()}`;
     const defaults: Partial<PostDetail> = {
@@ -138,7 +138,7 @@ export const postHandlers: Handlers = {
     const { baseRevisionId = post.revisionId, revisionId = randomUUID(), ...changes } = input.body;
     if (input.state.revisionIds.has(revisionId)) return post;
     if (post.type === 'guide' && baseRevisionId !== post.revisionId) {
-      throw new Refusal('guide_conflict', 'This guide was changed on another device.');
+      throw new RequestError('guide_conflict', 'This guide was changed on another device.');
     }
     const editedPost = savePost(input.state, post, { ...changes, revisionId });
     input.state.revisionIds.add(revisionId);
@@ -159,7 +159,7 @@ export const postHandlers: Handlers = {
   createAnswer(input) {
     const { state, userId, body } = input;
     const ask = requirePost(input);
-    if (state.deletedIds.has(body.id)) throw new Refusal('not_found');
+    if (state.deletedIds.has(body.id)) throw new RequestError('not_found');
     const responder = { author: getUserSummary(state, userId), guestName: null };
     return state.answers.get(body.id) ?? addAnswer(state, ask.id, body, responder);
   },
@@ -168,7 +168,7 @@ export const postHandlers: Handlers = {
     const ask = requirePost(input);
     const answer = state.answers.get(params.answerId);
     if (!answer) return;
-    if (userId !== ask.authorId && userId !== answer.authorId) throw new Refusal('forbidden');
+    if (userId !== ask.authorId && userId !== answer.authorId) throw new RequestError('forbidden');
     state.answers.delete(answer.id);
     state.deletedIds.add(answer.id);
     state.posts.get(ask.id)!.answerCount! -= 1;

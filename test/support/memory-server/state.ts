@@ -50,7 +50,7 @@ export type HandlerInput = {
 export type Handlers = Partial<Record<OperationId, (input: HandlerInput) => unknown>>;
 
 /** Becomes the error reply with `code`. */
-export class Refusal extends Error {
+export class RequestError extends Error {
   code: ErrorCode;
   fields?: FieldErrors;
 
@@ -65,7 +65,7 @@ export function createServerState(getTime: () => number) {
   const sessions = new Set<StoredSession>();
 
   function authenticate(accessToken: string | undefined) {
-    const session = [...sessions].find((each) => each.accessToken === accessToken);
+    const session = [...sessions].find((entry) => entry.accessToken === accessToken);
     if (!session || session.isAccessExpired) return undefined;
     session.previousRefreshToken = undefined;
     return session.userId;

@@ -6,7 +6,7 @@ import {
   generateToken,
   getUserSummary,
   notifyUser,
-  Refusal,
+  RequestError,
   type HandlerInput,
   type Handlers,
   type StoredTrip,
@@ -15,13 +15,13 @@ import { buildTripView, requireTrip } from './trip-views';
 
 function requireOwnTrip(input: HandlerInput) {
   const trip = requireTrip(input);
-  if (trip.ownerId !== input.userId) throw new Refusal('forbidden');
+  if (trip.ownerId !== input.userId) throw new RequestError('forbidden');
   return trip;
 }
 
 function requireInvitedTrip({ state, params }: HandlerInput) {
-  const trip = [...state.trips.values()].find((each) => each.inviteToken === params.inviteToken);
-  if (!trip) throw new Refusal('not_found');
+  const trip = [...state.trips.values()].find((entry) => entry.inviteToken === params.inviteToken);
+  if (!trip) throw new RequestError('not_found');
   return trip;
 }
 
@@ -43,7 +43,7 @@ export const tripHandlers: Handlers = {
   },
   createTrip(input) {
     const { state, userId, body } = input;
-    if (state.deletedIds.has(body.id)) throw new Refusal('not_found');
+    if (state.deletedIds.has(body.id)) throw new RequestError('not_found');
     const trip = state.trips.get(body.id) ?? {
       ...{ country: null, startDate: null, endDate: null, bucketList: false, ...body },
       ownerId: userId,
@@ -93,7 +93,7 @@ export const tripHandlers: Handlers = {
     const { state, userId, params } = input;
     const isLeaving = params.userId === userId;
     const trip = isLeaving ? requireTrip(input) : requireOwnTrip(input);
-    if (params.userId === trip.ownerId) throw new Refusal('forbidden');
+    if (params.userId === trip.ownerId) throw new RequestError('forbidden');
     trip.memberIds.delete(params.userId);
     if (!isLeaving) trip.inviteToken = generateToken();
     state.realtime.emit([params.userId], { type: 'trip.removed', tripId: trip.id });

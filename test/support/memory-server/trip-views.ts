@@ -8,7 +8,7 @@ import {
   getUserSummary,
   isBlockedPair,
   MEMORY_SERVER_URL,
-  Refusal,
+  RequestError,
   type HandlerInput,
   type StoredItem,
   type StoredTrip,
@@ -18,7 +18,8 @@ type SourceView = { defaults: ItemChanges; fields: Partial<TripItem> };
 
 export function requireTrip({ state, userId, params }: HandlerInput) {
   const trip = state.trips.get(params.id);
-  if (!trip?.memberIds.has(userId)) throw new Refusal('not_found', 'This trip isn’t available.');
+  if (!trip?.memberIds.has(userId))
+    throw new RequestError('not_found', 'This trip isn’t available.');
   return trip;
 }
 

@@ -8,7 +8,7 @@ import { createPool } from './connection';
 import { isDeadlock, translateDriverError } from './errors';
 
 const STATEMENT_TIMEOUT_MS = 30_000;
-const MAX_TRANSACTION_ATTEMPTS = 3;
+const MAX_DEADLOCK_ATTEMPTS = 3;
 
 const plannerOptions = [
   // Planning a statement again, or starting parallel workers, takes longer than running it.
@@ -71,27 +71,37 @@ function createTypeParsers(): pg.CustomTypesConfig {
   return parsers;
 }
 
-function createQueryable(
+async function sendStatement(
   client: pg.Pool | pg.PoolClient,
-  afterCommit: Queryable['afterCommit'],
-): Queryable {
-  async function runStatement(statement: Statement, values?: unknown[]): Promise<pg.QueryResult> {
-    const config =
-      typeof statement === 'string'
-        ? { text: statement, values }
-        : {
-            name: statement.name,
-            text: statement.text,
-            values,
-            query_timeout: statement.timeoutMs,
-          };
+  statement: Statement,
+  values?: unknown[],
+): Promise<pg.QueryResult> {
+  const config =
+    typeof statement === 'string'
+      ? { text: statement, values }
+      : { name: statement.name, text: statement.text, values, query_timeout: statement.timeoutMs };
+  try {
+    return await client.query(config);
+  } catch (error) {
+    throw translateDriverError(error);
+  }
+}
+
+/** PostgreSQL rolls back the transaction that it aborts to end a deadlock, so it can run again. */
+async function retryOnDeadlock<Result>(work: () => Promise<Result>): Promise<Result> {
+  for (let attempt = 1; ; attempt += 1) {
     try {
-      return await client.query(config);
+      return await work();
     } catch (error) {
-      throw translateDriverError(error);
+      if (!isDeadlock(error) || attempt === MAX_DEADLOCK_ATTEMPTS) throw error;
     }
   }
+}
 
+function createQueryable(
+  runStatement: (statement: Statement, values?: unknown[]) => Promise<pg.QueryResult>,
+  afterCommit: Queryable['afterCommit'],
+): Queryable {
   return {
     query: async (statement, values) => (await runStatement(statement, values)).rows,
     queryOne: async (statement, values) => (await runStatement(statement, values)).rows[0],
@@ -117,13 +127,15 @@ async function abortTransaction(client: pg.PoolClient, error: unknown): Promise<
 async function runTransaction<Result>(
   pool: pg.Pool,
   work: (transaction: Queryable) => Promise<Result>,
-  attempt = 1,
 ): Promise<Result> {
   const client = await pool.connect().catch((error: unknown) => {
     throw new ServiceUnavailableError('database', error);
   });
   const callbacks: (() => void)[] = [];
-  const transaction = createQueryable(client, (callback) => callbacks.push(callback));
+  const transaction = createQueryable(
+    (statement, values) => sendStatement(client, statement, values),
+    (callback) => callbacks.push(callback),
+  );
   let result: Result;
   try {
     await transaction.execute('BEGIN');
@@ -131,8 +143,7 @@ async function runTransaction<Result>(
     await transaction.execute('COMMIT');
   } catch (error) {
     await abortTransaction(client, error);
-    if (!isDeadlock(error) || attempt === MAX_TRANSACTION_ATTEMPTS) throw error;
-    return runTransaction(pool, work, attempt + 1);
+    throw error;
   }
   client.release();
   for (const callback of callbacks) callback();
@@ -151,8 +162,11 @@ export function createDatabase(databaseUrl: string, poolSize: number, logger: Lo
     query_timeout: STATEMENT_TIMEOUT_MS + 1_000,
   });
   return {
-    ...createQueryable(pool, (callback) => callback()),
-    transaction: (work) => runTransaction(pool, work),
+    ...createQueryable(
+      (statement, values) => retryOnDeadlock(() => sendStatement(pool, statement, values)),
+      (callback) => callback(),
+    ),
+    transaction: (work) => retryOnDeadlock(() => runTransaction(pool, work)),
     close: () => pool.end(),
   };
 }
