@@ -1,7 +1,7 @@
 import { updateAccount } from '../../services/api/src/domain/account/update-account';
 import type { Context } from '../../services/api/src/domain/context';
 import { followUser } from '../../services/api/src/domain/people/follow-user';
-import { findOrInsertUser } from '../../services/api/src/postgres/accounts';
+import { findOrInsertUser } from '../../services/api/src/postgres/account/accounts';
 import { sampleFollowees, sampleTravellers, type TravellerKey } from './travellers';
 
 export type UserIds = Record<TravellerKey, string>;

@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 
-import { listOwnPhotos, readExportLists } from '../../services/api/src/postgres/account-export';
+import {
+  listOwnPhotos,
+  readExportLists,
+} from '../../services/api/src/postgres/account/account-export';
 import { buildInputArbitrary, operations } from '../support/openapi-requests';
 import { buildPhotoForm, uploadPhoto } from '../support/photos';
 import { createPopulatedAccount, PRIVATE_MARKER } from '../support/populated-account';

@@ -1,9 +1,9 @@
 import { socketCloseCodes } from '@wayword/contract/event';
 
 import type { Context } from '../domain/context';
+import { findEndedSessionIds } from '../postgres/auth/sessions';
 import { listenToChannel, type ChannelListener } from '../postgres/channel';
 import type { Queryable } from '../postgres/database';
-import { findEndedSessionIds } from '../postgres/sessions';
 import type { Broadcast } from './broadcast';
 import { sendEvent, type SocketRegistry, type Subscriber } from './socket-registry';
 

@@ -8,7 +8,7 @@ import type { Context } from '../domain/context';
 import { DomainError } from '../domain/domain-error';
 import { setSuspension } from '../domain/moderation/set-suspension';
 import { takeDownAnswer, takeDownPost } from '../domain/moderation/take-down';
-import { dismissReport, listOpenReports, type OpenReport } from '../postgres/reports';
+import { dismissReport, listOpenReports, type OpenReport } from '../postgres/moderation/reports';
 
 const USAGE = `Usage: npm run operator -- <command>
 

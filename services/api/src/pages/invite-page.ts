@@ -6,7 +6,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Context } from '../domain/context';
 import { DomainError } from '../domain/domain-error';
 import { isLinkToken } from '../domain/token';
-import { findInvitePreview } from '../postgres/trip-invites';
+import { findInvitePreview } from '../postgres/trips/trip-invites';
 import { getPreviewPoster } from './preview-posters';
 import { sendPage } from './send-page';
 

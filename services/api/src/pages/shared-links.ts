@@ -7,7 +7,7 @@ export const sharedLinkPatterns = ['/a/*', '/i/*', '/p/*'];
 
 const LINK_WITH_TRAILING_PUNCTUATION = /^(\/[aip]\/[\w-]+)[/.,;:!)]+$/;
 
-/** Redirects a link that was copied with the punctuation after it. Other malformed ones get a page. */
+/** Redirects a link with trailing punctuation. Any other malformed link gets the HTML 404 page. */
 export function addMalformedLinkRoutes(app: FastifyInstance): void {
   app.addHook('onRequest', async (request, reply) => {
     const path = LINK_WITH_TRAILING_PUNCTUATION.exec(request.url)?.[1];

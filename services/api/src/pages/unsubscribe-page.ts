@@ -4,7 +4,7 @@ import type { FastifyInstance, FastifyReply } from 'fastify';
 
 import type { Context } from '../domain/context';
 import { DomainError } from '../domain/domain-error';
-import { disableAnswerMail, findAnswerMailSetting } from '../postgres/missed-answers';
+import { disableAnswerMail, findAnswerMailSetting } from '../postgres/posts/missed-answers';
 import { sendPage } from './send-page';
 
 type UnsubscribeRoute = { Params: { token: string } };

@@ -2,7 +2,7 @@ import {
   deleteUser,
   listAffectedTrips,
   lockAccountForDeletion,
-} from '../../postgres/account-deletion';
+} from '../../postgres/account/account-deletion';
 import type { Context } from '../context';
 import { requestMediaPurge } from '../photo/purge-media';
 import { releasePhotos } from '../photo/release-photos';

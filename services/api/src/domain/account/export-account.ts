@@ -1,5 +1,5 @@
 import { mapPhoto } from '../../media/photo-url';
-import { listOwnPhotos, readExportLists } from '../../postgres/account-export';
+import { listOwnPhotos, readExportLists } from '../../postgres/account/account-export';
 import type { Context } from '../context';
 import { consumeRateLimit } from '../rate-limit';
 import { rateLimits } from '../rate-limit-table';

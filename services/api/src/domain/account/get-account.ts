@@ -1,6 +1,6 @@
 import type { Account } from '@wayword/contract/user';
 
-import { findAccount } from '../../postgres/accounts';
+import { findAccount } from '../../postgres/account/accounts';
 import type { Queryable } from '../../postgres/database';
 import { buildAvatarUrl } from '../../postgres/user-summary';
 import { createUnauthenticatedError } from '../auth/unauthenticated-error';

@@ -1,9 +1,9 @@
 import type { Account, AccountChanges } from '@wayword/contract/user';
 
-import { lockAccount, updateAccountRow } from '../../postgres/accounts';
+import { lockAccount, updateAccountRow } from '../../postgres/account/accounts';
 import type { Queryable } from '../../postgres/database';
 import { isUniqueViolation } from '../../postgres/errors';
-import { lockOwnPhotos } from '../../postgres/photos';
+import { lockOwnPhotos } from '../../postgres/photos/photos';
 import { indexProfile } from '../../postgres/search/indexing';
 import type { Context } from '../context';
 import { createFieldError } from '../domain-error';

@@ -4,10 +4,10 @@ import type { GuestAnswer } from '@wayword/contract/answer';
 import { countLimits } from '@wayword/contract/limits';
 import type { Post } from '@wayword/contract/post';
 
-import { isAnswerIdUsed } from '../../postgres/answers';
-import { getLinkAnswerDelay, recordLinkAnswerTime } from '../../postgres/asks';
 import type { Queryable } from '../../postgres/database';
-import { lockPost } from '../../postgres/posts';
+import { isAnswerIdUsed } from '../../postgres/posts/answers';
+import { getLinkAnswerDelay, recordLinkAnswerTime } from '../../postgres/posts/asks';
+import { lockPost } from '../../postgres/posts/posts';
 import type { Context } from '../context';
 import { DomainError } from '../domain-error';
 import { RateLimitError } from '../rate-limit';

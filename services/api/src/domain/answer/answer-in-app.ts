@@ -1,11 +1,11 @@
 import type { Answer, NewAnswer } from '@wayword/contract/answer';
 import type { Post } from '@wayword/contract/post';
 
-import { findAnswerRow, isAnswerIdUsed, mapAnswer } from '../../postgres/answers';
 import type { Queryable } from '../../postgres/database';
 import { isDeletedId } from '../../postgres/deleted-ids';
-import { awardPointsOnce } from '../../postgres/points';
-import { lockPost } from '../../postgres/posts';
+import { awardPointsOnce } from '../../postgres/points/points';
+import { findAnswerRow, isAnswerIdUsed, mapAnswer } from '../../postgres/posts/answers';
+import { lockPost } from '../../postgres/posts/posts';
 import type { Context } from '../context';
 import { createIdConflictError, DomainError } from '../domain-error';
 import { assertAskOpen, deliverAnswer } from './deliver-answer';

@@ -1,8 +1,8 @@
 import type { Post } from '@wayword/contract/post';
 
-import { insertAnswer, type AnswerRecord } from '../../postgres/answers';
 import type { Queryable } from '../../postgres/database';
 import { isUniqueViolation } from '../../postgres/errors';
+import { insertAnswer, type AnswerRecord } from '../../postgres/posts/answers';
 import type { Context } from '../context';
 import { createIdConflictError, DomainError } from '../domain-error';
 import { notifyUser } from '../notification/notify-user';

@@ -1,7 +1,7 @@
 import type { Post } from '@wayword/contract/post';
 
-import { findAskByToken } from '../../postgres/asks';
 import type { Queryable } from '../../postgres/database';
+import { findAskByToken } from '../../postgres/posts/asks';
 import type { Context } from '../context';
 import { DomainError } from '../domain-error';
 import { getPost } from '../post/get-post';

@@ -1,7 +1,7 @@
 import type { Answer } from '@wayword/contract/answer';
 import type { Page } from '@wayword/contract/page';
 
-import { listAnswerRows, mapAnswer } from '../../postgres/answers';
+import { listAnswerRows, mapAnswer } from '../../postgres/posts/answers';
 import type { Context } from '../context';
 import { buildPage, decodeKeyset } from '../cursor';
 import { getAsk } from './get-ask';

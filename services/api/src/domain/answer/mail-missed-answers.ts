@@ -6,7 +6,7 @@ import {
   findAnswerMailRecipient,
   listMissedAnswers,
   markAnswersEmailed,
-} from '../../postgres/missed-answers';
+} from '../../postgres/posts/missed-answers';
 import type { Context, Job } from '../context';
 
 const MAIL_DELAY_MS = 10 * 60_000;

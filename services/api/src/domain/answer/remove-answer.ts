@@ -1,6 +1,6 @@
-import { deleteAnswer, findAnswerRow } from '../../postgres/answers';
 import { insertDeletedIds, isDeletedId } from '../../postgres/deleted-ids';
-import { lockPost } from '../../postgres/posts';
+import { deleteAnswer, findAnswerRow } from '../../postgres/posts/answers';
+import { lockPost } from '../../postgres/posts/posts';
 import type { Context } from '../context';
 import { DomainError } from '../domain-error';
 

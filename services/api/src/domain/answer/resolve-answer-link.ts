@@ -1,8 +1,8 @@
-import { findVisibleAskByToken } from '../../postgres/asks';
+import { findVisibleAskByToken } from '../../postgres/posts/asks';
 import type { Context } from '../context';
 import { DomainError } from '../domain-error';
 
-/** A link never opens an ask in the app, with its answers, that the viewer could not otherwise see. */
+/** `answerToken` grants no access in the app: it resolves only to an ask that the viewer may see. */
 export async function resolveAnswerLink(
   { database }: Context,
   viewerId: string,

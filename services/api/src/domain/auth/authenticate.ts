@@ -4,9 +4,9 @@ import {
   recordAccessTokenUses,
   type AccessTokenRow,
   type AccessTokenUse,
-} from '../../postgres/access-tokens';
+} from '../../postgres/auth/access-tokens';
+import { promoteTokenPair } from '../../postgres/auth/sessions';
 import type { Queryable } from '../../postgres/database';
-import { promoteTokenPair } from '../../postgres/sessions';
 import { RateLimitError } from '../rate-limit';
 import { rateLimits } from '../rate-limit-table';
 import { hashToken } from '../token';

@@ -1,7 +1,7 @@
 import type { Tokens } from '@wayword/contract/auth';
 
+import { insertTokenPair, type NewTokenPair } from '../../postgres/auth/sessions';
 import type { Queryable } from '../../postgres/database';
-import { insertTokenPair, type NewTokenPair } from '../../postgres/sessions';
 import { generateSessionToken, hashToken } from '../token';
 import { ACCESS_TOKEN_LIFETIME_MINUTES } from './sign-in-rules';
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Tokens } from '@wayword/contract/auth';
 
-import { lockRefreshToken, renewSession } from '../../postgres/sessions';
+import { lockRefreshToken, renewSession } from '../../postgres/auth/sessions';
 import type { Context } from '../context';
 import { consumeRateLimit } from '../rate-limit';
 import { rateLimits } from '../rate-limit-table';

@@ -1,6 +1,6 @@
 import { buildSignInCodeMail } from '../../mail/sign-in-code-mail';
+import { replaceSignInCode } from '../../postgres/auth/sign-in-codes';
 import { decrementRateLimit } from '../../postgres/rate-limiter';
-import { replaceSignInCode } from '../../postgres/sign-in-codes';
 import type { Context } from '../context';
 import { createFieldError } from '../domain-error';
 import { consumeRateLimit } from '../rate-limit';

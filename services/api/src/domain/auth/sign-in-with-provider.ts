@@ -2,9 +2,9 @@ import { emailSchema, type SignInResult } from '@wayword/contract/auth';
 import { accountChangesSchema } from '@wayword/contract/user';
 
 import type { Identity } from '../../identity/identity-verifier';
-import { findOrInsertUser } from '../../postgres/accounts';
+import { findOrInsertUser } from '../../postgres/account/accounts';
+import { insertIdentity, lockIdentityUserId } from '../../postgres/auth/social-identities';
 import type { Queryable } from '../../postgres/database';
-import { insertIdentity, lockIdentityUserId } from '../../postgres/social-identities';
 import type { Context } from '../context';
 import { createFieldError, DomainError } from '../domain-error';
 import { consumeRateLimit } from '../rate-limit';

@@ -1,5 +1,5 @@
+import { deleteSession, deleteUserSessions, lockRefreshToken } from '../../postgres/auth/sessions';
 import type { Queryable } from '../../postgres/database';
-import { deleteSession, deleteUserSessions, lockRefreshToken } from '../../postgres/sessions';
 import type { Context } from '../context';
 import { hashToken } from '../token';
 

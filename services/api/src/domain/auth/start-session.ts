@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import type { SignInResult } from '@wayword/contract/auth';
 
-import { lockAccount } from '../../postgres/accounts';
+import { lockAccount } from '../../postgres/account/accounts';
+import { insertSession } from '../../postgres/auth/sessions';
 import type { Queryable } from '../../postgres/database';
-import { insertSession } from '../../postgres/sessions';
 import { getAccount } from '../account/get-account';
 import type { Context } from '../context';
 import { DomainError } from '../domain-error';

@@ -1,7 +1,7 @@
-import { deleteExpiredWriteCounts } from '../../postgres/access-tokens';
+import { deleteExpiredWriteCounts } from '../../postgres/auth/access-tokens';
+import { deleteExpiredSessions } from '../../postgres/auth/sessions';
+import { deleteExpiredSignInCodes } from '../../postgres/auth/sign-in-codes';
 import { deleteExpiredRateLimits } from '../../postgres/rate-limiter';
-import { deleteExpiredSessions } from '../../postgres/sessions';
-import { deleteExpiredSignInCodes } from '../../postgres/sign-in-codes';
 import type { Job } from '../context';
 import { SESSION_LIFETIME_DAYS } from './sign-in-rules';
 

@@ -1,7 +1,7 @@
 import type { SignInResult } from '@wayword/contract/auth';
 
-import { findOrInsertUser } from '../../postgres/accounts';
-import { consumeSignInCode, recordCodeAttempt } from '../../postgres/sign-in-codes';
+import { findOrInsertUser } from '../../postgres/account/accounts';
+import { consumeSignInCode, recordCodeAttempt } from '../../postgres/auth/sign-in-codes';
 import type { Context } from '../context';
 import { createFieldError } from '../domain-error';
 import { hashSignInCode } from './sign-in-code';

@@ -3,7 +3,7 @@ import type { Page } from '@wayword/contract/page';
 import type { Post } from '@wayword/contract/post';
 import * as z from 'zod';
 
-import { mapPost, type PostRow } from '../../postgres/post-row';
+import { mapPost, type PostRow } from '../../postgres/posts/post-row';
 import type { Context } from '../context';
 import { buildPageWithCursor } from '../cursor';
 

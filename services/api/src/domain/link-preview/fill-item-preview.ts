@@ -1,6 +1,6 @@
 import type { Queryable } from '../../postgres/database';
 import { enqueueJob } from '../../postgres/job-queue';
-import { applyItemPreview, findItemLink } from '../../postgres/trip-item-previews';
+import { applyItemPreview, findItemLink } from '../../postgres/trips/trip-item-previews';
 import { UnfurlError } from '../../unfurl/web-fetcher';
 import type { Context, Job } from '../context';
 import { RateLimitError } from '../rate-limit';

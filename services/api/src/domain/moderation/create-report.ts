@@ -1,6 +1,6 @@
 import type { NewReport } from '@wayword/contract/report';
 
-import { insertReport, isOwnReport, isSubjectVisible } from '../../postgres/reports';
+import { insertReport, isOwnReport, isSubjectVisible } from '../../postgres/moderation/reports';
 import type { Context } from '../context';
 import { createIdConflictError, DomainError } from '../domain-error';
 import { consumeRateLimit } from '../rate-limit';

@@ -1,5 +1,5 @@
-import { updateSuspension } from '../../postgres/moderation';
-import { resolveReports } from '../../postgres/reports';
+import { updateSuspension } from '../../postgres/moderation/moderation';
+import { resolveReports } from '../../postgres/moderation/reports';
 import { indexAccount } from '../../postgres/search/indexing';
 import { endAllSessions } from '../auth/sign-out';
 import type { Context } from '../context';

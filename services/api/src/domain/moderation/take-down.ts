@@ -1,5 +1,5 @@
-import { findAnswerAsk, findPostAuthor } from '../../postgres/moderation';
-import { resolveReports } from '../../postgres/reports';
+import { findAnswerAsk, findPostAuthor } from '../../postgres/moderation/moderation';
+import { resolveReports } from '../../postgres/moderation/reports';
 import { removeAnswer } from '../answer/remove-answer';
 import type { Context } from '../context';
 import { DomainError } from '../domain-error';

@@ -1,6 +1,6 @@
 import { insertBlock } from '../../postgres/people/blocks';
 import { deleteFollow, lockUserPair } from '../../postgres/people/follows';
-import { deleteInvitationsBetween } from '../../postgres/trip-invites';
+import { deleteInvitationsBetween } from '../../postgres/trips/trip-invites';
 import type { Context } from '../context';
 import { DomainError } from '../domain-error';
 import { createPersonNotFoundError } from './person';

@@ -1,5 +1,5 @@
 import { deleteFollow, insertFollow, lockUserPair } from '../../postgres/people/follows';
-import { awardPointsOnce } from '../../postgres/points';
+import { awardPointsOnce } from '../../postgres/points/points';
 import type { Context } from '../context';
 import { DomainError } from '../domain-error';
 import { notifyUser } from '../notification/notify-user';

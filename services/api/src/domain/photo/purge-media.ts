@@ -1,7 +1,7 @@
 import { buildObjectName, photoSizes } from '../../media/photo-url';
 import type { Queryable } from '../../postgres/database';
 import { enqueueJob } from '../../postgres/job-queue';
-import { clearMediaDeletions, listDueMediaDeletions } from '../../postgres/media-deletions';
+import { clearMediaDeletions, listDueMediaDeletions } from '../../postgres/photos/media-deletions';
 import type { Context, Job } from '../context';
 
 const BATCH_SIZE = 16;

@@ -1,6 +1,6 @@
 import type { Queryable } from '../../postgres/database';
 import { insertDeletedIds } from '../../postgres/deleted-ids';
-import { deleteUnusedPhotos } from '../../postgres/photos';
+import { deleteUnusedPhotos } from '../../postgres/photos/photos';
 import { requestMediaPurge } from './purge-media';
 
 /** Deletes the photos that `transaction` stopped using, unless something else still uses them. */

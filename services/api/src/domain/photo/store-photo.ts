@@ -11,8 +11,8 @@ import {
   type PhotoSource,
 } from '../../media/photo-encoder';
 import { buildObjectName, mapPhoto, photoSizes } from '../../media/photo-url';
-import { clearMediaDeletions, scheduleMediaDeletion } from '../../postgres/media-deletions';
-import { findPhoto, insertPhoto, type OwnedPhoto } from '../../postgres/photos';
+import { clearMediaDeletions, scheduleMediaDeletion } from '../../postgres/photos/media-deletions';
+import { findPhoto, insertPhoto, type OwnedPhoto } from '../../postgres/photos/photos';
 import type { Context } from '../context';
 import { createFieldError, createIdConflictError } from '../domain-error';
 

@@ -1,4 +1,4 @@
-import { deleteUnusedPhotos, listUnusedPhotoKeys } from '../../postgres/photos';
+import { deleteUnusedPhotos, listUnusedPhotoKeys } from '../../postgres/photos/photos';
 import type { Context, Job } from '../context';
 import { requestMediaPurge } from './purge-media';
 

@@ -1,6 +1,10 @@
 import type { PointsPage } from '@wayword/contract/points';
 
-import { getPointBalance, listPointEntryRows, mapPointEntry } from '../../postgres/point-history';
+import {
+  getPointBalance,
+  listPointEntryRows,
+  mapPointEntry,
+} from '../../postgres/points/point-history';
 import type { Context } from '../context';
 import { buildPage, decodeKeyset } from '../cursor';
 

@@ -1,6 +1,6 @@
 import type { Queryable } from '../../postgres/database';
-import { awardPointsOnce } from '../../postgres/points';
-import { findAnswerTipsByOthers, insertPostSaves } from '../../postgres/saves';
+import { awardPointsOnce } from '../../postgres/points/points';
+import { findAnswerTipsByOthers, insertPostSaves } from '../../postgres/posts/saves';
 
 /**
  * Counts a post's save, and awards a tip's points, once per saver and never for one's own. The

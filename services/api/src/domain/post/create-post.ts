@@ -3,7 +3,7 @@ import type { NewPost } from '@wayword/contract/post-input';
 
 import { isDeletedId } from '../../postgres/deleted-ids';
 import { acquireAdvisoryLock } from '../../postgres/locks';
-import { lockPost } from '../../postgres/posts';
+import { lockPost } from '../../postgres/posts/posts';
 import type { Context } from '../context';
 import { createIdConflictError } from '../domain-error';
 import { getPost } from './get-post';

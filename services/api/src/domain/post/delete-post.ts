@@ -1,6 +1,6 @@
-import { replacePostPhotos } from '../../postgres/photos';
-import { reconcilePublishingPoints } from '../../postgres/points';
-import { markPostDeleted } from '../../postgres/posts';
+import { replacePostPhotos } from '../../postgres/photos/photos';
+import { reconcilePublishingPoints } from '../../postgres/points/points';
+import { markPostDeleted } from '../../postgres/posts/posts';
 import { indexPost } from '../../postgres/search/indexing';
 import type { Context } from '../context';
 import { releasePhotos } from '../photo/release-photos';

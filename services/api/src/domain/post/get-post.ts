@@ -1,7 +1,7 @@
 import type { PostDetail } from '@wayword/contract/post';
 
 import type { Queryable } from '../../postgres/database';
-import { readPostDetails } from '../../postgres/post-details';
+import { readPostDetails } from '../../postgres/posts/post-details';
 import type { Context } from '../context';
 import { createPostNotFoundError } from './post-access';
 

@@ -1,5 +1,5 @@
 import type { Queryable } from '../../postgres/database';
-import { lockPost, type LockedPost } from '../../postgres/posts';
+import { lockPost, type LockedPost } from '../../postgres/posts/posts';
 import { DomainError } from '../domain-error';
 
 export function createPostNotFoundError(): DomainError {

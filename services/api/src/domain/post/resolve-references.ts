@@ -3,9 +3,9 @@ import type { GuideSectionInput } from '@wayword/contract/post-input';
 import type { StoredPhoto } from '../../media/photo-url';
 import type { Queryable } from '../../postgres/database';
 import { isDeletedId } from '../../postgres/deleted-ids';
-import type { SectionRecord } from '../../postgres/guide-sections';
-import { lockOwnPhotos } from '../../postgres/photos';
-import { findOwnTipIds } from '../../postgres/posts';
+import { lockOwnPhotos } from '../../postgres/photos/photos';
+import type { SectionRecord } from '../../postgres/posts/guide-sections';
+import { findOwnTipIds } from '../../postgres/posts/posts';
 import { createFieldError } from '../domain-error';
 
 /**

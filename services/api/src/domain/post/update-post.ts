@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import type { PostDetail } from '@wayword/contract/post';
 import { newPostSchema, type NewPost, type PostChanges } from '@wayword/contract/post-input';
 
-import { hasAnswers } from '../../postgres/answers';
-import { setAskClosed } from '../../postgres/asks';
 import type { Queryable } from '../../postgres/database';
-import { insertPostRevision } from '../../postgres/posts';
+import { hasAnswers } from '../../postgres/posts/answers';
+import { setAskClosed } from '../../postgres/posts/asks';
+import { insertPostRevision } from '../../postgres/posts/posts';
 import type { Context } from '../context';
 import { createFieldError, DomainError } from '../domain-error';
 import { getPost } from './get-post';

@@ -1,11 +1,11 @@
 import type { NewPost } from '@wayword/contract/post-input';
 
-import { upsertAsk } from '../../postgres/asks';
 import type { Queryable } from '../../postgres/database';
-import { replaceGuideSections } from '../../postgres/guide-sections';
-import { replacePostPhotos } from '../../postgres/photos';
-import { reconcilePublishingPoints } from '../../postgres/points';
-import { upsertPost } from '../../postgres/posts';
+import { replacePostPhotos } from '../../postgres/photos/photos';
+import { reconcilePublishingPoints } from '../../postgres/points/points';
+import { upsertAsk } from '../../postgres/posts/asks';
+import { replaceGuideSections } from '../../postgres/posts/guide-sections';
+import { upsertPost } from '../../postgres/posts/posts';
 import { indexPost } from '../../postgres/search/indexing';
 import { releasePhotos } from '../photo/release-photos';
 import { generateLinkToken } from '../token';

@@ -9,16 +9,16 @@ import {
   listItems,
   listUsedItemIds,
   updateItemPositions,
-} from '../../postgres/trip-items';
-import type { LockedTrip } from '../../postgres/trips';
+} from '../../postgres/trips/trip-items';
+import type { LockedTrip } from '../../postgres/trips/trips';
 import type { Context } from '../context';
 import { createFieldError, createIdConflictError } from '../domain-error';
 import { requestItemPreview } from '../link-preview/fill-item-preview';
 import { recordSaves } from '../points/record-saves';
 import { lockTripAsMember } from '../trip/trip-access';
-import { notifyItemChange } from './notify-item-change';
 import { buildNewItems, listSourceIds } from './build-new-items';
 import { createItemRemovedError } from './item-errors';
+import { notifyItemChange } from './notify-item-change';
 
 /** Drops the inputs whose id the trip has or had, and repeats within `inputs`. */
 async function excludeReplays(

@@ -10,14 +10,14 @@ import type { TripSummary } from '@wayword/contract/trip';
 import type { ItemChanges, NewItem, SourceType } from '@wayword/contract/trip-item';
 
 import type { Queryable } from '../../postgres/database';
-import { lockOwnPhotos } from '../../postgres/photos';
+import { lockOwnPhotos } from '../../postgres/photos/photos';
 import {
   listSourceAnswerTips,
   listSourcePosts,
   type SourceAnswerTip,
   type SourcePost,
-} from '../../postgres/trip-item-sources';
-import { listStoredItems, type StoredItem } from '../../postgres/trip-items';
+} from '../../postgres/trips/trip-item-sources';
+import { listStoredItems, type StoredItem } from '../../postgres/trips/trip-items';
 import { DomainError } from '../domain-error';
 import { createItemNotFoundError } from './item-errors';
 

@@ -14,8 +14,8 @@ import {
   saveEditedItem,
   type EditableItem,
   type EditTarget,
-} from '../../postgres/trip-item-edits';
-import { listItemPlacements, updateItemPositions } from '../../postgres/trip-items';
+} from '../../postgres/trips/trip-item-edits';
+import { listItemPlacements, updateItemPositions } from '../../postgres/trips/trip-items';
 import type { Context } from '../context';
 import { lockTripAsMember } from '../trip/trip-access';
 import { createItemNotFoundError, createItemRemovedError } from './item-errors';

@@ -1,6 +1,6 @@
 import type { Queryable } from '../../postgres/database';
-import { insertEditNotifications } from '../../postgres/trip-edit-notifications';
-import type { LockedTrip } from '../../postgres/trips';
+import { insertEditNotifications } from '../../postgres/trips/trip-edit-notifications';
+import type { LockedTrip } from '../../postgres/trips/trips';
 import type { Context } from '../context';
 
 /** Every member gets the event, the actor's other devices too. Only the others are notified. */

@@ -1,8 +1,8 @@
-import { listUsedItemIds, markItemRemoved } from '../../postgres/trip-items';
+import { listUsedItemIds, markItemRemoved } from '../../postgres/trips/trip-items';
 import type { Context } from '../context';
 import { lockTripAsMember } from '../trip/trip-access';
-import { notifyItemChange } from './notify-item-change';
 import { createItemNotFoundError } from './item-errors';
+import { notifyItemChange } from './notify-item-change';
 
 /** Removal is final, even against edits with a later `updatedAt`. A replay notifies nobody. */
 export function removeItem(

@@ -1,6 +1,6 @@
 import type { Queryable } from '../../postgres/database';
 import { insertDeletedIds } from '../../postgres/deleted-ids';
-import { deleteRemovedItems } from '../../postgres/trip-items';
+import { deleteRemovedItems } from '../../postgres/trips/trip-items';
 import type { Context, Job } from '../context';
 import { releasePhotos } from '../photo/release-photos';
 

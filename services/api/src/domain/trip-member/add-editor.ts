@@ -1,8 +1,8 @@
 import { countLimits } from '@wayword/contract/limits';
 
 import type { Queryable } from '../../postgres/database';
-import { insertEditor } from '../../postgres/trip-members';
-import type { LockedTrip } from '../../postgres/trips';
+import { insertEditor } from '../../postgres/trips/trip-members';
+import type { LockedTrip } from '../../postgres/trips/trips';
 import type { Context } from '../context';
 import { createFieldError } from '../domain-error';
 

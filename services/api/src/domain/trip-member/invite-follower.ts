@@ -1,4 +1,4 @@
-import { insertInvitation, isInvitable } from '../../postgres/trip-invites';
+import { insertInvitation, isInvitable } from '../../postgres/trips/trip-invites';
 import type { Context } from '../context';
 import { DomainError } from '../domain-error';
 import { notifyUser } from '../notification/notify-user';

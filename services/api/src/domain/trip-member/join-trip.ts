@@ -1,7 +1,7 @@
 import type { InvitePreview, Trip } from '@wayword/contract/trip';
 
-import { findInvitePreview, lockTripIdByInviteToken } from '../../postgres/trip-invites';
-import { lockTrip } from '../../postgres/trips';
+import { findInvitePreview, lockTripIdByInviteToken } from '../../postgres/trips/trip-invites';
+import { lockTrip } from '../../postgres/trips/trips';
 import type { Context } from '../context';
 import { DomainError } from '../domain-error';
 import { getTrip } from '../trip/get-trip';

@@ -1,7 +1,7 @@
 import type { Queryable } from '../../postgres/database';
-import { updateInviteToken } from '../../postgres/trip-invites';
-import { deleteMember } from '../../postgres/trip-members';
-import { lockTrip, type LockedTrip } from '../../postgres/trips';
+import { updateInviteToken } from '../../postgres/trips/trip-invites';
+import { deleteMember } from '../../postgres/trips/trip-members';
+import { lockTrip, type LockedTrip } from '../../postgres/trips/trips';
 import type { Context } from '../context';
 import { DomainError } from '../domain-error';
 import { generateLinkToken } from '../token';

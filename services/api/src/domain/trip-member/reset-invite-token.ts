@@ -1,6 +1,6 @@
 import type { Trip } from '@wayword/contract/trip';
 
-import { updateInviteToken } from '../../postgres/trip-invites';
+import { updateInviteToken } from '../../postgres/trips/trip-invites';
 import type { Context } from '../context';
 import { generateLinkToken } from '../token';
 import { getTrip } from '../trip/get-trip';

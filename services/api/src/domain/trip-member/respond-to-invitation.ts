@@ -1,7 +1,7 @@
 import type { Trip } from '@wayword/contract/trip';
 
-import { deleteInvitation, hasOpenInvitation } from '../../postgres/trip-invites';
-import { listMemberIds, lockTrip } from '../../postgres/trips';
+import { deleteInvitation, hasOpenInvitation } from '../../postgres/trips/trip-invites';
+import { listMemberIds, lockTrip } from '../../postgres/trips/trips';
 import type { Context } from '../context';
 import { DomainError } from '../domain-error';
 import { getTrip } from '../trip/get-trip';

@@ -1,7 +1,7 @@
 import type { NewTrip, Trip } from '@wayword/contract/trip';
 
 import { isDeletedId } from '../../postgres/deleted-ids';
-import { insertTrip, lockTrip } from '../../postgres/trips';
+import { insertTrip, lockTrip } from '../../postgres/trips/trips';
 import type { Context } from '../context';
 import { createIdConflictError } from '../domain-error';
 import { generateLinkToken } from '../token';

@@ -1,5 +1,5 @@
 import { insertDeletedIds, isDeletedId } from '../../postgres/deleted-ids';
-import { deleteTripRows, lockTrip } from '../../postgres/trips';
+import { deleteTripRows, lockTrip } from '../../postgres/trips/trips';
 import type { Context } from '../context';
 import { releasePhotos } from '../photo/release-photos';
 import { assertTripOwner, createTripNotFoundError } from './trip-access';

@@ -1,7 +1,7 @@
 import type { Trip } from '@wayword/contract/trip';
 
-import { readItemsJson } from '../../postgres/trip-items';
-import { findTripHeader } from '../../postgres/trips';
+import { readItemsJson } from '../../postgres/trips/trip-items';
+import { findTripHeader } from '../../postgres/trips/trips';
 import type { Context } from '../context';
 import { SerializedJson } from '../serialized-json';
 import { createTripNotFoundError } from './trip-access';

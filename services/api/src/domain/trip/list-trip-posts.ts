@@ -2,9 +2,9 @@ import { idSchema } from '@wayword/contract/fields';
 import type { Page } from '@wayword/contract/page';
 import type { PostDetail } from '@wayword/contract/post';
 
-import { readPostDetails } from '../../postgres/post-details';
-import { listTripPostIds } from '../../postgres/trip-item-sources';
-import { listMemberIds } from '../../postgres/trips';
+import { readPostDetails } from '../../postgres/posts/post-details';
+import { listTripPostIds } from '../../postgres/trips/trip-item-sources';
+import { listMemberIds } from '../../postgres/trips/trips';
 import type { Context } from '../context';
 import { decodeCursor, encodeCursor } from '../cursor';
 import { createTripNotFoundError } from './trip-access';

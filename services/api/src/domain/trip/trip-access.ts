@@ -1,5 +1,5 @@
 import type { Queryable } from '../../postgres/database';
-import { lockTrip, type LockedTrip } from '../../postgres/trips';
+import { lockTrip, type LockedTrip } from '../../postgres/trips/trips';
 import { DomainError } from '../domain-error';
 
 /** Also the reply to a non-member, who must not learn that the trip exists. */

@@ -1,8 +1,8 @@
 import { findDateRangeError } from '@wayword/contract/calendar-date';
 import { countTripDays, type Trip, type TripChanges } from '@wayword/contract/trip';
 
-import { clearDaysAfter } from '../../postgres/trip-items';
-import { updateTripFields } from '../../postgres/trips';
+import { clearDaysAfter } from '../../postgres/trips/trip-items';
+import { updateTripFields } from '../../postgres/trips/trips';
 import type { Context } from '../context';
 import { createFieldError } from '../domain-error';
 import { getTrip } from './get-trip';

@@ -11,7 +11,7 @@ import { deleteTrip } from '../../domain/trip/delete-trip';
 import { getSerializedTrip } from '../../domain/trip/get-trip';
 import { listTripPosts } from '../../domain/trip/list-trip-posts';
 import { updateTrip } from '../../domain/trip/update-trip';
-import { listTripSummaries } from '../../postgres/trips';
+import { listTripSummaries } from '../../postgres/trips/trips';
 import { addRoute } from '../add-route';
 
 export function addTripRoutes(app: FastifyInstance, context: Context): void {

@@ -2,7 +2,7 @@ import type { Category } from '@wayword/contract/fields';
 
 import { prepareStatement, type Queryable } from '../database';
 import { PAGE_QUERY_LIMIT } from '../keyset';
-import type { PostRow } from '../post-row';
+import type { PostRow } from '../posts/post-row';
 import { createFilterMask } from '../search/category-mask';
 import { buildBlockedSql } from '../visibility';
 import {

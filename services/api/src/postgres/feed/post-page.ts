@@ -1,5 +1,5 @@
 import { PAGE_QUERY_LIMIT } from '../keyset';
-import { buildPostColumnsSql, postAuthorJoinSql, type PostRow } from '../post-row';
+import { buildPostColumnsSql, postAuthorJoinSql, type PostRow } from '../posts/post-row';
 import { buildPostVisibleSql } from '../visibility';
 
 /** A position in a list of listings that is sorted by time and id, newest first. */

@@ -3,7 +3,7 @@ import type { Profile, UserSummary } from '@wayword/contract/user';
 
 import { prepareStatement, type Queryable } from '../database';
 import { PAGE_QUERY_LIMIT, type Keyset } from '../keyset';
-import { buildPostColumnsSql, postAuthorJoinSql, type PostRow } from '../post-row';
+import { buildPostColumnsSql, postAuthorJoinSql, type PostRow } from '../posts/post-row';
 import { buildBlockedIdsSql, buildPostVisibleSql } from '../visibility';
 import { personColumnsSql, personVisibleSql, type PersonRow } from './person-row';
 
