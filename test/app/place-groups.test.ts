@@ -32,7 +32,7 @@ function buildAnswer(
 }
 
 function listPlaceCounts(answers: Answer[]) {
-  return groupTipsByPlace(answers).map((place) => [place.firstTip.placeName, place.responderCount]);
+  return groupTipsByPlace(answers).map((place) => [place.mainTip.placeName, place.responderCount]);
 }
 
 test('groups names that differ in case, accents and punctuation under the earliest spelling', () => {
@@ -42,6 +42,15 @@ test('groups names that differ in case, accents and punctuation under the earlie
     buildAnswer('Marta', ['Pastéis de Belém']),
   ];
   expect(listPlaceCounts(answers)).toEqual([['Pastéis de Belém', 3]]);
+});
+
+test('names a place by its most common spelling', () => {
+  const answers = [
+    buildAnswer('Jo', ['Cais das Ostras']),
+    buildAnswer('Tom', ['Cais das Ostras']),
+    buildAnswer('Marta', ['cais das ostras']),
+  ];
+  expect(listPlaceCounts(answers)).toEqual([['Cais das Ostras', 3]]);
 });
 
 test('sorts the most recommended place first, then the newest', () => {

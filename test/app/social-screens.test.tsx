@@ -111,7 +111,7 @@ describe('profile editor', () => {
     await pressButton('Edit profile');
 
     await typeText('Bio (optional)', 'Ask me about ferries.');
-    await pressButton('Save');
+    await pressButton('Save changes');
 
     expect(screen).toHavePathname('/profile');
     expect(screen.getByText('Ask me about ferries.')).toBeOnTheScreen();
@@ -122,7 +122,7 @@ describe('profile editor', () => {
     await renderApp('/edit-profile', { server });
 
     await typeText('Handle', 'Ines');
-    await pressButton('Save');
+    await pressButton('Save changes');
 
     expect(screen.getByHintText(/taken/)).toHaveDisplayValue('Ines');
   });

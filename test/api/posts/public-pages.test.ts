@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { beforeAll, expect, test } from 'vitest';
 
-import { openPage } from '../../support/pages';
+import { openPage, readPage } from '../../support/pages';
 import { uploadPhoto } from '../../support/photos';
 import {
   buildSection,
@@ -114,4 +114,11 @@ test('every font that the pages name is served', async () => {
 test('a guide with a body needs no title, and its page is headed by its city', async () => {
   const guide = await createGuide(author, { title: undefined, body: 'Three slow days.' });
   expect((await openPostPage(guide)).select('h1').text()).toBe('Guide to Lisbon');
+});
+
+test('an unknown address shows a browser the error page', async () => {
+  const headers = { accept: 'text/html' };
+  const page = await readPage(fetch(`${server.url}/no-such-page`, { headers }));
+  expect(page.status).toBe(404);
+  expect(page.text).toContain('This link doesn’t work');
 });

@@ -3,7 +3,7 @@ import { sizes, spacing } from '@wayword/tokens';
 import { createStyles } from '@/ui/theme/create-styles';
 
 export const useStyles = createStyles(({ colors }) => ({
-  banner: { backgroundColor: colors.inverse },
+  banner: { marginBottom: spacing.xs, backgroundColor: colors.inverse },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

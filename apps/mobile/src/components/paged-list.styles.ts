@@ -3,6 +3,6 @@ import { spacing } from '@wayword/tokens';
 import { createStyles } from '@/ui/theme/create-styles';
 
 export const useStyles = createStyles(() => ({
-  content: { paddingHorizontal: spacing.gutter },
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter },
   footer: { paddingVertical: spacing.sm },
 }));

@@ -1,5 +1,6 @@
 import { getCountryName } from '@wayword/contract/country';
 import { createNameKey } from '@wayword/contract/text-folding';
+import { MAX_COMPACT_TEXT_SCALE } from '@wayword/tokens';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -96,7 +97,7 @@ export function PlaceField({
             onPress={() => setIsPickerOpen(true)}
             style={styles.countryButton}
           >
-            <Text variant="label" color="action" numberOfLines={1} style={styles.countryName}>
+            <Text variant="label" color="action" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE} style={styles.countryName}>
               {countryName ?? 'Country'}
             </Text>
             <Icon icon={ChevronDown} size="xs" color="action" />

@@ -46,7 +46,7 @@ export function PostWall({ header, emptyState, ...listProps }: PostWallProps): R
       getItemType={getCardType}
       contentContainerStyle={styles.content}
       header={<View style={styles.inset}>{header}</View>}
-      emptyState={<View style={styles.inset}>{emptyState}</View>}
+      emptyState={<View style={[styles.inset, styles.emptyState]}>{emptyState}</View>}
       skeleton={
         <SkeletonGroup style={styles.skeleton}>
           {Array.from({ length: columnCount }, (_, column) => (

@@ -19,7 +19,8 @@ export function UserRow({ user, subtitle, action, opensProfile = true }: UserRow
     <ListRow
       title={user.displayName}
       subtitle={subtitle ? `@${user.handle} · ${subtitle}` : `@${user.handle}`}
-      leading={<Avatar name={user.displayName} url={user.avatarUrl} />}
+      numberOfLines={2}
+leading={<Avatar name={user.displayName} url={user.avatarUrl} />}
       action={action}
       onPress={opensProfile ? () => router.push(`/users/${user.id}`) : undefined}
     />

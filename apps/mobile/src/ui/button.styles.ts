@@ -13,6 +13,10 @@ export const useStyles = createStyles(({ colors }) => ({
   label: { flexShrink: 1 },
   regular: { minHeight: sizes.button, gap: spacing.sm, paddingHorizontal: spacing.lg },
   small: { gap: spacing.xs, paddingHorizontal: spacing.md + spacing.xxs },
+  textOnly: { paddingHorizontal: spacing.sm },
+  background: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, borderRadius: radius.control },
+  /** A small button is drawn shorter than its touch target. */
+  smallBackground: { top: spacing.xs, bottom: spacing.xs },
   primary: { backgroundColor: colors.action },
   tonal: { backgroundColor: colors.actionTint },
   outline: {
@@ -20,8 +24,6 @@ export const useStyles = createStyles(({ colors }) => ({
     borderWidth: sizes.border,
     borderColor: colors.borderStrong,
   },
-  text: { paddingHorizontal: spacing.sm },
   selected: { backgroundColor: colors.selected, borderRadius: radius.pill },
   danger: { backgroundColor: colors.danger },
-  dangerText: { paddingHorizontal: spacing.sm },
-}));
+  }));

@@ -1,5 +1,7 @@
 import type { ColorName } from '@wayword/tokens';
+import { MAX_COMPACT_TEXT_SCALE } from '@wayword/tokens';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useStyles } from './button.styles';
 import { Icon, type IconComponent } from './icon';
@@ -38,21 +40,23 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const color = contentColors[variant];
+const isSmall = size === 'small';
+const isTextOnly = variant === 'text' || variant === 'dangerText';
   return (
     <Touchable
       accessibilityLabel={label}
       aria-busy={loading}
       {...touchableProps}
       disabled={disabled || loading}
-      style={[styles.button, styles[size], styles[variant], style]}
-    >
+      style={[styles.button, styles[size], isTextOnly && styles.textOnly, style]}>
+{!isTextOnly && <View style={[styles.background, isSmall && styles.smallBackground, styles[variant]]} />}
       {loading && <Spinner color={color} />}
       {icon && !loading && <Icon icon={icon} size="sm" color={color} />}
       <Text
-        variant={size === 'small' ? 'label' : 'subheading'}
+        variant={isSmall ? 'label' : 'subheading'}
         weight={700}
         color={color}
-        align="center"
+        align="center" numberOfLines={2} maxFontSizeMultiplier={isSmall ? MAX_COMPACT_TEXT_SCALE : undefined}
         style={styles.label}
       >
         {label}

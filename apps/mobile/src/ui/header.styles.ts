@@ -10,6 +10,7 @@ export const useStyles = createStyles(() => ({
     paddingHorizontal: spacing.xs + spacing.xxs,
   },
   rootHeader: { paddingLeft: spacing.gutter - spacing.xs },
-  content: { flex: 1, paddingHorizontal: spacing.xs },
+  content: { flex: 1, padding: spacing.xs },
+contentAtEdge: { paddingRight: spacing.sm + spacing.xxs },
   button: { marginRight: spacing.sm + spacing.xxs },
 }));

@@ -1,3 +1,4 @@
+import { MAX_COMPACT_TEXT_SCALE } from '@wayword/tokens';
 import { useIsFocused, type Href } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
@@ -45,21 +46,18 @@ export function Header({
         <IconButton icon={ChevronLeft} label="Back" onPress={() => goBack()} />
       )}
       {leading === 'close' && <IconButton icon={X} label="Close" onPress={() => goBack()} />}
-      <View style={styles.content}>
+      <View style={[styles.content, !actions && styles.contentAtEdge]}>
         {children}
         {title && !children ? (
           <Text
             role="heading"
             variant={isRoot ? 'display' : 'heading'}
             align="left"
-            numberOfLines={1}
-          >
-            {title}
+            numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>{title}
           </Text>
         ) : null}
         {subtitle && !children ? (
-          <Text variant="caption" align="left" numberOfLines={1}>
-            {subtitle}
+          <Text variant="caption" align="left" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>{subtitle}
           </Text>
         ) : null}
       </View>

@@ -12,7 +12,9 @@ import { Touchable, type TouchableProps } from './touchable';
 type ListRowProps = Pick<TouchableProps, 'role' | 'disabled' | 'accessibilityLabel'> & {
   title: string;
   subtitle?: string | null;
-  icon?: IconComponent;
+  /** Truncates `title` and `subtitle`, each to this many lines. */
+numberOfLines?: number;
+icon?: IconComponent;
   leading?: ReactNode;
   /** Static content at the end of the row, inside its touch target. */
   trailing?: ReactNode;
@@ -28,9 +30,7 @@ type ListRowProps = Pick<TouchableProps, 'role' | 'disabled' | 'accessibilityLab
 
 export function ListRow({
   title,
-  subtitle,
-  icon,
-  leading,
+  subtitle, numberOfLines, icon, leading,
   trailing,
   action,
   chevron,
@@ -47,11 +47,11 @@ export function ListRow({
       {leading}
       {icon && <Icon icon={icon} color={color} />}
       <View style={styles.texts}>
-        <Text variant="subheading" color={color} align="left">
+        <Text variant="subheading" color={color} align="left" numberOfLines={numberOfLines}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" align="left">
+          <Text variant="caption" align="left" numberOfLines={numberOfLines}>
             {subtitle}
           </Text>
         ) : null}

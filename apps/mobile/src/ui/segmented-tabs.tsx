@@ -1,3 +1,4 @@
+import { MAX_COMPACT_TEXT_SCALE } from '@wayword/tokens';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -36,7 +37,7 @@ export function SegmentedTabs<Value extends string>({
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text
                 variant="label"
-                align="center"
+                align="center" maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
                 weight={isSelected ? 700 : 600}
                 color={isSelected ? 'textStrong' : 'textBody'}
               >

@@ -23,7 +23,7 @@ export const useStyles = createStyles(({ colors }) => ({
     paddingLeft: spacing.gutter,
     paddingRight: spacing.xs + spacing.xxs,
   },
-  title: { flex: 1, userSelect: 'none' },
+  title: { flex: 1, paddingVertical: spacing.sm, userSelect: 'none' },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,

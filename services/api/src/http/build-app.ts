@@ -6,8 +6,9 @@ import type { ZodType } from 'zod';
 
 import { createAuthenticator } from '../domain/auth/authenticate';
 import type { Context } from '../domain/context';
-import { sendError, sendNotFound } from './error-handler';
+import { sendError } from './error-handler';
 import { addEventSocket, closeRefusedUpgrade } from './event-socket';
+import { sendNotFound } from './not-found';
 import { RequestLogController } from './request-log';
 import { routeList } from './route-list';
 

@@ -72,7 +72,3 @@ export function sendError(cause: unknown, request: FastifyRequest, reply: Fastif
     .type('application/json')
     .send({ code, message, fields } satisfies ErrorBody);
 }
-
-export function sendNotFound(request: FastifyRequest, reply: FastifyReply): void {
-  sendError(new DomainError('not_found', 'There’s nothing at this address.'), request, reply);
-}

@@ -4,7 +4,7 @@ import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
-import { sendNotFound } from './error-handler';
+import { sendNotFound } from './not-found';
 
 /** Expo names the files in these directories by their content hash. */
 const hashedDirectories = ['_expo/static/', 'assets/'];

@@ -1,4 +1,5 @@
 import type { Photo } from '@wayword/contract/photo';
+import { MAX_COMPACT_TEXT_SCALE } from '@wayword/tokens';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
@@ -64,7 +65,7 @@ export function PhotoListField({
         {photos.length < maxCount && (
           <Touchable style={[styles.tile, styles.addTile]} onPress={() => setOpenMenu('source')}>
             <Icon icon={ImagePlus} color="action" />
-            <Text variant="tag" color="action" align="center">
+            <Text variant="tag" color="action" align="center" maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>
               Add photos
             </Text>
           </Touchable>

@@ -1,4 +1,5 @@
 import { getPostHeading, postTypeLabels, type Post } from '@wayword/contract/post';
+import { MAX_COMPACT_TEXT_SCALE } from '@wayword/tokens';
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
@@ -53,7 +54,12 @@ export function PostHeader({ post }: { post: Post }): ReactNode {
           style={styles.author}
         >
           <Avatar name={post.author.displayName} url={avatarUri} size="sm" />
-          <Text variant="subheading" numberOfLines={1} style={styles.name}>
+          <Text
+            variant="subheading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
+            style={styles.name}
+          >
             {post.author.displayName}
           </Text>
         </Touchable>

@@ -30,7 +30,8 @@ export function TripPickerRow({
   const rowProps = {
     title: trip.title,
     subtitle: note ? `${formatSchedule(trip)} · ${note}` : formatSchedule(trip),
-    leading: <TripCover trip={trip} style={styles.cover} />,
+    numberOfLines: 2,
+leading: <TripCover trip={trip} style={styles.cover} />,
     onPress,
   };
   if (mark === 'radio') return <ListRow {...rowProps} role="radio" checked={isSelected} />;

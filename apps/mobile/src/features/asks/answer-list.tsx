@@ -59,7 +59,7 @@ export function AnswerList({
       renderItem={({ item: row }) => (
         <View style={styles.row}>
           {'mentions' in row ? (
-            <PlaceCard place={row} saveButton={renderSaveButton(row.firstTip)} />
+            <PlaceCard place={row} saveButton={renderSaveButton(row.mainTip)} />
           ) : (
             <AnswerCard
               answer={row}

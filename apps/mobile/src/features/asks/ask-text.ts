@@ -4,13 +4,14 @@ import { budgetLabels } from '@wayword/contract/fields';
 import type { Post } from '@wayword/contract/post';
 
 import { formatRelativeTime } from '@/lib/relative-time';
+import { joinFacts } from '@/lib/text-direction';
 
 /** "Lisbon · 3–7 May · Moderate". Only the author receives the days; others read the month. */
 export function formatAskSummary(ask: Post): string {
   const dateRange = formatDateRange(ask.travelFrom ?? null, ask.travelTo ?? null);
   const month = ask.travelMonth && formatMonth(ask.travelMonth);
   const budget = ask.budgetBand && budgetLabels[ask.budgetBand];
-  return [ask.city, dateRange ?? month, budget].filter(Boolean).join(' · ');
+  return joinFacts([ask.city, dateRange ?? month, budget]);
 }
 
 /** The text that is sent before the answer link. */

@@ -28,7 +28,7 @@ export function PlaceCard({ place, saveButton }: PlaceCardProps): ReactNode {
       <View style={styles.titleRow}>
         <View style={styles.texts}>
           <Text role="heading" aria-level={2} variant="heading">
-            {place.firstTip.placeName}
+            {place.mainTip.placeName}
           </Text>
           {place.responderCount > 1 && (
             <Text variant="overline">{place.responderCount} people said this</Text>

@@ -9,8 +9,8 @@ export interface Mention {
 export interface PlaceGroup {
   /** The `createNameKey` of the place's name. */
   id: string;
-  /** The earliest tip on the place. It names the group, and is the one saved to a trip. */
-  firstTip: AnswerTip;
+  /** Names the group, and is the one saved to a trip. */
+  mainTip: AnswerTip;
   /** Newest first. */
   mentions: Mention[];
   responderCount: number;
@@ -22,24 +22,33 @@ function getResponderKey(answer: Answer): string {
   return answer.guestName === null ? answer.id : `guest:${createNameKey(answer.guestName)}`;
 }
 
+/** Returns the earliest tip with the most common spelling. `mentions` must be newest first. */
+function selectMainTip(mentions: readonly Mention[]): AnswerTip {
+  const tips = mentions.map(({ tip }) => tip);
+  const countSpelling = ({ placeName }: AnswerTip): number => tips.filter((tip) => tip.placeName === placeName).length;
+  return tips.reduce((mainTip, tip) => (countSpelling(tip) >= countSpelling(mainTip) ? tip : mainTip));
+}
+
 /**
  * Groups tips whose place names match without case, accents and punctuation. `answers` must be
  * newest first. Groups sort by `responderCount`, then by their newest mention.
  */
 export function groupTipsByPlace(answers: readonly Answer[]): PlaceGroup[] {
-  const groupsByKey = new Map<string, Omit<PlaceGroup, 'responderCount'>>();
+  const mentionsByKey = new Map<string, Mention[]>();
   for (const answer of answers) {
     for (const tip of answer.tips) {
       const key = createNameKey(tip.placeName);
-      const mentions = groupsByKey.get(key)?.mentions ?? [];
+      const mentions = mentionsByKey.get(key) ?? [];
       mentions.push({ answer, tip });
-      groupsByKey.set(key, { id: key, firstTip: tip, mentions });
+      mentionsByKey.set(key, mentions);
     }
   }
-  return [...groupsByKey.values()]
-    .map((group) => ({
-      ...group,
-      responderCount: new Set(group.mentions.map(({ answer }) => getResponderKey(answer))).size,
+  return [...mentionsByKey]
+    .map(([id, mentions]) => ({
+      id,
+      mentions,
+      mainTip: selectMainTip(mentions),
+      responderCount: new Set(mentions.map(({ answer }) => getResponderKey(answer))).size,
     }))
     .sort((first, second) => second.responderCount - first.responderCount);
 }

@@ -15,7 +15,7 @@ export type PlaceSaving = {
   savePlaces: (places: PlaceGroup[]) => void;
 };
 
-function createSource(place: PlaceGroup, sourceId = place.firstTip.id): SaveSource {
+function createSource(place: PlaceGroup, sourceId = place.mainTip.id): SaveSource {
   const equivalentIds = place.mentions.map(({ tip }) => tip.id).filter((id) => id !== sourceId);
   return { sourceType: 'answerTip', sourceId, equivalentIds };
 }

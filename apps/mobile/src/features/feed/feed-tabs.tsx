@@ -1,4 +1,5 @@
 import type { FeedQuery } from '@wayword/contract/discovery';
+import { MAX_COMPACT_TEXT_SCALE } from '@wayword/tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -10,7 +11,7 @@ import { useStyles } from './feed-tabs.styles';
 
 export type FeedTab = FeedQuery['tab'];
 
-const MAX_LABEL_SCALE = 1.6;
+
 const tabOptions: TabOption<FeedTab>[] = [
   { value: 'following', label: 'Following' },
   { value: 'discover', label: 'Discover' },
@@ -36,7 +37,7 @@ export function FeedTabs({ value, onChange }: FeedTabsProps): ReactNode {
               variant="input"
               weight={isSelected ? 700 : 600}
               color={isSelected ? 'textStrong' : 'textMuted'}
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
             >
               {option.label}
             </Text>

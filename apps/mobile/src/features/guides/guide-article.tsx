@@ -5,6 +5,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { PhotoImage } from '@/components/photo-image';
 import { formatPlace } from '@/components/place/place-text';
+import { joinFacts } from '@/lib/text-direction';
 import { AirmailStripe } from '@/ui/airmail-stripe';
 import { Poster } from '@/ui/poster';
 import { Text } from '@/ui/text';
@@ -47,7 +48,7 @@ export function GuideArticle({ guide, isPreview = false, byline }: GuideArticleP
       <AirmailStripe />
       <View style={styles.introduction}>
         <Text variant="overline" color="airmail">
-          {facts.filter(Boolean).join(' · ')}
+          {joinFacts(facts)}
         </Text>
         <Text role="heading" variant="display">
           {guide.title || 'Untitled guide'}

@@ -23,7 +23,7 @@ export function GuideStop({ section, number, isLast, isPreview }: GuideStopProps
     <View style={styles.stop}>
       <View style={styles.numberColumn}>
         <View style={styles.number}>
-          <Text variant="label" weight={700} color="action">
+          <Text variant="label" weight={700} color="action" allowFontScaling={false}>
             {number}
           </Text>
         </View>

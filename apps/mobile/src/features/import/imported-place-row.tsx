@@ -5,6 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
 
+import { joinFacts } from '@/lib/text-direction';
 import { Icon } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
 
@@ -19,7 +20,7 @@ export function ImportedPlaceRow({ place, isSelected, onPress }: ImportedPlaceRo
   return (
     <ListRow
       title={title}
-      subtitle={[!hasPin && 'No pin', detail].filter(Boolean).join(' · ')}
+      subtitle={joinFacts([!hasPin && 'No pin', detail])}
       leading={<Icon icon={hasPin ? MapPin : MapPinOff} color={hasPin ? 'action' : 'textMuted'} />}
       checked={isSelected}
       onPress={onPress}

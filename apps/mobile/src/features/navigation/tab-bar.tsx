@@ -1,3 +1,4 @@
+import { MAX_COMPACT_TEXT_SCALE } from '@wayword/tokens';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import House from 'lucide-react-native/icons/house';
 import Luggage from 'lucide-react-native/icons/luggage';
@@ -15,7 +16,7 @@ import { Touchable } from '@/ui/touchable';
 import { ComposeMenu } from './compose-menu';
 import { useStyles } from './tab-bar.styles';
 
-const MAX_LABEL_SCALE = 1.4;
+
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
@@ -48,7 +49,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           variant="tag"
           weight={isCurrent ? 700 : 600}
           color={color}
-          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
         >
           {label}
         </Text>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { InvitationButtons } from '@/components/trip/invitation-buttons';
 import { formatRelativeTime } from '@/lib/relative-time';
+import { isolateDirection } from '@/lib/text-direction';
 import { Avatar } from '@/ui/avatar';
 import { Card } from '@/ui/card';
 import { Tag } from '@/ui/tag';
@@ -26,8 +27,7 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps): 
         <Avatar name={actorName} url={actor?.avatarUrl} />
         <View style={styles.texts}>
           <Text align="left">
-            <Text weight={700} color="textStrong">
-              {actorName}
+            <Text weight={700} color="textStrong">{isolateDirection(actorName)}
             </Text>{' '}
             {predicate}
           </Text>

@@ -7,9 +7,11 @@ import { PagedList } from '@/components/paged-list';
 import { UserRow } from '@/components/user-row';
 import { useRunAction } from '@/components/use-run-action';
 import { useBlockedUsers } from '@/lib/people/people-hooks';
+import { isolateDirection } from '@/lib/text-direction';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Header } from '@/ui/header';
+import { navigateBack } from '@/ui/navigate-back';
 import { Screen } from '@/ui/screen';
 import { useToast } from '@/ui/toast';
 
@@ -22,7 +24,7 @@ function UnblockButton({ user }: { user: UserSummary }): ReactNode {
     setIsPending(true);
     await runAction(async (actions) => {
       await actions.unblockUser(user.id);
-      showToast(`${user.displayName} is unblocked.`);
+      showToast(`${isolateDirection(user.displayName)} is unblocked.`);
     });
     setIsPending(false);
   }
@@ -60,6 +62,7 @@ export function BlockedUsersScreen(): ReactNode {
             icon={Ban}
             title="Nobody is blocked"
             message="To block someone, open the menu on their profile."
+action={{ label: 'Done', onPress: () => navigateBack('/settings') }}
           />
         }
       />

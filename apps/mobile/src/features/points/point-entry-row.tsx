@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { formatRelativeTime } from '@/lib/relative-time';
+import { joinFacts } from '@/lib/text-direction';
 import { IconTile } from '@/ui/icon-tile';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
@@ -18,7 +19,7 @@ export function PointEntryRow({ entry }: { entry: PointEntry }): ReactNode {
   return (
     <ListRow
       title={describePointEntry(entry)}
-      subtitle={subject ? `${subject.name} · ${time}` : time}
+      subtitle={joinFacts([subject?.name, time])}
       leading={<IconTile icon={icon} hue={amount < 0 ? 'neutral' : hue} />}
       trailing={
         <Text variant="subheading" color={amount < 0 ? 'danger' : 'success'}>

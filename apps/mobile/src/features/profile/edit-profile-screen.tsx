@@ -25,7 +25,7 @@ export function EditProfileScreen(): ReactNode {
       fallbackHref="/profile"
       banner={<OfflineBanner />}
       footer={
-        <Button label="Save" loading={isSubmitting} onPress={() => submitProfile(closeScreen)} />
+        <Button label="Save changes" loading={isSubmitting} onPress={() => submitProfile(closeScreen)} />
       }
     >
       <ProfileFields form={form} hasBio />

@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 
 import { ReportSheet } from '@/components/report-sheet';
 import { useRunAction } from '@/components/use-run-action';
+import { isolateDirection } from '@/lib/text-direction';
 import { ActionMenu } from '@/ui/action-menu';
 import { useConfirm } from '@/ui/confirm';
 import { IconButton } from '@/ui/icon-button';
@@ -30,7 +31,7 @@ export function ProfileMenu({ profile: { id, displayName } }: { profile: Profile
     if (!isConfirmed) return;
     await runAction(async (actions) => {
       await actions.blockUser(id);
-      showToast(`${displayName} is blocked.`);
+      showToast(`${isolateDirection(displayName)} is blocked.`);
       navigateBack();
     });
   }

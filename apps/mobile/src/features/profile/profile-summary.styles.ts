@@ -14,9 +14,8 @@ export const useStyles = createStyles(() => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: spacing.sm,
     width: '100%',
   },
-  stat: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.md },
-  action: { paddingHorizontal: spacing.xxxl },
+  stat: { alignItems: 'center', justifyContent: 'center', minWidth: sizes.avatar.xl, paddingHorizontal: spacing.md },
+  action: { minHeight: sizes.touchTarget, marginTop: spacing.xs, paddingHorizontal: spacing.xxxl },
 }));

@@ -55,7 +55,6 @@ export function ProfileSummary({ profile, isOwn }: ProfileSummaryProps): ReactNo
         <Button
           label="Edit profile"
           variant="outline"
-          size="small"
           onPress={() => router.push('/edit-profile')}
           style={styles.action}
         />

@@ -1,16 +1,14 @@
 import { sizes, spacing } from '@wayword/tokens';
 import { useLocalSearchParams } from 'expo-router';
-import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
 
 import { OfflineBanner } from '@/components/offline-banner';
+import { UnavailableProfile } from '@/components/unavailable-profile';
 import { isRefusal } from '@/lib/api/api-error';
 import { useUser } from '@/lib/people/people-hooks';
 import { useMe } from '@/lib/session/session-hooks';
-import { EmptyState } from '@/ui/empty-state';
 import { ErrorState } from '@/ui/error-state';
 import { Header } from '@/ui/header';
-import { navigateBack } from '@/ui/navigate-back';
 import { Screen } from '@/ui/screen';
 import { Skeleton, SkeletonGroup } from '@/ui/skeleton';
 
@@ -26,16 +24,7 @@ export function UserProfileScreen(): ReactNode {
 
   function renderContent(): ReactNode {
     if (profile) return <ProfileWall profile={profile} isOwn={isOwn} />;
-    if (error && isRefusal(error)) {
-      return (
-        <EmptyState
-          icon={UserRoundX}
-          title="This profile isn’t available"
-          message="It may have been removed, or hidden from you."
-          action={{ label: 'Go back', onPress: navigateBack }}
-        />
-      );
-    }
+    if (error && isRefusal(error)) return <UnavailableProfile />;
     if (error) return <ErrorState message={error.message} onRetry={refetch} />;
     return (
       <SkeletonGroup style={styles.summary}>

@@ -6,16 +6,20 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { ListPlaceholder } from '@/components/list-placeholder';
 import { formatPlace } from '@/components/place/place-text';
+import { composePostActions } from '@/components/post/compose-post-actions';
 import { getWallColumnCount } from '@/components/post/wall-columns';
 import { useCities } from '@/lib/places/place-hooks';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { Poster } from '@/ui/poster';
 import { SectionLabel } from '@/ui/section-label';
-import { SkeletonRows } from '@/ui/skeleton';
+import { Skeleton, SkeletonGroup } from '@/ui/skeleton';
 import { Text } from '@/ui/text';
 
 import { useStyles } from './popular-cities.styles';
+
+const SKELETON_CARD_COUNT = 6;
+const SKELETON_CARD_HEIGHT = 170;
 
 export function PopularCities({ onSelect }: { onSelect: (place: string) => void }): ReactNode {
   const styles = useStyles();
@@ -27,12 +31,13 @@ export function PopularCities({ onSelect }: { onSelect: (place: string) => void 
     return (
       <ListPlaceholder
         list={cities}
-        skeleton={<SkeletonRows count={4} />}
+        skeleton={<SkeletonGroup><Skeleton width="30%" /><View style={styles.grid}>{Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (<View key={index} style={[styles.cell, { width: cellWidth }]}><Skeleton height={SKELETON_CARD_HEIGHT} /></View>))}</View></SkeletonGroup>}
         emptyState={
           <EmptyState
             icon={Search}
             title="Where to?"
-            message="Search for a dish, a view, a city or a friend."
+            message="Search for a friend, or put the first city here with a tip of your own."
+action={composePostActions.tip}
           />
         }
       />

@@ -33,6 +33,11 @@ export function SearchResults({
   const correction = [results.correctedQuery, results.correctedPlace].filter(Boolean).join(', ');
   const [firstPost] = results.items;
 
+function getEmptyMessage(): string {
+if (isFiltered) return 'Nothing matches these filters. Try with fewer.';
+return text === '' ? 'Nobody has posted about this place yet. Ask the people who would know.' : 'Try other words, or ask the people who would know.';
+}
+
   return (
     <PostWall
       list={results}
@@ -54,11 +59,7 @@ export function SearchResults({
         <EmptyState
           icon={SearchX}
           title="No posts found"
-          message={
-            isFiltered
-              ? 'Nothing matches these filters. Try with fewer.'
-              : 'Try other words, or ask the people who would know.'
-          }
+          message={getEmptyMessage()}
           action={
             isFiltered
               ? { label: 'Clear filters', onPress: onClearFilters }

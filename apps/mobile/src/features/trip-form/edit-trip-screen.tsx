@@ -46,7 +46,7 @@ function EditTripForm({ trip }: { trip: Trip }): ReactNode {
       title="Edit trip"
       fallbackHref={`/trips/${trip.id}`}
       banner={<OfflineBanner />}
-      footer={<Button label="Save" onPress={() => saveTrip()} />}
+      footer={<Button label="Save changes" onPress={() => saveTrip()} />}
     >
       <TripFields
         control={control}

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { OfflineBanner } from '@/components/offline-banner';
 import { describeError, isRefusal } from '@/lib/api/api-error';
 import { useActions } from '@/lib/runtime/use-actions';
+import { isolateDirection, joinFacts } from '@/lib/text-direction';
 import { useInvitePreview, useTrips } from '@/lib/trips/trip-hooks';
 import { AirmailStripe } from '@/ui/airmail-stripe';
 import { Button } from '@/ui/button';
@@ -38,13 +39,13 @@ function InviteCard({ invite }: { invite: InvitePreview }): ReactNode {
       <AirmailStripe />
       <View style={styles.body}>
         <Text variant="overline" color="airmail">
-          {ownerName}’s trip
+          {isolateDirection(ownerName)}’s trip
         </Text>
         <Text role="heading" aria-level={2} variant="title">
           {title}
         </Text>
         <Text variant="bodySmall" color="textMuted">
-          {facts.filter(Boolean).join(' · ')}
+          {joinFacts(facts)}
         </Text>
         <Text style={styles.explanation}>
           Join to add your tips, arrange the days together and take the plan with you offline.

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { InvitationButtons } from '@/components/trip/invitation-buttons';
 import { useInvitations } from '@/lib/notifications/notification-hooks';
+import { isolateDirection } from '@/lib/text-direction';
 import { AirmailStripe } from '@/ui/airmail-stripe';
 import { Avatar } from '@/ui/avatar';
 import { Card } from '@/ui/card';
@@ -21,7 +22,7 @@ export function InvitationList(): ReactNode {
           <View style={styles.invitationBody}>
             <ListRow
               title={subjectName ?? 'A trip'}
-              subtitle={`${actorName} invited you to plan it together`}
+              subtitle={`${isolateDirection(actorName)} invited you to plan it together`}
               leading={<Avatar name={actorName} url={actor?.avatarUrl} />}
             />
             <InvitationButtons tripId={tripId} />

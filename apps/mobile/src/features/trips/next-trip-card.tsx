@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { SyncMark } from '@/components/sync-mark';
 import { TripCover } from '@/components/trip/trip-cover';
 import { formatCountdown, formatSchedule } from '@/components/trip/trip-schedule';
+import { joinFacts } from '@/lib/text-direction';
 import { useIsTripReadyOffline } from '@/lib/trips/trip-hooks';
 import { Avatar } from '@/ui/avatar';
 import { Card } from '@/ui/card';
@@ -62,7 +63,7 @@ export const NextTripCard = memo(function NextTripCard({
             <Text variant="heading" align="left" numberOfLines={2}>
               {trip.title}
             </Text>
-            <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
+            <Text variant="caption">{joinFacts(facts)}</Text>
             <SyncMark subjectId={trip.id} />
           </View>
           {trip.members.length > 1 && <MemberAvatars members={trip.members} />}

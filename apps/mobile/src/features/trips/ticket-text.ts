@@ -4,6 +4,7 @@ import type { Trip } from '@wayword/contract/trip';
 import { getFirstName } from '@wayword/contract/user';
 
 import { formatSchedule, type TripGroup } from '@/components/trip/trip-schedule';
+import { joinFacts } from '@/lib/text-direction';
 
 function describeCompanions({ members }: Trip, viewerId: string): string | null {
   const [companion, ...others] = members.filter(({ userId }) => userId !== viewerId);
@@ -26,5 +27,5 @@ export function describeTicket(trip: Trip, group: TripGroup, viewerId: string): 
     bucketList: describeDestination(trip),
     past: formatMonth(trip.startDate ?? trip.endDate ?? trip.createdAt),
   };
-  return [summaries[group], describeCompanions(trip, viewerId)].filter(Boolean).join(' · ');
+  return joinFacts([summaries[group], describeCompanions(trip, viewerId)]);
 }

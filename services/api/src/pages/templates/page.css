@@ -180,14 +180,11 @@ footer a {
   font: var(--font-label);
 }
 .gallery {
-  display: flex;
-  flex-wrap: wrap;
-  gap: var(--space-sm);
-}
+display: flex; gap: var(--space-sm); overflow: auto hidden; scroll-snap-type: x mandatory; }
 .gallery a {
-  flex: 1 1 40%;
+  flex: 0 0 86%; scroll-snap-align: center; outline-offset: -2px;
 }
-.gallery a:first-child {
+.gallery a:only-child {
   flex-basis: 100%;
 }
 .gallery img {

@@ -1,17 +1,18 @@
-import { radius, sizes, spacing } from '@wayword/tokens';
+import { fontFamilies, radius, sizes, spacing, typeScale } from '@wayword/tokens';
 import type { CSSProperties } from 'react';
 
 import { createStyles } from '@/ui/theme/create-styles';
+import type { Theme } from '@/ui/theme/theme';
 
 import { LABEL_WIDTH } from './use-labelled-pin-ids';
 
 /** `zIndex` keeps Leaflet's panes below the controls and sheets that follow the container. */
-export const containerStyle: CSSProperties = {
-  position: 'absolute',
-  inset: 0,
-  zIndex: 0,
-  background: 'transparent',
+export function getContainerStyle({ colors }: Theme): CSSProperties & { '--scale-background': string } {
+return {
+position: 'absolute', inset: 0, zIndex: 0, background: 'transparent',
+color: colors.textMuted, fontFamily: fontFamilies[600], fontSize: typeScale.tag.fontSize, '--scale-background': colors.card,
 };
+}
 
 export const useStyles = createStyles(({ colors }) => ({
   zoomControls: {

@@ -1,4 +1,5 @@
 import 'leaflet/dist/leaflet.css';
+import './leaflet-scale.css';
 
 import { control, map as createMap, type LeafletMouseEvent, type Map } from 'leaflet';
 import Minus from 'lucide-react-native/icons/minus';
@@ -10,11 +11,12 @@ import { useServerConfig } from '@/lib/config/use-server-config';
 import { useIsOnline } from '@/lib/connectivity/use-is-online';
 import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
+import { useTheme } from '@/ui/theme/theme';
 
 import type { MapCanvasProps } from '../map-canvas-props';
 import { unwrapLongitude } from '../map-region';
 import { LeafletBaseLayer } from './leaflet-base-layer';
-import { containerStyle, useStyles } from './leaflet-map.styles';
+import { getContainerStyle, useStyles } from './leaflet-map.styles';
 import { LeafletMarkers } from './leaflet-markers';
 
 const MAX_ZOOM = 18;
@@ -50,6 +52,7 @@ export function LeafletMap({
   onPressMap,
 }: MapCanvasProps): ReactNode {
   const styles = useStyles();
+const containerStyle = getContainerStyle(useTheme());
   const config = useServerConfig().data;
   const tileUrl = (useIsOnline() && config?.mapTileUrl) || null;
   const [map, setMap] = useState<Map | null>(null);

@@ -28,7 +28,7 @@ export function LeafletMarkers({ map, pins, onPressPin }: LeafletMarkersProps): 
       )}
       {labelledIds.has(pin.id) && (
         <View style={styles.labelArea}>
-          <Text variant="tag" numberOfLines={1} style={styles.label}>
+          <Text variant="tag" numberOfLines={1} allowFontScaling={false} style={styles.label}>
             {pin.label}
           </Text>
         </View>

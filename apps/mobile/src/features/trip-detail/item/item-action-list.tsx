@@ -16,7 +16,6 @@ import { useOpenInMaps } from '@/components/map/use-open-in-maps';
 import { useRemoveItem } from '@/components/trip/use-remove-item';
 import { openLink } from '@/lib/device/open-link';
 import { ListRow } from '@/ui/list-row';
-import { Text } from '@/ui/text';
 
 import { isPlace } from '../plan/item-kind';
 import { formatDay } from '../plan/trip-days';
@@ -81,7 +80,7 @@ export function ItemActionList({
       <ListRow
         title="Move"
         icon={CalendarDays}
-        trailing={<Text variant="caption">{formatDay(item.day, trip.startDate)}</Text>}
+        subtitle={formatDay(item.day, trip.startDate)}
         chevron
         onPress={() => onOpenSheet({ kind: 'move', item })}
       />

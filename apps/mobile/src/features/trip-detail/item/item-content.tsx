@@ -40,7 +40,8 @@ type ItemContentProps = { item: TripItem; members: TripMember[] };
 export function ItemContent({ item, members }: ItemContentProps): ReactNode {
   const styles = useStyles();
   const contributorName = getContributorName(item, members, useMe().id);
-  const { title, note, category, source, recommendedBy, imageUrl } = item;
+  const { title, note, source, recommendedBy, imageUrl } = item;
+const category = item.category === 'other' ? null : item.category;
   const budgetBand = source?.budgetBand ?? null;
   const hasOwnNote = note !== '' && note !== title;
   const isSourceHidden =
