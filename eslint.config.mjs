@@ -64,6 +64,14 @@ export default defineConfig([
   {
     files: productFiles,
     rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'router',
+          property: 'push',
+          message: 'Use router.navigate, which opens one screen for a double tap.',
+        },
+      ],
       'no-restricted-globals': [
         'error',
         { name: '__DEV__', message: 'Pass an adapter from an entry point in dev/ instead.' },

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 
 import { createMemoryServer } from '../support/memory-server/memory-server';
-import { pressButton } from '../support/native/press-button';
+import { pressButton } from '../support/native/interactions';
 import { advanceTime, renderApp } from '../support/native/render-app';
 
 async function requestCode(email: string) {

@@ -2,27 +2,11 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { createMemoryServer } from '../support/memory-server/memory-server';
-import { advanceTime, renderApp } from '../support/native/render-app';
+import { pressButton, typeText, waitForTransitions } from '../support/native/interactions';
+import { renderApp } from '../support/native/render-app';
 import { createTip } from '../support/posts';
 
-const SETTLE_TIME_MS = 500;
 const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
-
-/** The second step covers the requests and transitions that the first one's timers start. */
-async function waitUntilSettled() {
-  await advanceTime(SETTLE_TIME_MS);
-  await advanceTime(SETTLE_TIME_MS);
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await waitUntilSettled();
-}
-
-async function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await waitUntilSettled();
-}
 
 async function createServerWithTip() {
   const server = createMemoryServer();
@@ -57,7 +41,7 @@ describe('sheets', () => {
     await pressButton('More options');
 
     act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-    await waitUntilSettled();
+    await waitForTransitions();
 
     expect(screen.queryByText('Block')).toBeNull();
     expect(screen).toHavePathname(`/users/${author.id}`);
@@ -97,7 +81,7 @@ describe('place field', () => {
     await pressButton('Choose a country');
     await typeText('Search countries', 'usa');
     fireEvent.press(screen.getByRole('radio', { name: 'United States' }));
-    await waitUntilSettled();
+    await waitForTransitions();
 
     await typeText('Destination', 'Lisbon');
 

@@ -4,15 +4,16 @@ import * as Location from 'expo-location';
 import { screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
+import { createPhotoFiles } from '@/lib/device/photo-files';
 import { resizeImage } from '@/lib/device/resize-image';
 
-import { pressButton } from '../support/native/press-button';
+import { pressButton } from '../support/native/interactions';
 import { renderApp } from '../support/native/render-app';
 
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: false })),
   requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: false })),
-  launchCameraAsync: jest.fn(),
+  launchCameraAsync: jest.fn(async () => ({ assets: [{ uri: 'file:///photo.jpg' }] })),
 }));
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
@@ -25,6 +26,22 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 
 const requestLocationPermission = Location.requestForegroundPermissionsAsync as jest.Mock;
+
+function mockImageManipulator() {
+  const saveAsync = jest.fn(async () => ({
+    uri: 'file:///resized.jpg',
+    width: 1536,
+    height: 2048,
+  }));
+  const image = { width: 3024, height: 4032, saveAsync, release: jest.fn() };
+  const context = {
+    renderAsync: async () => image,
+    resize: jest.fn().mockReturnThis(),
+    release: jest.fn(),
+  };
+  (ImageManipulator.manipulate as jest.Mock).mockReturnValue(context);
+  return { image, context };
+}
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -65,16 +82,22 @@ it('explains a denied location permission', async () => {
 });
 
 it('saves a 3024×4032 HEIC photo as a 1536×2048 JPEG', async () => {
-  const image = { width: 3024, height: 4032, saveAsync: jest.fn(), release: jest.fn() };
-  const context = {
-    renderAsync: async () => image,
-    resize: jest.fn().mockReturnThis(),
-    release: jest.fn(),
-  };
-  (ImageManipulator.manipulate as jest.Mock).mockReturnValue(context);
+  const { image, context } = mockImageManipulator();
 
   await resizeImage({ uri: 'file:///photo.heic', mimeType: 'image/heic' });
 
   expect(context.resize).toHaveBeenCalledWith({ width: 1536, height: 2048 });
   expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
+});
+
+it('names a full disk as the reason that a photo was not added', async () => {
+  mockImageManipulator();
+  (ImagePicker.requestCameraPermissionsAsync as jest.Mock).mockResolvedValueOnce({ granted: true });
+  const photoFiles = { ...createPhotoFiles(), save: () => Promise.reject(new Error('ENOSPC')) };
+  await renderApp('/tips/new', { adapters: { photoFiles } });
+
+  await pressButton('Add photos');
+  await pressButton('Take a photo');
+
+  expect(screen.getByText(/Free up some space/)).toBeOnTheScreen();
 });

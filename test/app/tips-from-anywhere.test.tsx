@@ -8,6 +8,7 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { redirectSystemPath } from '@/app/+native-intent';
 
 import { createMemoryServer } from '../support/memory-server/memory-server';
+import { pressButton } from '../support/native/interactions';
 import { advanceTime, renderApp } from '../support/native/render-app';
 import { createAsk } from '../support/posts';
 import { addItem, createTrip, listItems } from '../support/trips';
@@ -48,11 +49,6 @@ function deliverShare(shareType, value) {
     .mocked(clearSharedPayloads)
     .mockImplementation(() => jest.mocked(getSharedPayloads).mockReturnValue([]));
   return redirectSystemPath({ path: 'wayword://expo-sharing' });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(500);
 }
 
 describe('an incoming share', () => {

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Linking, Platform } from 'react-native';
 
 import { createMemoryServer } from '../support/memory-server/memory-server';
+import { pressText } from '../support/native/interactions';
 import { advanceTime, renderApp } from '../support/native/render-app';
 import {
   addItem,
@@ -27,11 +28,6 @@ async function renderTrip() {
     return listItems(member, trip);
   }
   return { member, ferry, listSyncedItems };
-}
-
-async function pressText(text: string | RegExp) {
-  fireEvent.press(screen.getByText(text));
-  await advanceTime(500);
 }
 
 test('the tick marks an item visited', async () => {
@@ -122,4 +118,16 @@ test('a short plan that opens at today also shows the earlier days', async () =>
   await renderApp(`/trips/${trip.id}`, { server, user });
 
   expect(await screen.findByText('Ferry')).toBeOnTheScreen();
+});
+
+test('a link that no app opens says so', async () => {
+  jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No activity found'));
+  const { member, ferry } = await renderTrip();
+  const link = { sourceType: 'web', title: 'Rooftop bars', url: 'https://blog.example/bars' };
+  await act(() => addItem(member, { id: ferry.tripId }, link));
+
+  await pressText('Rooftop bars');
+  await pressText('blog.example');
+
+  expect(screen.getByText('We couldn’t find an app to open that.')).toBeOnTheScreen();
 });

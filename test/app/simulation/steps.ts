@@ -1,6 +1,6 @@
 import type { ItemChanges, TripItem } from '@wayword/contract/trip-item';
 
-import { filterFields } from '@/lib/outbox/changed-fields';
+import { filterFields } from '@/lib/changed-fields';
 
 import type { Environment } from '../../support/device/environments';
 import type { TestApp } from '../../support/device/test-app';

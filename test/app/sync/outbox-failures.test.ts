@@ -175,3 +175,13 @@ test('a note for a trip that was deleted meanwhile is shown to its author', asyn
   expect(app.getTrips()).toEqual([]);
   expect(app.getChanges()).toMatchObject([{ status: 'failed', detail: 'Ring the second bell' }]);
 });
+
+test('a refused batch of items shows its author the text of each', async () => {
+  const { app, clock, trip } = await setUpSharedTrip();
+  app.faults.inject('addItems', refusal);
+
+  app.actions.addItems(trip.id, [note, { ...note, title: 'Ferry', note: 'Sit on the left' }]);
+  await clock.advance();
+
+  expect(app.getChanges()).toMatchObject([{ detail: 'Flat keys\nFerry: Sit on the left' }]);
+});

@@ -12,10 +12,10 @@ import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
 
-import { useStyles } from './post-card.styles';
-import { formatBudgetSymbol } from './post-labels';
 import { PostCover } from './post/post-cover';
 import { PostSaveButton } from './post/post-save-button';
+import { useStyles } from './post-card.styles';
+import { formatBudgetSymbol } from './post-labels';
 import { SyncMark } from './sync-mark';
 
 export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactNode {
@@ -27,7 +27,7 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactN
     <Card role="article" padded={false}>
       <Touchable
         onPress={() =>
-          router.push(isDraft && post.type === 'guide' ? `/guides/${id}/edit` : `/posts/${id}`)
+          router.navigate(isDraft && post.type === 'guide' ? `/guides/${id}/edit` : `/posts/${id}`)
         }
         style={styles.body}
       >
@@ -71,7 +71,7 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactN
         <SyncMark subjectId={id} />
       </View>
       <View style={styles.footer}>
-        <Touchable onPress={() => router.push(`/users/${author.id}`)} style={styles.author}>
+        <Touchable onPress={() => router.navigate(`/users/${author.id}`)} style={styles.author}>
           <Avatar name={author.displayName} url={author.avatarUrl} size="xs" />
           <Text variant="caption" numberOfLines={1} style={styles.truncated}>
             {author.displayName}

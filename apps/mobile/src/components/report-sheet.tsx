@@ -5,16 +5,17 @@ import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { describeError } from '@/lib/api/api-error';
 import { useActions } from '@/lib/runtime/use-actions';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
+import { FormError } from '@/ui/form-error';
 import { FormTextField } from '@/ui/form-text-field';
 import { ListRow } from '@/ui/list-row';
-import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { useToast } from '@/ui/toast';
 import { useGuardedClose } from '@/ui/use-discard-guard';
+
+import { submitForm } from './form/submit-form';
 
 const reportFormSchema = newReportSchema.pick({ reason: true, details: true });
 
@@ -43,10 +44,11 @@ type ReportSheetProps = {
 export function ReportSheet({ subject, onClose }: ReportSheetProps): ReactNode {
   const actions = useActions();
   const showToast = useToast();
-  const { control, handleSubmit, reset, setError, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(reportFormSchema),
     defaultValues: { details: '' },
   });
+  const { control, formState, reset } = form;
 
   function closeSheet(): void {
     reset();
@@ -55,18 +57,13 @@ export function ReportSheet({ subject, onClose }: ReportSheetProps): ReactNode {
 
   const requestClose = useGuardedClose(Boolean(formState.dirtyFields.details), closeSheet);
 
-  const sendReport = handleSubmit(async (values) => {
+  async function sendReport(values: Pick<NewReport, 'reason' | 'details'>): Promise<void> {
     if (!subject) return;
-    try {
-      await actions.reportContent({ ...values, subjectType: subject.type, subjectId: subject.id });
-      closeSheet();
-      showToast('Report sent. Thank you.');
-    } catch (error) {
-      setError('root', { message: describeError(error) });
-    }
-  });
+    await actions.reportContent({ ...values, subjectType: subject.type, subjectId: subject.id });
+    closeSheet();
+    showToast('Report sent. Thank you.');
+  }
 
-  const submitError = formState.errors.root?.message;
   return (
     <Sheet
       visible={subject !== null}
@@ -74,11 +71,11 @@ export function ReportSheet({ subject, onClose }: ReportSheetProps): ReactNode {
       title={subject ? titles[subject.type] : 'Report'}
       footer={
         <>
-          {submitError ? <Notice tone="error" message={submitError} /> : null}
+          <FormError control={control} />
           <Button
             label="Send report"
             loading={formState.isSubmitting}
-            onPress={() => sendReport()}
+            onPress={() => submitForm(form, sendReport)}
           />
         </>
       }

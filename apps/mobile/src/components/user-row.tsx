@@ -22,7 +22,7 @@ export function UserRow({ user, subtitle, action, opensProfile = true }: UserRow
       numberOfLines={2}
 leading={<Avatar name={user.displayName} url={user.avatarUrl} />}
       action={action}
-      onPress={opensProfile ? () => router.push(`/users/${user.id}`) : undefined}
+      onPress={opensProfile ? () => router.navigate(`/users/${user.id}`) : undefined}
     />
   );
 }

@@ -1,6 +1,7 @@
 import type { Photo } from '@wayword/contract/photo';
 import { useRef, useState } from 'react';
 
+import { ApiError } from '@/lib/api/api-error';
 import { pickImages, type ImageSource, type PickedImage } from '@/lib/device/pick-images';
 import { resizeImage } from '@/lib/device/resize-image';
 import { useActions } from '@/lib/runtime/use-actions';
@@ -35,22 +36,21 @@ export function usePhotoImport(): PhotoImport {
 
   async function storeImages(images: PickedImage[]): Promise<Photo[]> {
     const photos: Photo[] = [];
-    let failedCount = 0;
+    let unreadableCount = 0;
+    let message: string | undefined;
     isCancelledRef.current = false;
     for (const [index, image] of images.entries()) {
       if (isCancelledRef.current) break;
       setState({ status: 'resizing', index, totalCount: images.length });
       try {
         photos.push(await actions.storePhoto(await resizeImage(image)));
-      } catch {
-        failedCount += 1;
+      } catch (error) {
+        // Only `storePhoto` throws an `ApiError`, and then the photo is not the cause.
+        message =
+          error instanceof ApiError ? error.message : describeUnreadablePhotos(++unreadableCount);
       }
     }
-    setState(
-      failedCount > 0
-        ? { status: 'failed', message: describeUnreadablePhotos(failedCount) }
-        : { status: 'idle' },
-    );
+    setState(message ? { status: 'failed', message } : { status: 'idle' });
     return photos;
   }
 

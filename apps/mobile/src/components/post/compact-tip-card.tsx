@@ -23,7 +23,7 @@ export function CompactTipCard({ tip, action, style }: CompactTipCardProps): Rea
   const { displayName } = tip.author;
   return (
     <Card role="article" padded={false} style={[styles.card, style]}>
-      <Touchable onPress={() => router.push(`/posts/${tip.id}`)} style={styles.body}>
+      <Touchable onPress={() => router.navigate(`/posts/${tip.id}`)} style={styles.body}>
         {photo ? (
           <PhotoImage url={photo.cardUrl} style={styles.thumbnail} />
         ) : (

@@ -12,20 +12,20 @@ export const composePostActions: Record<PostType, MenuAction & { description: st
     description: 'Send a link to anyone. They need no account.',
     icon: Send,
     hue: 'blue',
-    onPress: () => router.push('/asks/new'),
+    onPress: () => router.navigate('/asks/new'),
   },
   tip: {
     label: 'Share a tip',
     description: 'Name one place you loved, and say why.',
     icon: MapPin,
     hue: 'orange',
-    onPress: () => router.push('/tips/new'),
+    onPress: () => router.navigate('/tips/new'),
   },
   guide: {
     label: 'Write a guide',
     description: 'Tell the story of a trip, stop by stop.',
     icon: BookOpen,
     hue: 'violet',
-    onPress: () => router.push('/guides/new'),
+    onPress: () => router.navigate('/guides/new'),
   },
 };

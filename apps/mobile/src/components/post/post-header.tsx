@@ -50,7 +50,7 @@ export function PostHeader({ post }: { post: Post }): ReactNode {
       >
         <Touchable
           aria-label={`${post.author.displayName}’s profile`}
-          onPress={() => router.push(`/users/${post.authorId}`)}
+          onPress={() => router.navigate(`/users/${post.authorId}`)}
           style={styles.author}
         >
           <Avatar name={post.author.displayName} url={avatarUri} size="sm" />
@@ -81,7 +81,7 @@ export function PostHeader({ post }: { post: Post }): ReactNode {
             post.type !== 'ask' && {
               label: `Edit ${post.type}`,
               icon: Pencil,
-              onPress: () => router.push(`/${post.type}s/${post.id}/edit`),
+              onPress: () => router.navigate(`/${post.type}s/${post.id}/edit`),
             },
           isOwn
             ? { label: `Delete ${post.type}`, icon: Trash, destructive: true, onPress: deletePost }

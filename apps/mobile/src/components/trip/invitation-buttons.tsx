@@ -23,7 +23,7 @@ export function InvitationButtons({ tripId }: { tripId: string }): ReactNode {
     try {
       if (reply === 'accept') {
         await actions.acceptInvitation(tripId);
-        router.push(`/trips/${tripId}`);
+        router.navigate(`/trips/${tripId}`);
       } else {
         await actions.declineInvitation(tripId);
         showToast('Invitation declined');

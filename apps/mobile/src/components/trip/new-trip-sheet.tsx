@@ -1,11 +1,14 @@
+import type { TripDetails } from '@wayword/contract/trip';
 import { useEffect, type ReactNode } from 'react';
 
-import { Button } from '@/ui/button';
+import { useActions } from '@/lib/runtime/use-actions';
+import { FormError } from '@/ui/form-error';
 import { Sheet } from '@/ui/sheet';
+import { SubmitButton } from '@/ui/submit-button';
 import { useGuardedClose } from '@/ui/use-discard-guard';
 
+import { submitForm } from '../form/submit-form';
 import type { Place } from '../place/place-text';
-import { useRunAction } from '../use-run-action';
 import { TripFields } from './trip-fields';
 import { createTripFormValues } from './trip-form-values';
 import { useTripForm } from './use-trip-form';
@@ -21,8 +24,9 @@ type NewTripSheetProps = {
 
 /** The trip form in a sheet, for screens that ask which trip to save into. */
 export function NewTripSheet({ visible, onClose, place, onCreate }: NewTripSheetProps): ReactNode {
-  const runAction = useRunAction();
-  const { control, formState, handleSubmit, reset } = useTripForm(createTripFormValues(place));
+  const actions = useActions();
+  const form = useTripForm(createTripFormValues(place));
+  const { control, formState, reset } = form;
   const requestClose = useGuardedClose(formState.isDirty, onClose);
   const { city = '', country = null } = place ?? {};
 
@@ -30,20 +34,27 @@ export function NewTripSheet({ visible, onClose, place, onCreate }: NewTripSheet
     if (visible) reset(createTripFormValues({ city, country }));
   }, [visible, city, country, reset]);
 
-  const createTrip = handleSubmit((details) =>
-    runAction((actions) => {
-      const tripId = actions.createTrip(details);
-      onClose();
-      onCreate(tripId, details.title);
-    }),
-  );
+  function createTrip(details: TripDetails): void {
+    const tripId = actions.createTrip(details);
+    onClose();
+    onCreate(tripId, details.title);
+  }
 
   return (
     <Sheet
       title="New trip"
       visible={visible}
       onClose={requestClose}
-      footer={<Button label="Create trip" onPress={() => createTrip()} />}
+      footer={
+        <>
+          <FormError control={control} />
+          <SubmitButton
+            control={control}
+            label="Create trip"
+            onPress={() => submitForm(form, createTrip)}
+          />
+        </>
+      }
     >
       <TripFields control={control} />
     </Sheet>

@@ -3,18 +3,18 @@ import type { Post } from '@wayword/contract/post';
 import { router } from 'expo-router';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
 
+import { useFormDraft } from '@/components/form/use-form-draft';
 import { OfflineBanner } from '@/components/offline-banner';
 import { PostLoader } from '@/components/post/post-loader';
-import { useFormDraft } from '@/components/use-form-draft';
 import { AskEnvelope } from '@/features/asks/ask-envelope';
 import { useActions } from '@/lib/runtime/use-actions';
-import { Button } from '@/ui/button';
+import { FormError } from '@/ui/form-error';
 import { FormScreen } from '@/ui/form-screen';
 import { FormTextField } from '@/ui/form-text-field';
 import { playLightHaptic } from '@/ui/haptics';
 import { Notice } from '@/ui/notice';
+import { SubmitButton } from '@/ui/submit-button';
 import { Text } from '@/ui/text';
 
 import { answerFormSchema, emptyTipValues } from './answer-form-values';
@@ -31,7 +31,6 @@ function AnswerForm({ ask }: { ask: Post }): ReactNode {
     form: { control },
     submitDraft,
   } = useFormDraft(`answer:${ask.id}`, answerFormSchema, { body: '', tips: [emptyTipValues] });
-  const formState = useFormState({ control });
 
   function sendAnswer(): Promise<void> {
     return submitDraft((answer) => {
@@ -41,7 +40,6 @@ function AnswerForm({ ask }: { ask: Post }): ReactNode {
     });
   }
 
-  const submitError = formState.errors.root?.message;
   return (
     <FormScreen
       title="Your answer"
@@ -49,13 +47,14 @@ function AnswerForm({ ask }: { ask: Post }): ReactNode {
       banner={<OfflineBanner />}
       footer={
         <>
-          {submitError ? <Notice tone="error" message={submitError} /> : null}
+          <FormError control={control} />
           {ask.closed && <Notice message="This ask is closed, so it takes no new answers." />}
-          <Button
+          <SubmitButton
+            control={control}
             label="Send answer"
             icon={Send}
             disabled={ask.closed}
-            loading={formState.isSubmitting || formState.isSubmitSuccessful}
+
             onPress={sendAnswer}
           />
         </>

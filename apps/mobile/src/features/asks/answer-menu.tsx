@@ -49,7 +49,7 @@ export function AnswerMenu({ answer, isAsker, onClose }: AnswerMenuProps): React
         target.author !== null && {
           label: 'View profile',
           icon: User,
-          onPress: () => router.push(`/users/${target.authorId}`),
+          onPress: () => router.navigate(`/users/${target.authorId}`),
         },
       !isOwnAnswer && {
         label: 'Report answer',

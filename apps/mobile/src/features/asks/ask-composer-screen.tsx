@@ -1,18 +1,19 @@
 import { router } from 'expo-router';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { FollowedTipsRail } from '@/components/followed-tips-rail';
-import { useFormDraft } from '@/components/use-form-draft';
+import { StartOverButton } from '@/components/form/start-over-button';
+import { useFormDraft } from '@/components/form/use-form-draft';
 import { useIsOnline } from '@/lib/connectivity/use-is-online';
 import { useActions } from '@/lib/runtime/use-actions';
 import { useTrips } from '@/lib/trips/trip-hooks';
 import { useVerbatimParams } from '@/lib/use-verbatim-params';
-import { Button } from '@/ui/button';
+import { FormError } from '@/ui/form-error';
 import { FormScreen } from '@/ui/form-screen';
-import { HeaderButton } from '@/ui/header-button';
 import { Notice } from '@/ui/notice';
+import { SubmitButton } from '@/ui/submit-button';
 
 import { AskFields } from './ask-fields';
 import { askFormSchema, createAskFormValues } from './ask-form-values';
@@ -30,7 +31,7 @@ export function AskComposerScreen(): ReactNode {
     discardDraft,
     submitDraft,
   } = useFormDraft(draftKey, askFormSchema, initialValues);
-  const formState = useFormState({ control });
+
   const place = useWatch({ control, name: 'place' });
 
   function submitAsk(): Promise<void> {
@@ -40,21 +41,19 @@ export function AskComposerScreen(): ReactNode {
     });
   }
 
-  const submitError = formState.errors.root?.message;
   return (
     <FormScreen
       title="Ask for tips"
-      actions={
-        isRestored && <HeaderButton label="Start over" variant="text" onPress={discardDraft} />
-      }
+      actions={isRestored && <StartOverButton onDiscard={discardDraft} />}
       footer={
         <>
-          {submitError ? <Notice tone="error" message={submitError} /> : null}
+          <FormError control={control} />
           {!isOnline && <Notice message="You’re offline. The link comes when your ask syncs." />}
-          <Button
+          <SubmitButton
+            control={control}
             label={isOnline ? 'Ask and share the link' : 'Ask when I’m back online'}
             icon={Send}
-            loading={formState.isSubmitting || formState.isSubmitSuccessful}
+
             onPress={submitAsk}
           />
         </>

@@ -65,7 +65,7 @@ export function AskDetailScreen({ ask }: { ask: Post }): ReactNode {
               <Button
                 label="Answer"
                 icon={PenLine}
-                onPress={() => router.push(`/asks/${ask.id}/answer`)}
+                onPress={() => router.navigate(`/asks/${ask.id}/answer`)}
                 style={styles.button}
               />
             )}

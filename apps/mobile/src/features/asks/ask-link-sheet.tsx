@@ -16,7 +16,7 @@ export function AskLinkSheet({ ask, visible, onClose }: AskLinkSheetProps): Reac
 
   function openContacts(): void {
     onClose();
-    router.push(`/asks/${ask.id}/contacts`);
+    router.navigate(`/asks/${ask.id}/contacts`);
   }
 
   return (

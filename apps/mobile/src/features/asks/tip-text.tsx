@@ -3,7 +3,7 @@ import { formatLinkHost } from '@wayword/contract/link';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
 
-import { openLink } from '@/lib/device/open-link';
+import { useOpenLink } from '@/components/use-open-link';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
@@ -13,6 +13,7 @@ import { useStyles } from './tip-text.styles';
 /** A tip's note and link, either of which may be absent. */
 export function TipText({ tip: { note, url } }: { tip: AnswerTip }): ReactNode {
   const styles = useStyles();
+  const openLink = useOpenLink();
   return (
     <>
       {note ? <Text selectable>{note}</Text> : null}

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { describeError } from '@/lib/api/api-error';
+import { submitForm } from '@/components/form/submit-form';
 import { useActions } from '@/lib/runtime/use-actions';
 import { Button } from '@/ui/button';
 import { FormTextField } from '@/ui/form-text-field';
@@ -12,19 +12,19 @@ import { Notice } from '@/ui/notice';
 
 export function EmailForm(): ReactNode {
   const actions = useActions();
-  const { control, handleSubmit, setError, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(codeRequestSchema),
     defaultValues: { email: '' },
   });
 
-  const requestCode = handleSubmit(async ({ email }) => {
-    try {
+  const { control, formState } = form;
+
+  function requestCode(): Promise<void> {
+    return submitForm(form, async ({ email }) => {
       await actions.requestCode(email);
       router.navigate({ pathname: '/code', params: { email } });
-    } catch (error) {
-      setError('root', { message: describeError(error) });
-    }
-  });
+    });
+  }
 
   const submitError = formState.errors.root?.message;
   return (

@@ -47,7 +47,7 @@ export function FeedEmptyState({
       icon={Compass}
       title="Nothing to discover yet"
       message="Get things going with a place you loved."
-      action={{ label: 'Share a tip', onPress: () => router.push('/tips/new') }}
+      action={{ label: 'Share a tip', onPress: () => router.navigate('/tips/new') }}
     />
   );
 }

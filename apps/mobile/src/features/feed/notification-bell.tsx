@@ -12,7 +12,7 @@ export function NotificationBell(): ReactNode {
       icon={Bell}
       label={unreadCount > 0 ? `Notifications, ${unreadCount} unread` : 'Notifications'}
       badgeCount={unreadCount}
-      onPress={() => router.push('/notifications')}
+      onPress={() => router.navigate('/notifications')}
     />
   );
 }

@@ -4,17 +4,19 @@ import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { subscribeToEdits } from '@/components/subscribe-to-edits';
-import { describeError } from '@/lib/api/api-error';
+import { submitForm } from '@/components/form/submit-form';
+import { subscribeToEdits } from '@/components/form/subscribe-to-edits';
 import { useAdapters } from '@/lib/runtime/runtime-context';
 import { Text } from '@/ui/text';
 import { useDiscardGuard } from '@/ui/use-discard-guard';
 
+import { useStyles } from './draft-guide-editor.styles';
 import { GuideFormScreen } from './guide-form-screen';
 import {
   createEmptyGuideValues,
   createGuideFormValues,
   guidePublishSchema,
+  type GuideFields,
 } from './guide-form-values';
 import { useGuideAutosave } from './use-guide-autosave';
 import { useSaveGuide } from './use-save-guide';
@@ -23,6 +25,7 @@ type DraftGuideEditorProps = { guide?: PostDetail; onEdit?: () => void };
 
 /** Edits the draft `guide`, or starts a new one without it. The draft saves itself. */
 export function DraftGuideEditor({ guide, onEdit }: DraftGuideEditorProps): ReactNode {
+  const styles = useStyles();
   const { createId } = useAdapters();
   const form = useForm({
     resolver: zodResolver(guidePublishSchema),
@@ -34,25 +37,27 @@ export function DraftGuideEditor({ guide, onEdit }: DraftGuideEditorProps): Reac
 
   useEffect(() => onEdit && subscribeToEdits(form, onEdit), [form, onEdit]);
 
-  const publishGuide = form.handleSubmit((fields) => {
-    try {
-      const guideId = saveGuide(fields, 'published');
-      stopAutosave();
-      disableGuard();
-      router.replace(`/posts/${guideId}`);
-    } catch (error) {
-      form.setError('root', { message: describeError(error) });
-    }
-  });
+  function publishGuide(fields: GuideFields): void {
+    const guideId = saveGuide(fields, 'published');
+    stopAutosave();
+    disableGuard();
+    router.replace(`/posts/${guideId}`);
+  }
 
   return (
     <GuideFormScreen
       form={form}
       title="Write a guide"
-      headerStatus={autosave.status === 'saved' && <Text variant="caption">Draft saved</Text>}
+      headerActions={
+        autosave.status === 'saved' && (
+          <Text variant="caption" style={styles.status}>
+            Draft saved
+          </Text>
+        )
+      }
       errorMessage={autosave.status === 'failed' ? `Not saved. ${autosave.message}` : undefined}
       submitLabel="Publish"
-      onSubmit={() => publishGuide()}
+      onSubmit={() => submitForm(form, publishGuide)}
     />
   );
 }

@@ -12,6 +12,7 @@ import { FormScreen } from '@/ui/form-screen';
 import { FormTextField } from '@/ui/form-text-field';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
+import { SubmitButton } from '@/ui/submit-button';
 
 import { CoverField } from './cover-field';
 import { GuideArticle } from './guide-article';
@@ -22,7 +23,7 @@ import { SectionListField } from './section-list-field';
 type GuideFormScreenProps = {
   form: GuideForm;
   title: string;
-  headerStatus: ReactNode;
+  headerActions: ReactNode;
   errorMessage?: string;
   submitLabel: string;
   onSubmit: () => void;
@@ -31,22 +32,21 @@ type GuideFormScreenProps = {
 export function GuideFormScreen({
   form,
   title,
-  headerStatus,
+  headerActions,
   errorMessage,
   submitLabel,
   onSubmit,
 }: GuideFormScreenProps): ReactNode {
   const styles = useStyles();
   const { control } = form;
-  const { errors, isSubmitting, isSubmitSuccessful } = useFormState({ control });
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
-  const shownError = errors.root?.message ?? errorMessage;
+  const shownError = useFormState({ control }).errors.root?.message ?? errorMessage;
 
   return (
     <FormScreen
       title={title}
       fallbackHref="/profile"
-      actions={<View style={styles.headerStatus}>{headerStatus}</View>}
+      actions={headerActions}
       banner={<OfflineBanner />}
       footer={
         <>
@@ -58,9 +58,9 @@ export function GuideFormScreen({
               onPress={() => setIsPreviewOpen(true)}
               style={styles.button}
             />
-            <Button
+            <SubmitButton
+              control={control}
               label={submitLabel}
-              loading={isSubmitting || isSubmitSuccessful}
               onPress={onSubmit}
               style={styles.button}
             />

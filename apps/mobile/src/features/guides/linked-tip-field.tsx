@@ -29,7 +29,7 @@ export function LinkedTipField({ tip, onChange }: LinkedTipFieldProps): ReactNod
 
   function openTipComposer(): void {
     setIsPicking(false);
-    router.push('/tips/new');
+    router.navigate('/tips/new');
   }
 
   return (

@@ -1,10 +1,10 @@
 import type { PostDetail } from '@wayword/contract/post';
 import { useEffect, type ReactNode } from 'react';
 
-import { subscribeToEdits } from '@/components/subscribe-to-edits';
-import { useFormDraft } from '@/components/use-form-draft';
+import { StartOverButton } from '@/components/form/start-over-button';
+import { subscribeToEdits } from '@/components/form/subscribe-to-edits';
+import { useFormDraft } from '@/components/form/use-form-draft';
 import { useActions } from '@/lib/runtime/use-actions';
-import { Button } from '@/ui/button';
 import { navigateBack } from '@/ui/navigate-back';
 
 import { GuideFormScreen } from './guide-form-screen';
@@ -32,11 +32,7 @@ export function PublishedGuideEditor({ guide, onEdit }: PublishedGuideEditorProp
     <GuideFormScreen
       form={form}
       title="Edit guide"
-      headerStatus={
-        isRestored && (
-          <Button label="Start over" variant="text" size="small" onPress={discardDraft} />
-        )
-      }
+      headerActions={isRestored && <StartOverButton onDiscard={discardDraft} />}
       submitLabel="Save changes"
       onSubmit={() => submitDraft(saveChanges)}
     />

@@ -5,6 +5,7 @@ import { useFieldArray, useFormState } from 'react-hook-form';
 
 import { useAdapters } from '@/lib/runtime/runtime-context';
 import { Button } from '@/ui/button';
+import { useConfirm } from '@/ui/confirm';
 import { Field } from '@/ui/field';
 import { useToast } from '@/ui/toast';
 
@@ -14,6 +15,7 @@ import { SectionFields } from './section-fields';
 export function SectionListField({ form }: { form: GuideForm }): ReactNode {
   const { control } = form;
   const { createId } = useAdapters();
+  const requestConfirmation = useConfirm();
   const showToast = useToast();
   const {
     fields: rows,
@@ -25,13 +27,24 @@ export function SectionListField({ form }: { form: GuideForm }): ReactNode {
   const { errors } = useFormState({ control, name: 'sections' });
   const isFull = rows.length >= countLimits.guideSections;
 
-  function removeSection(index: number): void {
+  async function removeSection(index: number): Promise<void> {
     const section = form.getValues(`sections.${index}`);
-    remove(index);
-    showToast('Section removed', {
-      label: 'Undo',
-      onPress: () => insert(index, section, { shouldFocus: false }),
+    if (section.photos.length === 0) {
+      remove(index);
+      showToast('Section removed', {
+        label: 'Undo',
+        onPress: () => insert(index, section, { shouldFocus: false }),
+      });
+      return;
+    }
+    // The server deletes the photos at the next autosave, so Undo could not restore them.
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this section?',
+      message: 'Its text and photos go with it.',
+      confirmLabel: 'Delete section',
+      destructive: true,
     });
+    if (isConfirmed) remove(index);
   }
 
   return (

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { subscribeToEdits } from '@/components/subscribe-to-edits';
+import { subscribeToEdits } from '@/components/form/subscribe-to-edits';
 import { describeError } from '@/lib/api/api-error';
 
 import { guideDraftSchema, type GuideForm } from './guide-form-values';

@@ -12,7 +12,7 @@ const composeActions: MenuAction[] = [
     description: 'Coming up, or on your bucket list.',
     icon: Luggage,
     hue: 'green',
-    onPress: () => router.push('/trips/new'),
+    onPress: () => router.navigate('/trips/new'),
   },
 ];
 

@@ -1,7 +1,9 @@
 import { useIsFocused } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 
 import { useSessionStatus } from '@/lib/session/session-hooks';
+import { selectAccountId } from '@/lib/session/session-slice';
+import { useAppSelector } from '@/lib/store/use-app-selector';
 
 import { getRequiredStatus } from './route-access';
 import { SessionRedirect } from './session-redirect';
@@ -14,6 +16,7 @@ type RouteGuardProps = { routeName: string; children: ReactNode };
  */
 export function RouteGuard({ routeName, children }: RouteGuardProps): ReactNode {
   const status = useSessionStatus();
+  const accountId = useAppSelector(selectAccountId);
   const isFocused = useIsFocused();
   const [hasRendered, setHasRendered] = useState(false);
   const requiredStatus = getRequiredStatus(routeName) ?? status;
@@ -24,5 +27,6 @@ export function RouteGuard({ routeName, children }: RouteGuardProps): ReactNode 
     return isFocused ? <SessionRedirect shouldResume={shouldResume} /> : null;
   }
   if (isFocused && !hasRendered) setHasRendered(true);
-  return hasRendered ? children : null;
+  // Another browser tab can replace the account, whose text must not stay in an open form.
+  return hasRendered ? <Fragment key={accountId}>{children}</Fragment> : null;
 }

@@ -28,7 +28,7 @@ export function SessionRedirect({ shouldResume }: { shouldResume: boolean }): nu
     router.replace(homePaths[status]);
     if (status === 'signedIn' && resumeLink) {
       setResumeLink(null);
-      router.push(resumeLink);
+      router.navigate(resumeLink);
     }
   });
   useEffect(() => redirectToHome(), [status]);

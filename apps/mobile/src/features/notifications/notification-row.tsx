@@ -22,7 +22,7 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps): 
   const { predicate, path } = describeNotification(notification);
 
   return (
-    <Card onPress={invitationPending ? undefined : () => router.push(path)} style={styles.card}>
+    <Card onPress={invitationPending ? undefined : () => router.navigate(path)} style={styles.card}>
       <View style={styles.row}>
         <Avatar name={actorName} url={actor?.avatarUrl} />
         <View style={styles.texts}>

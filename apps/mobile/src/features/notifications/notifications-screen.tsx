@@ -37,7 +37,7 @@ export function NotificationsScreen(): ReactNode {
             icon={Bell}
             title="Nothing new yet"
             message="Answers, new followers, trip invitations and changes to shared trips arrive here."
-            action={{ label: 'Ask for tips', onPress: () => router.push('/asks/new') }}
+            action={{ label: 'Ask for tips', onPress: () => router.navigate('/asks/new') }}
           />
         }
       />

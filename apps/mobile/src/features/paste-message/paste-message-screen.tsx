@@ -1,21 +1,23 @@
 import { formatQuantity } from '@wayword/contract/text';
 import type { ReactNode } from 'react';
 
+import { submitForm } from '@/components/form/submit-form';
 import { OfflineBanner } from '@/components/offline-banner';
 import { PasteButton } from '@/components/paste-button';
 import { TripChoiceField } from '@/components/trip/trip-choice-field';
 import { useOpenTrip } from '@/components/trip/use-open-trip';
 import { useTripChoice } from '@/components/trip/use-trip-choice';
-import { useRunAction } from '@/components/use-run-action';
-import type { Actions } from '@/lib/runtime/actions';
+import { useActions } from '@/lib/runtime/use-actions';
 import { useVerbatimParams } from '@/lib/use-verbatim-params';
 import { Button } from '@/ui/button';
+import { FormError } from '@/ui/form-error';
 import { FormScreen } from '@/ui/form-screen';
 import { FormTextField } from '@/ui/form-text-field';
+import { SubmitButton } from '@/ui/submit-button';
 import { Text } from '@/ui/text';
 import { useDiscardGuard } from '@/ui/use-discard-guard';
 
-import { buildTipItems } from './message-form';
+import { buildTipItems, type MessageFormOutput } from './message-form';
 import { useStyles } from './paste-message-screen.styles';
 import { TipFields } from './tip-fields';
 import { useMessageForm } from './use-message-form';
@@ -23,22 +25,19 @@ import { useMessageForm } from './use-message-form';
 export function PasteMessageScreen(): ReactNode {
   const styles = useStyles();
   const { text = '', tripId } = useVerbatimParams();
-  const runAction = useRunAction();
+  const actions = useActions();
   const openTrip = useOpenTrip();
   const choice = useTripChoice(tripId);
   const { form, step, tipKeys, showTips, showMessage, removeTip } = useMessageForm(text);
-  const { isDirty, isSubmitSuccessful } = form.formState;
-  const disableGuard = useDiscardGuard(isDirty);
+  const disableGuard = useDiscardGuard(form.formState.isDirty);
   const { selectedTrip: trip } = choice;
   const tipQuantity = formatQuantity(tipKeys.length, 'tip');
 
-  function saveTips(actions: Actions): Promise<void> {
-    return form.handleSubmit((values) => {
-      if (!trip) return;
-      actions.addItems(trip.id, buildTipItems(values));
-      disableGuard();
-      openTrip(trip.id, `Saved ${tipQuantity} to ${trip.title}`);
-    })();
+  function saveTips(values: MessageFormOutput): void {
+    if (!trip) return;
+    actions.addItems(trip.id, buildTipItems(values));
+    disableGuard();
+    openTrip(trip.id, `Saved ${tipQuantity} to ${trip.title}`);
   }
 
   if (step === 'message') {
@@ -87,11 +86,14 @@ export function PasteMessageScreen(): ReactNode {
       banner={<OfflineBanner />}
       footer={
         trip && (
-          <Button
-            label={`Save ${tipQuantity} to ${trip.title}`}
-            disabled={isSubmitSuccessful}
-            onPress={() => runAction(saveTips)}
-          />
+          <>
+            <FormError control={form.control} />
+            <SubmitButton
+              control={form.control}
+              label={`Save ${tipQuantity} to ${trip.title}`}
+              onPress={() => submitForm(form, saveTips)}
+            />
+          </>
         )
       }
     >

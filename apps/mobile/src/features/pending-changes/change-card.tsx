@@ -30,7 +30,7 @@ export function ChangeCard({ change }: { change: PendingChange }): ReactNode {
       if (resolution === 'retry') return actions.retryChange(id);
       if (resolution === 'applyAgain') return actions.applyChangeAgain(id);
       const guideId = actions.keepChangeAsCopy(id);
-      if (guideId) router.push(`/guides/${guideId}/edit`);
+      if (guideId) router.navigate(`/guides/${guideId}/edit`);
     });
   }
 

@@ -27,7 +27,7 @@ export function PointEntryRow({ entry }: { entry: PointEntry }): ReactNode {
         </Text>
       }
       onPress={
-        subject ? () => router.push(`${subjectPaths[subject.kind]}/${subject.id}`) : undefined
+        subject ? () => router.navigate(`${subjectPaths[subject.kind]}/${subject.id}`) : undefined
       }
     />
   );

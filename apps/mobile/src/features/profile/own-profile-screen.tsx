@@ -22,7 +22,11 @@ export function OwnProfileScreen(): ReactNode {
         <Header
           leading="none"
           actions={
-            <IconButton icon={Settings} label="Settings" onPress={() => router.push('/settings')} />
+            <IconButton
+              icon={Settings}
+              label="Settings"
+              onPress={() => router.navigate('/settings')}
+            />
           }
         >
           <Wordmark />

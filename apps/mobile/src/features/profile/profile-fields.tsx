@@ -1,11 +1,11 @@
 import { textLimits } from '@wayword/contract/limits';
 import { useState, type ReactNode } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { AvatarPicker } from '@/components/photos/avatar-picker';
 import { useMe } from '@/lib/session/session-hooks';
+import { FormError } from '@/ui/form-error';
 import { FormTextField } from '@/ui/form-text-field';
-import { Notice } from '@/ui/notice';
 
 import { HomeCityField } from './home-city-field';
 import type { ProfileForm } from './use-profile-form';
@@ -18,7 +18,6 @@ export function ProfileFields({
 }: ProfileFieldsProps): ReactNode {
   const [avatarUrl, setAvatarUrl] = useState(useMe().avatarUrl);
   const displayName = useWatch({ control, name: 'displayName' });
-  const saveError = useFormState({ control }).errors.root?.message;
 
   return (
     <>
@@ -30,7 +29,7 @@ export function ProfileFields({
           setValue('avatarPhotoId', photo?.id ?? null, { shouldDirty: true });
         }}
       />
-      {saveError && <Notice tone="error" message={saveError} />}
+      <FormError control={control} />
       <FormTextField
         control={control}
         name="displayName"

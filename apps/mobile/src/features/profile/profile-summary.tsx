@@ -37,25 +37,25 @@ export function ProfileSummary({ profile, isOwn }: ProfileSummaryProps): ReactNo
         <ProfileStat
           count={followerCount}
           label={followerCount === 1 ? 'follower' : 'followers'}
-          onPress={() => router.push(`/users/${id}/followers`)}
+          onPress={() => router.navigate(`/users/${id}/followers`)}
         />
         <ProfileStat
           count={profile.followingCount}
           label="following"
-          onPress={() => router.push(`/users/${id}/following`)}
+          onPress={() => router.navigate(`/users/${id}/following`)}
         />
         <ProfileStat
           count={points}
           label={points === 1 ? 'point' : 'points'}
           color={isOwn ? 'action' : undefined}
-          onPress={isOwn ? () => router.push('/points') : undefined}
+          onPress={isOwn ? () => router.navigate('/points') : undefined}
         />
       </View>
       {isOwn ? (
         <Button
           label="Edit profile"
           variant="outline"
-          onPress={() => router.push('/edit-profile')}
+          onPress={() => router.navigate('/edit-profile')}
           style={styles.action}
         />
       ) : (

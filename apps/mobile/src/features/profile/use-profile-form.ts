@@ -4,6 +4,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
 
 import { toApiError } from '@/lib/api/api-error';
+import { diffFields } from '@/lib/changed-fields';
 import { useActions } from '@/lib/runtime/use-actions';
 import { useMe } from '@/lib/session/session-hooks';
 
@@ -14,7 +15,7 @@ export type ProfileForm = UseFormReturn<z.infer<typeof profileFormSchema>>;
 
 type ProfileFormResult = {
   form: ProfileForm;
-  /** Validates and saves. A refusal is set on its field, or else on the form's `root`. */
+  /** Validates, and saves the changed fields. A refusal is set on its field, or else on the form's `root`. */
   submitProfile(onSaved?: () => void): Promise<void>;
 };
 
@@ -32,9 +33,9 @@ export function useProfileForm(): ProfileFormResult {
   });
 
   function submitProfile(onSaved?: () => void): Promise<void> {
-    return form.handleSubmit(async (changes) => {
+    return form.handleSubmit(async (values) => {
       try {
-        await actions.updateProfile(changes);
+        await actions.updateProfile(diffFields(form.formState.defaultValues ?? {}, values));
         onSaved?.();
       } catch (error) {
         const { message, fields = {} } = toApiError(error);

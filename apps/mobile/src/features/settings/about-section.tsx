@@ -4,16 +4,15 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 
 import { useOpenLegalPage } from '@/components/use-open-legal-page';
+import { useOpenLink } from '@/components/use-open-link';
 import { useServerConfig } from '@/lib/config/use-server-config';
-import { openLink } from '@/lib/device/open-link';
 import { ListRow } from '@/ui/list-row';
-import { useToast } from '@/ui/toast';
 
 import { SettingsSection } from './settings-section';
 
 export function AboutSection(): ReactNode {
   const openLegalPage = useOpenLegalPage();
-  const showToast = useToast();
+  const openLink = useOpenLink();
   const contactEmail = useServerConfig().data?.contactEmail;
   return (
     <SettingsSection title="About">
@@ -38,9 +37,7 @@ export function AboutSection(): ReactNode {
           subtitle={contactEmail}
           icon={Mail}
           chevron
-          onPress={() =>
-            openLink(`mailto:${contactEmail}`).catch(() => showToast('Your mail app didn’t open.'))
-          }
+          onPress={() => openLink(`mailto:${contactEmail}`)}
         />
       ) : null}
     </SettingsSection>

@@ -62,7 +62,7 @@ export function AccountSection(): ReactNode {
         icon={Trash}
         destructive
         chevron
-        onPress={() => router.push('/settings/delete-account')}
+        onPress={() => router.navigate('/settings/delete-account')}
       />
     </SettingsSection>
   );

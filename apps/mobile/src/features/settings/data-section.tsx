@@ -33,13 +33,13 @@ export function DataSection(): ReactNode {
         subtitle={pendingCount === 0 ? 'Everything is synced' : `${pendingCount} not sent yet`}
         icon={RefreshCw}
         chevron
-        onPress={() => router.push('/pending-changes')}
+        onPress={() => router.navigate('/pending-changes')}
       />
       <ListRow
         title="Blocked people"
         icon={Ban}
         chevron
-        onPress={() => router.push('/settings/blocked')}
+        onPress={() => router.navigate('/settings/blocked')}
       />
       <ListRow
         title="Download my data"

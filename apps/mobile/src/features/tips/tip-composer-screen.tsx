@@ -3,33 +3,39 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { StartOverButton } from '@/components/form/start-over-button';
+import { useFormDraft } from '@/components/form/use-form-draft';
 import { OfflineBanner } from '@/components/offline-banner';
-import { useFormDraft } from '@/components/use-form-draft';
+import { hasFields } from '@/lib/changed-fields';
 import { useActions } from '@/lib/runtime/use-actions';
-import { Button } from '@/ui/button';
+import { FormError } from '@/ui/form-error';
 import { FormScreen } from '@/ui/form-screen';
-import { HeaderButton } from '@/ui/header-button';
 import { navigateBack } from '@/ui/navigate-back';
-import { Notice } from '@/ui/notice';
+import { SubmitButton } from '@/ui/submit-button';
 
 import { TipFormFields } from './tip-form-fields';
-import { createTipFormValues, tipFormSchema, type TipFields } from './tip-form-values';
+import {
+  createTipFormValues,
+  diffTipFields,
+  tipFormSchema,
+  type TipFields,
+} from './tip-form-values';
 
 /** Edits `tip`, or composes a new one without it. */
 export function TipComposerScreen({ tip }: { tip?: Post }): ReactNode {
   const actions = useActions();
-  const { form, isRestored, discardDraft, submitDraft } = useFormDraft(
+  const { form, baseValues, isRestored, discardDraft, submitDraft } = useFormDraft(
     `tip:${tip?.id ?? 'new'}`,
     tipFormSchema,
     createTipFormValues(tip),
   );
-  const { errors, isSubmitting, isSubmitSuccessful } = form.formState;
   const visibility = useWatch({ control: form.control, name: 'visibility' });
   const createLabel = visibility === 'public' ? 'Publish tip' : 'Save private tip';
 
   function saveTip(fields: TipFields): void {
     if (tip) {
-      actions.editPost(tip.id, fields);
+      const changes = diffTipFields(baseValues, fields);
+      if (hasFields(changes)) actions.editPost(tip.id, changes);
       navigateBack(`/posts/${tip.id}`);
     } else {
       router.replace(`/posts/${actions.createPost({ ...fields, type: 'tip' })}`);
@@ -39,16 +45,15 @@ export function TipComposerScreen({ tip }: { tip?: Post }): ReactNode {
   return (
     <FormScreen
       title={tip ? 'Edit tip' : 'Share a tip'}
-      actions={
-        isRestored && <HeaderButton label="Start over" variant="text" onPress={discardDraft} />
-      }
+      actions={isRestored && <StartOverButton onDiscard={discardDraft} />}
       banner={<OfflineBanner />}
       footer={
         <>
-          {errors.root?.message ? <Notice tone="error" message={errors.root.message} /> : null}
-          <Button
+          <FormError control={form.control} />
+          <SubmitButton
+            control={form.control}
             label={tip ? 'Save changes' : createLabel}
-            loading={isSubmitting || isSubmitSuccessful}
+
             onPress={() => submitDraft(saveTip)}
           />
         </>

@@ -5,37 +5,49 @@ import type { Post } from '@wayword/contract/post';
 import { newTipSchema } from '@wayword/contract/post-input';
 import * as z from 'zod';
 
+import { diffFields } from '@/lib/changed-fields';
+
 const { placeName, title, city, country, body, visibility } = newTipSchema.shape;
 
-/** The contract's rules, with one form value for each control. The output is a tip's fields. */
-export const tipFormSchema = z
-  .object({
-    placeName: z
-      .string()
-      .trim()
-      .min(1, 'Place name is required.')
-      .pipe(placeName.unwrap().unwrap()),
-    place: z.object({ city, country: z.string().nullable().pipe(country) }),
-    body,
-    photos: z.array(photoSchema),
-    category: categorySchema.nullable(),
-    budgetBand: budgetBandSchema.nullable(),
-    pin: z.custom<Coordinates>().nullable(),
-    title,
-    visibility,
-  })
-  .transform(({ place, photos, pin, ...fields }) => ({
+/** The contract's rules, with one form value for each control. */
+const tipValuesSchema = z.object({
+  placeName: z.string().trim().min(1, 'Place name is required.').pipe(placeName.unwrap().unwrap()),
+  place: z.object({ city, country: z.string().nullable().pipe(country) }),
+  body,
+  photos: z.array(photoSchema),
+  category: categorySchema.nullable(),
+  budgetBand: budgetBandSchema.nullable(),
+  pin: z.custom<Coordinates>().nullable(),
+  title,
+  visibility,
+});
+
+export type TipFormValues = z.input<typeof tipValuesSchema>;
+
+function convertToTipFields({ place, photos, pin, category, title, ...fields }: TipFormValues) {
+  return {
     ...fields,
-    ...place,
-    title: fields.title || null,
-    category: fields.category ?? 'other',
+    city: place.city,
+    country: place.country ?? '',
+    title: title || null,
+    category: category ?? 'other',
     photoIds: photos.map((photo) => photo.id),
     lat: pin?.lat ?? null,
     lng: pin?.lng ?? null,
-  }));
+  };
+}
 
-export type TipFormValues = z.input<typeof tipFormSchema>;
+export const tipFormSchema = tipValuesSchema.transform(convertToTipFields);
+
 export type TipFields = z.output<typeof tipFormSchema>;
+
+/** The fields that the user changed, so that a save cannot undo an edit from another device. */
+export function diffTipFields(baseValues: TipFormValues, fields: TipFields): Partial<TipFields> {
+  return diffFields(convertToTipFields(baseValues), fields, [
+    ['city', 'country'],
+    ['lat', 'lng'],
+  ]);
+}
 
 export function createTipFormValues(tip?: Post): TipFormValues {
   return {

@@ -7,7 +7,7 @@ import Search from 'lucide-react-native/icons/search';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useState, type ReactNode } from 'react';
 
-import { useRunAction } from '@/components/use-run-action';
+import { useActions } from '@/lib/runtime/use-actions';
 import { ActionMenu } from '@/ui/action-menu';
 import { playLightHaptic } from '@/ui/haptics';
 
@@ -24,17 +24,15 @@ type AddSheetsProps = {
 
 /** The menu of ways to add to a trip, and the note form that it opens. */
 export function AddSheets({ plan, visible, onClose, onAdd }: AddSheetsProps): ReactNode {
-  const runAction = useRunAction();
+  const actions = useActions();
   const [isWritingNote, setIsWritingNote] = useState(false);
   const { trip, currentDay } = plan;
 
   function addNote(values: ItemChanges): void {
-    void runAction((actions) => {
-      const itemId = actions.addItem(trip.id, { ...values, sourceType: 'note' });
-      setIsWritingNote(false);
-      playLightHaptic();
-      onAdd(itemId);
-    });
+    const itemId = actions.addItem(trip.id, { ...values, sourceType: 'note' });
+    setIsWritingNote(false);
+    playLightHaptic();
+    onAdd(itemId);
   }
 
   return (
@@ -56,21 +54,21 @@ export function AddSheets({ plan, visible, onClose, onAdd }: AddSheetsProps): Re
             description: 'An article, a menu or a map link',
             icon: Link,
             hue: 'blue',
-            onPress: () => router.push(`/save?tripId=${trip.id}`),
+            onPress: () => router.navigate(`/save?tripId=${trip.id}`),
           },
           {
             label: 'Paste a friend’s message',
             description: 'Each line becomes a tip',
             icon: MessageCircle,
             hue: 'pink',
-            onPress: () => router.push(`/paste-message?tripId=${trip.id}`),
+            onPress: () => router.navigate(`/paste-message?tripId=${trip.id}`),
           },
           {
             label: 'Import places',
             description: 'From Google Maps, Mapstr, KML or GPX',
             icon: FileUp,
             hue: 'green',
-            onPress: () => router.push(`/trips/${trip.id}/import`),
+            onPress: () => router.navigate(`/trips/${trip.id}/import`),
           },
           {
             label: 'Find tips on Wayword',
@@ -78,7 +76,7 @@ export function AddSheets({ plan, visible, onClose, onAdd }: AddSheetsProps): Re
             icon: Search,
             hue: 'violet',
             onPress: () =>
-              router.push({ pathname: '/search', params: { place: trip.destination } }),
+              router.navigate({ pathname: '/search', params: { place: trip.destination } }),
           },
         ]}
       />

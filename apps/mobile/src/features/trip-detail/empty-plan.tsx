@@ -20,7 +20,7 @@ export function EmptyPlan({ trip: { destination, country } }: { trip: Trip }): R
           label="See what travellers loved"
           icon={Search}
           variant="text"
-          onPress={() => router.push({ pathname: '/search', params: { place: destination } })}
+          onPress={() => router.navigate({ pathname: '/search', params: { place: destination } })}
         />
       </EmptyState>
       <FollowedTipsRail city={destination} country={country} />

@@ -34,7 +34,7 @@ export function OwnAsksLink(trip: Pick<TripSummary, 'destination' | 'country'>):
 
   function openAsk({ id }: Post): void {
     setIsListOpen(false);
-    router.push(`/posts/${id}`);
+    router.navigate(`/posts/${id}`);
   }
 
   return (

@@ -28,7 +28,7 @@ export const TripFooter = memo(function TripFooter({
         <Button
           label="Ask for tips"
           variant="outline"
-          onPress={() => router.push(`/asks/new?tripId=${tripId}`)}
+          onPress={() => router.navigate(`/asks/new?tripId=${tripId}`)}
           style={styles.button}
         />
         <Button label="Add" icon={Plus} onPress={() => onOpenSheet('add')} style={styles.button} />

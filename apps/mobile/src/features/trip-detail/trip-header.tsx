@@ -29,7 +29,7 @@ export const TripHeader = memo(function TripHeader({
           <IconButton
             icon={UserPlus}
             label="Members"
-            onPress={() => router.push(`/trips/${tripId}/members`)}
+            onPress={() => router.navigate(`/trips/${tripId}/members`)}
           />
           <IconButton icon={Ellipsis} label="Trip options" onPress={() => onOpenSheet('menu')} />
         </>

@@ -44,12 +44,12 @@ export function TripMenu({ plan, visible, onClose, onSelectDay }: TripMenuProps)
           {
             label: 'Edit trip',
             icon: Pencil,
-            onPress: () => router.push(`/trips/${trip.id}/edit`),
+            onPress: () => router.navigate(`/trips/${trip.id}/edit`),
           },
           {
             label: 'Members',
             icon: Users,
-            onPress: () => router.push(`/trips/${trip.id}/members`),
+            onPress: () => router.navigate(`/trips/${trip.id}/members`),
           },
           hasItems &&
             plan.dayCount > 1 && {

@@ -1,17 +1,19 @@
-import type { Trip } from '@wayword/contract/trip';
+import type { Trip, TripDetails } from '@wayword/contract/trip';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { submitForm } from '@/components/form/submit-form';
 import { OfflineBanner } from '@/components/offline-banner';
 import { TripFields } from '@/components/trip/trip-fields';
 import { getTripFormValues } from '@/components/trip/trip-form-values';
 import { useTripForm } from '@/components/trip/use-trip-form';
-import { useRunAction } from '@/components/use-run-action';
 import { TripLoader } from '@/features/trips/trip-loader';
-import { Button } from '@/ui/button';
+import { useActions } from '@/lib/runtime/use-actions';
+import { FormError } from '@/ui/form-error';
 import { FormScreen } from '@/ui/form-screen';
 import { navigateBack } from '@/ui/navigate-back';
 import { Notice } from '@/ui/notice';
+import { SubmitButton } from '@/ui/submit-button';
 import { useToast } from '@/ui/toast';
 import { useDiscardGuard } from '@/ui/use-discard-guard';
 
@@ -22,31 +24,39 @@ export function EditTripScreen(): ReactNode {
 }
 
 function EditTripForm({ trip }: { trip: Trip }): ReactNode {
-  const runAction = useRunAction();
+  const actions = useActions();
   const showToast = useToast();
   const [initialTrip] = useState(trip);
-  const { control, formState, handleSubmit } = useTripForm(getTripFormValues(initialTrip));
+  const form = useTripForm(getTripFormValues(initialTrip));
+  const { control, formState } = form;
   const disableGuard = useDiscardGuard(formState.isDirty);
   const [startDate, endDate] = useWatch({ control, name: ['startDate', 'endDate'] });
   const warning = describeDisplacedItems(trip.items, { startDate, endDate }, 'will move');
 
-  const saveTrip = handleSubmit((details) =>
-    runAction((actions) => {
-      const changes = diffTripDetails(initialTrip, details);
-      const outcome = describeDisplacedItems(trip.items, changes, 'moved');
-      actions.editTrip(trip.id, changes);
-      disableGuard();
-      navigateBack(`/trips/${trip.id}`);
-      if (outcome !== null) showToast(outcome);
-    }),
-  );
+  function saveTrip(details: TripDetails): void {
+    const changes = diffTripDetails(initialTrip, details);
+    const outcome = describeDisplacedItems(trip.items, changes, 'moved');
+    actions.editTrip(trip.id, changes);
+    disableGuard();
+    navigateBack(`/trips/${trip.id}`);
+    if (outcome !== null) showToast(outcome);
+  }
 
   return (
     <FormScreen
       title="Edit trip"
       fallbackHref={`/trips/${trip.id}`}
       banner={<OfflineBanner />}
-      footer={<Button label="Save changes" onPress={() => saveTrip()} />}
+      footer={
+        <>
+          <FormError control={control} />
+          <SubmitButton
+            control={control}
+            label="Save changes"
+            onPress={() => submitForm(form, saveTrip)}
+          />
+        </>
+      }
     >
       <TripFields
         control={control}

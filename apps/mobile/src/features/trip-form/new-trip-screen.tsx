@@ -7,22 +7,22 @@ import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { FollowedTipsRail } from '@/components/followed-tips-rail';
+import { StartOverButton } from '@/components/form/start-over-button';
+import { useFormDraft } from '@/components/form/use-form-draft';
 import { OfflineBanner } from '@/components/offline-banner';
 import { matchDestination } from '@/components/trip/destination-match';
 import { TripFields } from '@/components/trip/trip-fields';
 import { createTripFormValues, tripFormSchema } from '@/components/trip/trip-form-values';
-import { useFormDraft } from '@/components/use-form-draft';
 import { useActions } from '@/lib/runtime/use-actions';
-import { Button } from '@/ui/button';
+import { FormError } from '@/ui/form-error';
 import { FormScreen } from '@/ui/form-screen';
 import { playLightHaptic } from '@/ui/haptics';
-import { HeaderButton } from '@/ui/header-button';
 import { IconButton } from '@/ui/icon-button';
-import { Notice } from '@/ui/notice';
+import { SubmitButton } from '@/ui/submit-button';
 
 export function NewTripScreen(): ReactNode {
   const {
-    form: { control, formState },
+    form: { control },
     isRestored,
     discardDraft,
     submitDraft,
@@ -55,24 +55,23 @@ export function NewTripScreen(): ReactNode {
       title="New trip"
       fallbackHref="/trips"
       banner={<OfflineBanner />}
-      actions={
-        isRestored && <HeaderButton label="Start over" variant="text" onPress={discardDraft} />
-      }
+      actions={isRestored && <StartOverButton onDiscard={discardDraft} />}
       footer={
-        <Button
-          label={
-            selectedTips.length === 0
-              ? 'Create trip'
-              : `Create trip with ${formatQuantity(selectedTips.length, 'tip')}`
-          }
-          disabled={formState.isSubmitSuccessful}
-          onPress={() => submitDraft(createTrip)}
-        />
+        <>
+          <FormError control={control} />
+          <SubmitButton
+            control={control}
+            label={
+              selectedTips.length === 0
+                ? 'Create trip'
+                : `Create trip with ${formatQuantity(selectedTips.length, 'tip')}`
+            }
+
+            onPress={() => submitDraft(createTrip)}
+          />
+        </>
       }
     >
-      {formState.errors.root?.message && (
-        <Notice tone="error" message={formState.errors.root.message} />
-      )}
       <TripFields control={control} />
       <FollowedTipsRail
         city={destination}

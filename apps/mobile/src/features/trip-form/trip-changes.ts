@@ -3,19 +3,14 @@ import { countTripDays, type TripChanges, type TripDetails } from '@wayword/cont
 import type { TripItem } from '@wayword/contract/trip-item';
 
 import { UNSCHEDULED_LABEL } from '@/features/trip-detail/plan/trip-days';
+import { diffFields } from '@/lib/changed-fields';
 
 /** The fields that the user changed, so that a save cannot undo another member's edit. */
 export function diffTripDetails(initial: TripDetails, details: TripDetails): TripChanges {
-  const { title, destination, country, startDate, endDate, bucketList } = details;
-  return {
-    ...(title !== initial.title && { title }),
-    ...((destination !== initial.destination || country !== initial.country) && {
-      destination,
-      country,
-    }),
-    ...((startDate !== initial.startDate || endDate !== initial.endDate) && { startDate, endDate }),
-    ...(bucketList !== initial.bucketList && { bucketList }),
-  };
+  return diffFields(initial, details, [
+    ['destination', 'country'],
+    ['startDate', 'endDate'],
+  ]);
 }
 
 /** Says how many of `items` fall past the last day of `dates`, or returns null for none. */

@@ -1,6 +1,7 @@
 import { countLimits } from '@wayword/contract/limits';
 import type { Trip } from '@wayword/contract/trip';
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useRef } from 'react';
 
 import { useRunAction } from '@/components/use-run-action';
 import { buildItinerary } from '@/features/trip-detail/plan/itinerary';
@@ -17,7 +18,15 @@ export function useTripToGuide(): (trip: Trip) => void {
   const runAction = useRunAction();
   const showToast = useToast();
 
+  const isEditorOpenRef = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      isEditorOpenRef.current = false;
+    }, []),
+  );
+
   return function createGuide(trip) {
+    if (isEditorOpenRef.current) return;
     const visitedItems = buildItinerary(trip)
       .map(({ item }) => item)
       .filter((item) => item.visited);
@@ -27,7 +36,8 @@ export function useTripToGuide(): (trip: Trip) => void {
 
     void runAction((actions) => {
       const guideId = actions.createPost(buildGuideDraft(trip, places, createId));
-      router.push(`/guides/${guideId}/edit`);
+      isEditorOpenRef.current = true;
+      router.navigate(`/guides/${guideId}/edit`);
       if (places.length > countLimits.guideSections) {
         showToast(
           `A guide holds ${countLimits.guideSections} stops, so this one has your first ${countLimits.guideSections}.`,

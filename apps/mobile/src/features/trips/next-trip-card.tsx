@@ -56,7 +56,7 @@ export const NextTripCard = memo(function NextTripCard({
 
   return (
     <Card role="article" aria-label={trip.title} padded={false}>
-      <Touchable onPress={() => router.push(`/trips/${trip.id}`)}>
+      <Touchable onPress={() => router.navigate(`/trips/${trip.id}`)}>
         <TripCover trip={trip} style={styles.cover} />
         <View style={styles.body}>
           <View style={styles.texts}>

@@ -32,7 +32,7 @@ export const TripTicket = memo(function TripTicket({ trip, group }: TripTicketPr
 
   return (
     <Card role="article" aria-label={trip.title} padded={false}>
-      <Touchable onPress={() => router.push(`/trips/${trip.id}`)} style={styles.ticket}>
+      <Touchable onPress={() => router.navigate(`/trips/${trip.id}`)} style={styles.ticket}>
         <TripCover trip={trip} style={styles.cover} />
         <View style={styles.texts}>
           <Text variant="subheading" align="left" numberOfLines={2}>

@@ -23,7 +23,11 @@ import { TripTicket } from './trip-ticket';
 import { TICKET_HEIGHT } from './trip-ticket.styles';
 import { useStyles } from './trips-screen.styles';
 
-const newTripAction = { label: 'New trip', icon: Plus, onPress: () => router.push('/trips/new') };
+const newTripAction = {
+  label: 'New trip',
+  icon: Plus,
+  onPress: () => router.navigate('/trips/new'),
+};
 /** The device holds every trip. */
 const singlePage = { hasMore: false, isLoadingMore: false, loadMore: () => undefined };
 

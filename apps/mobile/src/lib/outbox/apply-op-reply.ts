@@ -1,6 +1,6 @@
+import { filterFields, hasFields } from '../changed-fields';
 import type { Services } from '../runtime/services';
 import { confirmChange } from '../store/confirm-change';
-import { filterFields, hasFields } from './changed-fields';
 import { acknowledgeOp, readOp, removeOp, saveOp } from './op-storage';
 import { EDIT_CONFLICT, getParentId, getSubjectIds, type PendingOp } from './pending-op';
 import type { OpReply } from './send-op';

@@ -1,7 +1,8 @@
 import { categoryLabels } from '@wayword/contract/fields';
+import { countLimits } from '@wayword/contract/limits';
 import { getPostHeading } from '@wayword/contract/post';
 import { formatCount } from '@wayword/contract/text';
-import type { ItemChanges } from '@wayword/contract/trip-item';
+import type { ItemChanges, TripItem } from '@wayword/contract/trip-item';
 
 import type { Write } from './pending-op';
 
@@ -10,6 +11,17 @@ export type OpDescription = { title: string; detail: string };
 
 function joinLines(lines: (string | false | null | undefined)[]): string {
   return lines.filter(Boolean).join('\n');
+}
+
+function describePlace(name: string, { note, url }: { note: string; url?: string | null }): string {
+  const details = [note, url].filter(Boolean).join(' ');
+  return details === '' ? name : `${name}: ${details}`;
+}
+
+/** A longer batch than a pasted message is an import, whose file the user still has. */
+function describeItems(items: TripItem[]): string {
+  if (items.length > countLimits.chatMessageTips) return '';
+  return joinLines(items.map((item) => describePlace(item.title, item)));
 }
 
 function describeItemChanges(changes: ItemChanges): string {
@@ -52,7 +64,10 @@ export function describeOp({ kind, payload }: Write): OpDescription {
           detail: joinLines([item.note, item.url]),
         };
       }
-      return { title: `Add ${formatCount(previews.length)} places to ${tripTitle}`, detail: '' };
+      return {
+        title: `Add ${formatCount(previews.length)} places to ${tripTitle}`,
+        detail: describeItems(previews),
+      };
     }
     case 'editItem':
       return {
@@ -72,9 +87,7 @@ export function describeOp({ kind, payload }: Write): OpDescription {
       return { title: `Delete “${payload.heading || 'Untitled'}”`, detail: '' };
     case 'createAnswer': {
       const { body, tips } = payload.input;
-      const tipLines = tips.map(({ placeName, note }) =>
-        note ? `${placeName}: ${note}` : placeName,
-      );
+      const tipLines = tips.map((tip) => describePlace(tip.placeName, tip));
       return { title: 'Answer an ask', detail: joinLines([body, ...tipLines]) };
     }
     case 'setFollowing': {

@@ -54,7 +54,7 @@ export async function unblockUser(services: Services, userId: string): Promise<v
 
 export async function reportContent(
   { adapters, callApi }: Services,
-  report: Omit<NewReport, 'id'> & { id?: string },
+  report: Omit<NewReport, 'id'>,
 ): Promise<void> {
-  await callApi('createReport', { body: { ...report, id: report.id ?? adapters.createId() } });
+  await callApi('createReport', { body: { ...report, id: adapters.createId() } });
 }

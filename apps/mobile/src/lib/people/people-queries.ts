@@ -2,6 +2,7 @@ import type { Page } from '@wayword/contract/page';
 import type { PointsPage } from '@wayword/contract/points';
 import type { Person, Profile, UserSummary } from '@wayword/contract/user';
 
+import { removeListedPostsOnNotFound } from '../posts/post-queries';
 import { cursorPagination, queryApi, type QueryReply } from '../queries/query-api';
 
 type PeoplePageReply = QueryReply<Page<Person>>;
@@ -10,6 +11,8 @@ export const peopleQueries = queryApi.injectEndpoints({
   endpoints: (build) => ({
     getUser: build.query<QueryReply<Profile>, string>({
       query: (id) => (callApi) => callApi('getUser', { path: { id } }),
+      onQueryStarted: (id, lifecycle) =>
+        removeListedPostsOnNotFound(lifecycle, (post) => post.authorId === id),
     }),
     listFollowers: build.infiniteQuery<PeoplePageReply, string, string>({
       infiniteQueryOptions: cursorPagination,

@@ -8,18 +8,11 @@ import { listChangesSince, selectSocialChanges } from '../queries/social-changes
 import type { Snapshot } from '../store/replica-slice';
 import type { RootState } from '../store/root-reducer';
 import { listNewAnswers, overlayPost } from './post-overlay';
-import { postQueries } from './post-queries';
+import { postListNames, postQueries } from './post-queries';
 
 type EndpointName = keyof typeof postQueries.endpoints;
 
-const postListNames: EndpointName[] = [
-  'getFeed',
-  'search',
-  'listUserPosts',
-  'listFollowedCityTips',
-];
-
-function listCachedData<Data>(state: RootState, endpointNames: EndpointName[]): Data[] {
+function listCachedData<Data>(state: RootState, endpointNames: readonly EndpointName[]): Data[] {
   return Object.values(state.queryCache.queries)
     .filter((entry) => entry?.data && endpointNames.some((name) => name === entry.endpointName))
     .map((entry) => entry?.data as Data);
@@ -27,7 +20,7 @@ function listCachedData<Data>(state: RootState, endpointNames: EndpointName[]): 
 
 function listCachedPages<Item>(
   state: RootState,
-  endpointNames: EndpointName[],
+  endpointNames: readonly EndpointName[],
 ): Snapshot<Item[]>[] {
   return listCachedData<InfiniteData<QueryReply<Page<Item>>, string>>(state, endpointNames)
     .flatMap((data) => data.pages)

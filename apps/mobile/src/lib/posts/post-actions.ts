@@ -7,7 +7,7 @@ import {
 } from '@wayword/contract/post-input';
 
 import { createRefusal, parseInput } from '../api/api-error';
-import { filterFields } from '../outbox/changed-fields';
+import { filterFields } from '../changed-fields';
 import { prepareDeletion, removeOrphanedUploads } from '../outbox/discard-op';
 import { enqueueWrite, readOp, saveOp } from '../outbox/op-storage';
 import { isPostSave, type PendingOp } from '../outbox/pending-op';

@@ -2,7 +2,7 @@ import type { Photo } from '@wayword/contract/photo';
 import type { GuideSection, Post, PostDetail } from '@wayword/contract/post';
 import type { GuideSectionInput, NewPost, PostChanges } from '@wayword/contract/post-input';
 
-import { filterFields } from '../outbox/changed-fields';
+import { filterFields } from '../changed-fields';
 import { openLocalPhotos } from '../photos/local-photos';
 import type { Services } from '../runtime/services';
 import { requireAccount, toUserSummary } from '../session/session-slice';

@@ -1,10 +1,16 @@
+import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import type { Answer } from '@wayword/contract/answer';
 import type { SearchPage } from '@wayword/contract/discovery';
 import type { Page } from '@wayword/contract/page';
 import type { Post, PostDetail } from '@wayword/contract/post';
 
 import type { ListQuery } from '../api/operation-types';
-import { cursorPagination, queryApi, type QueryReply } from '../queries/query-api';
+import {
+  cursorPagination,
+  queryApi,
+  type QueryCacheState,
+  type QueryReply,
+} from '../queries/query-api';
 
 type PostPageReply = QueryReply<Page<Post>>;
 type UserPostsQuery = ListQuery<'listUserPosts'> & { userId: string };
@@ -13,10 +19,19 @@ type CityTipsQuery = ListQuery<'listFollowedCityTips'>;
 /** A ranked list restarts at its first page when it is refetched. */
 const rankedPagination = { ...cursorPagination, refetchCachedPages: false };
 
+export const postListNames = [
+  'getFeed',
+  'search',
+  'listUserPosts',
+  'listFollowedCityTips',
+] as const;
+
 export const postQueries = queryApi.injectEndpoints({
   endpoints: (build) => ({
     getPost: build.query<QueryReply<PostDetail>, string>({
       query: (id) => (callApi) => callApi('getPost', { path: { id } }),
+      onQueryStarted: (id, lifecycle): Promise<void> =>
+        removeListedPostsOnNotFound(lifecycle, (post) => post.id === id),
     }),
     listAnswers: build.infiniteQuery<QueryReply<Page<Answer>>, string, string>({
       infiniteQueryOptions: cursorPagination,
@@ -48,3 +63,30 @@ export const postQueries = queryApi.injectEndpoints({
     }),
   }),
 });
+
+type QueryLifecycle = {
+  dispatch: ThunkDispatch<{ queryCache: QueryCacheState }, unknown, UnknownAction>;
+  getState(): { queryCache: QueryCacheState };
+  queryFulfilled: Promise<{ data: QueryReply<unknown> }>;
+};
+
+/** If the query ends in a 404, removes the posts that `isHidden` accepts from every cached list. */
+export async function removeListedPostsOnNotFound(
+  { dispatch, getState, queryFulfilled }: QueryLifecycle,
+  isHidden: (post: Post) => boolean,
+): Promise<void> {
+  const result = await queryFulfilled.catch(() => undefined);
+  if (result?.data.value !== null) return;
+
+  function removeHiddenPosts({ pages }: { pages: PostPageReply[] }): void {
+    for (const { value: page } of pages) {
+      if (page?.items.some(isHidden)) page.items = page.items.filter((post) => !isHidden(post));
+    }
+  }
+
+  for (const name of postListNames) {
+    for (const argument of postQueries.util.selectCachedArgsForQuery(getState(), name)) {
+      dispatch(postQueries.util.updateQueryData(name, argument, removeHiddenPosts));
+    }
+  }
+}

@@ -10,7 +10,7 @@ import {
 } from '@wayword/contract/trip-item';
 
 import { createRefusal, parseInput } from '../api/api-error';
-import { filterFields, hasFields } from '../outbox/changed-fields';
+import { diffFields, filterFields, hasFields } from '../changed-fields';
 import { prepareDeletion } from '../outbox/discard-op';
 import { enqueueWrite } from '../outbox/op-storage';
 import type { Services } from '../runtime/services';
@@ -77,11 +77,7 @@ export function editItem(
   const item = typeof target === 'string' ? currentItem : target;
   if (!item) throw createRefusal('item_removed', 'This was removed from the trip.');
 
-  const values = parseInput(itemChangesSchema, fields);
-  const hasNewPin = values.lat !== item.lat || values.lng !== item.lng;
-  const changes = filterFields(values, (field) =>
-    field === 'lat' || field === 'lng' ? hasNewPin : values[field] !== item[field],
-  );
+  const changes = diffFields(item, parseInput(itemChangesSchema, fields), [['lat', 'lng']]);
   if (!hasFields(changes)) return;
 
   const updatedAt = services.serverClock.createTimestamp((currentItem ?? item).updatedAt);

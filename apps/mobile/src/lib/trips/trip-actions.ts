@@ -7,7 +7,7 @@ import {
 } from '@wayword/contract/trip';
 
 import { parseInput } from '../api/api-error';
-import { filterFields, hasFields } from '../outbox/changed-fields';
+import { diffFields, filterFields, hasFields } from '../changed-fields';
 import { prepareDeletion } from '../outbox/discard-op';
 import { enqueueWrite } from '../outbox/op-storage';
 import type { Services } from '../runtime/services';
@@ -46,10 +46,7 @@ export function editTrip(services: Services, tripId: string, fields: TripChanges
   const trip = requireTrip(services.store.getState(), tripId);
   const { startDate, endDate } = trip;
   const values = parseInput(tripChangesSchema, { startDate, endDate, ...filterFields(fields) });
-  const hasNewDates = values.startDate !== startDate || values.endDate !== endDate;
-  const changes = filterFields(values, (field) =>
-    field === 'startDate' || field === 'endDate' ? hasNewDates : values[field] !== trip[field],
-  );
+  const changes = diffFields(trip, values, [['startDate', 'endDate']]);
   if (!hasFields(changes)) return;
   enqueueWrite(services, { kind: 'editTrip', payload: { tripId, tripTitle: trip.title, changes } });
 }

@@ -48,7 +48,12 @@ export function OverlayLayer({
   useModalBehavior(isTop, onClose);
 
   return (
-    <InertView inert={!isTop} style={[styles.layer, !visible && styles.exitingLayer]}>
+    <InertView
+      inert={!isTop}
+      // A phone delivers a second tap that was hit-tested before `pointerEvents` changed.
+      onStartShouldSetResponderCapture={() => !visible}
+      style={[styles.layer, !visible && styles.exitingLayer]}
+    >
       <KeyboardAvoider
         bottomInset={insets.bottom}
         style={[styles.fill, styles[placement], { paddingTop: insets.top + spacing.xl }]}

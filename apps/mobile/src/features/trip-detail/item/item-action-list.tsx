@@ -14,7 +14,7 @@ import { Divider } from 'react-native-paper';
 
 import { useOpenInMaps } from '@/components/map/use-open-in-maps';
 import { useRemoveItem } from '@/components/trip/use-remove-item';
-import { openLink } from '@/lib/device/open-link';
+import { useOpenLink } from '@/components/use-open-link';
 import { ListRow } from '@/ui/list-row';
 
 import { isPlace } from '../plan/item-kind';
@@ -37,6 +37,7 @@ export function ItemActionList({
 }: ItemActionListProps): ReactNode {
   const removeItem = useRemoveItem();
   const openInMaps = useOpenInMaps();
+  const openLink = useOpenLink();
   const { title, url, source } = item;
   const coordinates = getCoordinates(item);
   // Without a pin, the maps app searches for the name, which needs its city.
@@ -66,7 +67,7 @@ export function ItemActionList({
           icon={BookOpen}
           onPress={() => {
             onClose();
-            router.push(`/posts/${source.postId}`);
+            router.navigate(`/posts/${source.postId}`);
           }}
         />
       )}

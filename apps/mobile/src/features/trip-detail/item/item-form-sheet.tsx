@@ -3,8 +3,10 @@ import { itemChangesSchema, type ItemChanges } from '@wayword/contract/trip-item
 import { useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button } from '@/ui/button';
+import { submitForm } from '@/components/form/submit-form';
+import { FormError } from '@/ui/form-error';
 import { Sheet } from '@/ui/sheet';
+import { SubmitButton } from '@/ui/submit-button';
 import { useGuardedClose } from '@/ui/use-discard-guard';
 
 import { ItemFields, type ItemFieldsProps } from './item-fields';
@@ -28,12 +30,12 @@ export function ItemFormSheet({
   onClose,
   ...fieldsProps
 }: ItemFormSheetProps): ReactNode {
-  const { control, formState, handleSubmit, reset } = useForm<ItemChanges>({
+  const form = useForm<ItemChanges>({
     defaultValues: initialValues,
     resolver: zodResolver(itemChangesSchema),
   });
+  const { control, formState, reset } = form;
   const requestClose = useGuardedClose(formState.isDirty, onClose);
-  const submitForm = handleSubmit(onSubmit);
 
   const resetForm = useEffectEvent(() => reset(initialValues));
   useLayoutEffect(() => {
@@ -45,7 +47,16 @@ export function ItemFormSheet({
       visible={visible}
       title={title}
       onClose={requestClose}
-      footer={<Button label={submitLabel} onPress={() => submitForm()} />}
+      footer={
+        <>
+          <FormError control={control} />
+          <SubmitButton
+            control={control}
+            label={submitLabel}
+            onPress={() => submitForm(form, onSubmit)}
+          />
+        </>
+      }
     >
       <ItemFields {...fieldsProps} control={control} />
     </Sheet>

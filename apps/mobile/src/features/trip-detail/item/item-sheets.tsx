@@ -6,6 +6,7 @@ import { useEffect, type ReactNode } from 'react';
 import { CategoryChips } from '@/components/category-chips';
 import { PinPicker } from '@/components/map/pin-picker';
 import { useRunAction } from '@/components/use-run-action';
+import { useActions } from '@/lib/runtime/use-actions';
 import { Sheet } from '@/ui/sheet';
 import { useToast } from '@/ui/toast';
 
@@ -43,6 +44,7 @@ export function ItemSheets({
   onOpenSheet,
   onClose,
 }: ItemSheetsProps): ReactNode {
+  const actions = useActions();
   const runAction = useRunAction();
   const showToast = useToast();
   const entry = plan.itinerary.find(({ item }) => item.id === request.item.id);
@@ -60,10 +62,8 @@ export function ItemSheets({
   }
 
   function saveChanges(changes: ItemChanges): void {
-    void runAction((actions) => {
-      actions.editItem(item.tripId, request.item, changes);
-      onClose();
-    });
+    actions.editItem(item.tripId, request.item, changes);
+    onClose();
   }
 
   return (
@@ -89,11 +89,15 @@ export function ItemSheets({
           role="radio"
           label="Category"
           selected={item.category ? [item.category] : []}
-          onToggle={(category) => saveChanges({ category })}
+          onToggle={(category) => runAction(() => saveChanges({ category }))}
         />
       </Sheet>
       <Sheet {...getSheetProps('pin')} tall title={`Pin ${item.title}`}>
-        <ItemPinPicker trip={plan.trip} item={item} onConfirm={saveChanges} />
+        <ItemPinPicker
+          trip={plan.trip}
+          item={item}
+          onConfirm={(pin) => runAction(() => saveChanges(pin))}
+        />
       </Sheet>
     </>
   );

@@ -57,7 +57,7 @@ export const ItemRow = memo(function ItemRow({
   const opensPost = kind === 'ask' || kind === 'guide';
 
   function openItem(): void {
-    if (opensPost) router.push(`/posts/${item.sourceId}`);
+    if (opensPost) router.navigate(`/posts/${item.sourceId}`);
     else onOpenSheet({ kind: 'details', item });
   }
 

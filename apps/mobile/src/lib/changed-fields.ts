@@ -9,6 +9,18 @@ export function filterFields<Changes extends object>(
   return Object.fromEntries(entries) as Partial<Changes>;
 }
 
+/** Keeps the fields of `values` that differ from `base`. Each of `groups` is kept or left out whole. */
+export function diffFields<Values extends object>(
+  base: Partial<Record<keyof NoInfer<Values>, unknown>>,
+  values: Values,
+  groups: (keyof NoInfer<Values>)[][] = [],
+): Partial<Values> {
+  return filterFields(values, (field) => {
+    const group = groups.find((fields) => fields.includes(field)) ?? [field];
+    return group.some((name) => JSON.stringify(values[name]) !== JSON.stringify(base[name]));
+  });
+}
+
 export function hasFields(changes: object): boolean {
   return Object.keys(changes).length > 0;
 }

@@ -1,0 +1,106 @@
+import { act, screen } from 'expo-router/testing-library';
+
+import { createMemoryServer } from '../../support/memory-server/memory-server';
+import { pressButton, typeText } from '../../support/native/interactions';
+import { advanceTime, renderApp } from '../../support/native/render-app';
+import { createTip, updatePost } from '../../support/posts';
+
+describe('a tip that another device changed', () => {
+  async function renderCachedTip() {
+    const server = createMemoryServer();
+    const user = await server.createUser();
+    const tip = await createTip(user);
+    await renderApp(`/posts/${tip.id}`, { server, user });
+    return {
+      changeOnOtherDevice: (changes: object) => updatePost(user, tip, changes),
+      getServerTip: () => user.call('getPost', { params: tip }),
+    };
+  }
+
+  async function openEditor() {
+    await pressButton('More options');
+    await pressButton('Edit tip');
+  }
+
+  test('opens in the editor with the newer text', async () => {
+    const { changeOnOtherDevice } = await renderCachedTip();
+    await changeOnOtherDevice({ body: 'Closed on Mondays.' });
+
+    await openEditor();
+
+    expect(screen.getByLabelText('Your tip')).toHaveDisplayValue('Closed on Mondays.');
+  });
+
+  test('stays private when an older draft of its text is saved', async () => {
+    const { changeOnOtherDevice, getServerTip } = await renderCachedTip();
+    await openEditor();
+    await typeText('Your tip', 'Go at six.');
+    await pressButton('Close');
+    await changeOnOtherDevice({ visibility: 'private' });
+
+    await openEditor();
+    await pressButton('Save changes');
+
+    expect(await getServerTip()).toMatchObject({ body: 'Go at six.', visibility: 'private' });
+  });
+
+  test('keeps a change made while the editor was open', async () => {
+    const { changeOnOtherDevice, getServerTip } = await renderCachedTip();
+    await openEditor();
+    await changeOnOtherDevice({ budgetBand: 3 });
+
+    await typeText('Your tip', 'Go at six.');
+    await pressButton('Save changes');
+
+    expect(await getServerTip()).toMatchObject({ body: 'Go at six.', budgetBand: 3 });
+  });
+});
+
+test('saving a profile keeps the bio that another device wrote', async () => {
+  const { user } = await renderApp('/edit-profile');
+  await user.call('updateAccount', { body: { bio: 'Ask me about ferries.' } });
+
+  await typeText('Name', 'Samira Lee');
+  await pressButton('Save changes');
+
+  expect(await user.call('getAccount')).toMatchObject({
+    displayName: 'Samira Lee',
+    bio: 'Ask me about ferries.',
+  });
+});
+
+describe('Start over', () => {
+  async function pressStartOver() {
+    const { device } = await renderApp('/tips/new');
+    await typeText('Your tip', 'Go at six.');
+    await renderApp('/tips/new', { device });
+    await pressButton('Start over');
+    return device;
+  }
+
+  test('asks before it discards a restored draft', async () => {
+    await pressStartOver();
+    await pressButton('Keep editing');
+    expect(screen.getByLabelText('Your tip')).toHaveDisplayValue('Go at six.');
+  });
+
+  test('deletes the stored draft', async () => {
+    const device = await pressStartOver();
+    await pressButton('Discard');
+    await renderApp('/tips/new', { device });
+    expect(screen.getByLabelText('Your tip')).toHaveDisplayValue('');
+  });
+});
+
+// A suspended browser tab misses the sign-out in another tab, and sees only the next account.
+test('an open form is emptied when one account directly replaces another', async () => {
+  const { server, actions } = await renderApp('/tips/new');
+  await typeText('Your tip', 'The door code is 4711.');
+  const { email } = await server.createUser();
+
+  await actions.requestCode(email);
+  await act(() => actions.verifyCode(email, server.getSignInCode(email)));
+  await advanceTime();
+
+  expect(screen.getByLabelText('Your tip')).toHaveDisplayValue('');
+});
