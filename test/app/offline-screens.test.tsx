@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createMemoryServer } from '../support/memory-server/memory-server';
+import { pressButton, pressText, typeText } from '../support/native/interactions';
 import { advanceTime, renderApp } from '../support/native/render-app';
-import { buildTip, createTip } from '../support/posts';
+import { buildTip, createGuide, createTip, updatePost } from '../support/posts';
 
 async function renderFeedWithTip() {
   const server = createMemoryServer();
@@ -48,4 +49,48 @@ test('the banner counts waiting changes and opens the list of them', async () =>
   fireEvent.press(await screen.findByText('You’re offline. 1 change will sync later.'));
 
   expect(screen).toHavePathname('/pending-changes');
+});
+
+describe('a change that is not synced', () => {
+  async function renderRefusedTrip() {
+    const app = await renderApp('/pending-changes');
+    app.device.faults.inject('createTrip', { type: 'refuse', code: 'limit_reached' }, 1);
+    act(() => void app.actions.createTrip({ title: 'Lisbon', destination: 'Lisbon' }));
+    await screen.findByText('Not synced · 1');
+    return app;
+  }
+
+  test('is sent again on Retry', async () => {
+    const { user } = await renderRefusedTrip();
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('Everything is synced')).toBeOnTheScreen();
+    expect((await user.call('listTrips')).items).toHaveLength(1);
+  });
+
+  test('is never sent after Discard is confirmed', async () => {
+    const { user } = await renderRefusedTrip();
+
+    await pressButton('Discard');
+    await pressButton('Discard');
+
+    expect(screen.getByText('Everything is synced')).toBeOnTheScreen();
+    expect((await user.call('listTrips')).items).toEqual([]);
+  });
+
+  test('opens as a copy if it is a guide that another device changed', async () => {
+    const server = createMemoryServer();
+    const user = await server.createUser();
+    const guide = await createGuide(user);
+    await renderApp(`/guides/${guide.id}/edit`, { server, user });
+    await typeText('Title', 'From the phone');
+    await updatePost(user, guide, { title: 'From the tablet' });
+    await pressButton('Save changes');
+
+    await pressText('1 change didn’t sync.');
+    await pressButton('Keep as a copy');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('From the phone (copy)');
+  });
 });

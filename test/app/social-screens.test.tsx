@@ -2,9 +2,15 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { createMemoryServer } from '../support/memory-server/memory-server';
-import { pressButton, typeText, waitForTransitions } from '../support/native/interactions';
+import {
+  pressButton,
+  pressText,
+  typeText,
+  waitForTransitions,
+} from '../support/native/interactions';
 import { renderApp } from '../support/native/render-app';
 import { createTip } from '../support/posts';
+import { listItems } from '../support/trips';
 
 const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
 
@@ -119,6 +125,44 @@ describe('profile editor', () => {
     await pressButton('Keep editing');
 
     expect(screen.getByDisplayValue('Half a thought')).toBeOnTheScreen();
+  });
+});
+
+describe('the feed', () => {
+  test('drops a post that was found deleted', async () => {
+    const { server, author, tip } = await createServerWithTip();
+    await createTip(author, { placeName: 'The tile museum' });
+    await renderApp('/', { server });
+    await author.call('deletePost', { params: tip });
+
+    await pressText('Senhora do Monte');
+    await pressButton('Go to the feed');
+
+    expect(screen.getByText('The tile museum')).toBeOnTheScreen();
+    expect(screen.queryByText('Senhora do Monte')).toBeNull();
+  });
+
+  test('drops the posts of a profile that was found hidden', async () => {
+    const { server } = await createServerWithTip();
+    const { device } = await renderApp('/', { server });
+    device.faults.inject('getUser', { type: 'refuse', code: 'not_found' });
+
+    await pressText('Inês Rocha');
+    await pressButton('Go back');
+
+    expect(screen.getByText('Nothing to discover yet')).toBeOnTheScreen();
+  });
+
+  test('saves a tip to a new bucket-list trip in two presses', async () => {
+    const { server, tip } = await createServerWithTip();
+    const { user } = await renderApp('/', { server });
+
+    await pressButton('Save: Senhora do Monte');
+    await pressText('Start a bucket-list trip');
+
+    const { items: trips } = await user.call('listTrips');
+    expect(trips).toMatchObject([{ title: 'Lisbon', bucketList: true }]);
+    expect(await listItems(user, trips[0])).toMatchObject([{ sourceId: tip.id }]);
   });
 });
 

@@ -60,14 +60,17 @@ test('a pasted message adds each tip once', async () => {
   expect(await listItems(user, trip)).toHaveLength(1);
 });
 
-test('a past trip’s card creates one guide', async () => {
+test('a past trip’s card creates one draft, and opens it again later', async () => {
   const trip = await createTrip(user, { startDate: '2020-05-03', endDate: '2020-05-07' });
   await addItem(user, trip, { category: 'food', visited: true });
   await renderApp('/trips', { server, user });
 
   await pressButtonTwice('Turn into a guide');
+  await pressButton('Close');
+  await pressButton('Turn into a guide');
 
   expect(server.state.posts.size).toBe(1);
+  expect(screen.getByLabelText('Heading')).toHaveDisplayValue('Lunch');
 });
 
 test('a post card opens one screen', async () => {

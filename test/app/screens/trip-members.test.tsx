@@ -1,9 +1,9 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { createMemoryServer } from '../../support/memory-server/memory-server';
-import { pressButton } from '../../support/native/interactions';
+import { pressButton, pressText, waitForTransitions } from '../../support/native/interactions';
 import { renderApp } from '../../support/native/render-app';
-import { createSharedTrip, getTrip } from '../../support/trips';
+import { addItem, createSharedTrip, getTrip } from '../../support/trips';
 
 let server, owner, editor, trip;
 
@@ -46,4 +46,42 @@ test('an editor can neither remove a member nor reset the link', async () => {
   expect(screen.queryByText('Remove')).toBeNull();
   await pressButton('Invite by link');
   expect(screen.queryByText('Reset link')).toBeNull();
+});
+
+test('a member invites a follower', async () => {
+  const follower = await server.createUser({ displayName: 'Marta' });
+  await follower.call('followUser', { params: { id: editor.id } });
+  await renderMembers(editor);
+
+  await pressButton('Invite a follower');
+  await pressButton('Invite Marta');
+
+  expect(screen.getByText('Invited')).toBeOnTheScreen();
+  expect((await follower.call('listNotifications')).items).toMatchObject([
+    { type: 'trip.invited' },
+  ]);
+});
+
+test('the owner resets the invite link', async () => {
+  await renderMembers(owner);
+
+  await pressButton('Invite by link');
+  await pressButton('Reset link');
+  await pressButton('Reset link');
+
+  const { inviteUrl } = await getTrip(owner, trip);
+  expect(inviteUrl).not.toBe(trip.inviteUrl);
+  expect(screen.getByText(inviteUrl)).toBeOnTheScreen();
+});
+
+test('an open trip closes when its member is removed', async () => {
+  await addItem(owner, trip, { title: 'Ferry' });
+  await renderApp(`/trips/${trip.id}`, { server, user: editor });
+  await pressText('Ferry');
+
+  await act(() => owner.call('removeMember', { params: { id: trip.id, userId: editor.id } }));
+  await waitForTransitions();
+
+  expect(screen.getByText('This trip isn’t here')).toBeOnTheScreen();
+  expect(screen.queryByText('Ferry', { includeHiddenElements: true })).toBeNull();
 });

@@ -1,32 +1,36 @@
 import { countLimits } from '@wayword/contract/limits';
 import type { Trip } from '@wayword/contract/trip';
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useRef } from 'react';
+import { router } from 'expo-router';
 
 import { useRunAction } from '@/components/use-run-action';
 import { buildItinerary } from '@/features/trip-detail/plan/itinerary';
-import { useAdapters } from '@/lib/runtime/runtime-context';
+import { findCachedPost } from '@/lib/posts/cached-posts';
+import { usePreference } from '@/lib/preferences/use-preference';
+import { useRuntime } from '@/lib/runtime/runtime-context';
 import { useMe } from '@/lib/session/session-hooks';
 import { useToast } from '@/ui/toast';
 
 import { buildGuideDraft, listGuidePlaces } from './guide-draft';
 
-/** Returns a function that saves a trip's visited places as a draft guide and opens its editor. */
+/**
+ * Returns a function that saves a trip's visited places as a draft guide and opens its editor. While
+ * that guide is a draft and the trip has the same number of visited places, it opens it again.
+ */
 export function useTripToGuide(): (trip: Trip) => void {
   const me = useMe();
-  const { createId } = useAdapters();
+  const { adapters, store } = useRuntime().services;
   const runAction = useRunAction();
   const showToast = useToast();
+  const [tripGuides, setTripGuides] = usePreference('tripGuides');
 
-  const isEditorOpenRef = useRef(false);
-  useFocusEffect(
-    useCallback(() => {
-      isEditorOpenRef.current = false;
-    }, []),
-  );
+  function findDraftId(tripId: string, placeCount: number): string | undefined {
+    const previous = tripGuides[tripId];
+    if (previous?.placeCount !== placeCount) return undefined;
+    const guide = findCachedPost(store.getState(), previous.guideId);
+    return guide?.status === 'draft' ? guide.id : undefined;
+  }
 
   return function createGuide(trip) {
-    if (isEditorOpenRef.current) return;
     const visitedItems = buildItinerary(trip)
       .map(({ item }) => item)
       .filter((item) => item.visited);
@@ -35,8 +39,10 @@ export function useTripToGuide(): (trip: Trip) => void {
       return showToast('Tick the places you visited first. They become the guide’s stops.');
 
     void runAction((actions) => {
-      const guideId = actions.createPost(buildGuideDraft(trip, places, createId));
-      isEditorOpenRef.current = true;
+      const guideId =
+        findDraftId(trip.id, places.length) ??
+        actions.createPost(buildGuideDraft(trip, places, adapters.createId));
+      setTripGuides({ ...tripGuides, [trip.id]: { guideId, placeCount: places.length } });
       router.navigate(`/guides/${guideId}/edit`);
       if (places.length > countLimits.guideSections) {
         showToast(

@@ -3,6 +3,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 export type Preferences = {
   appearance: 'system' | 'light' | 'dark';
   recentSearches: string[];
+  /** By trip id, the last guide that was created from the trip on this device. */
+  tripGuides: Record<string, { guideId: string; placeCount: number }>;
   /** The route to open once the user has signed in. */
   resumeLink: string | null;
 };
@@ -12,6 +14,7 @@ export type PreferenceName = keyof Preferences;
 export const defaultPreferences: Preferences = {
   appearance: 'system',
   recentSearches: [],
+  tripGuides: {},
   resumeLink: null,
 };
 
