@@ -1,5 +1,5 @@
+import { toCalendarDate } from '@wayword/contract/calendar-date';
 import { addDays } from 'date-fns/addDays';
-import { formatISO } from 'date-fns/formatISO';
 
 import { deriveUuid } from '../../services/api/src/domain/token';
 import type { SampleDateRange } from './sample-types';
@@ -10,7 +10,5 @@ export function deriveSampleId(...names: (string | number)[]): string {
 }
 
 export function resolveDateRange(offsets: SampleDateRange | undefined): string[] {
-  return (offsets ?? []).map((offset) =>
-    formatISO(addDays(new Date(), offset), { representation: 'date' }),
-  );
+  return (offsets ?? []).map((offset) => toCalendarDate(addDays(new Date(), offset)));
 }

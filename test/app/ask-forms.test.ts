@@ -5,23 +5,15 @@ import type { ZodType } from 'zod';
 import { answerFormSchema, emptyTipValues } from '@/features/answers/answer-form-values';
 import { askFormSchema, createAskFormValues } from '@/features/asks/ask-form-values';
 
+import { buildTripModel } from '../support/trip-models';
+
 function findErrors(schema: ZodType, values: unknown) {
   const { error } = schema.safeParse(values);
   return error && collectFieldErrors(error);
 }
 
 describe('the ask form', () => {
-  const trip = {
-    id: 'trip',
-    ownerId: 'user',
-    title: 'Spring',
-    destination: 'Lisbon',
-    country: 'PT',
-    startDate: '2027-05-03',
-    endDate: '2027-05-07',
-    bucketList: false,
-    createdAt: '2027-01-01T00:00:00.000Z',
-  };
+  const trip = buildTripModel();
 
   test('needs only the question when it is opened from a trip', () => {
     const ask = askFormSchema.parse({ ...createAskFormValues(trip), body: 'Where do we eat?' });

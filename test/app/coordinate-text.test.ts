@@ -1,9 +1,9 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { parseCoordinateText } from '@/components/map/coordinate-text';
 
 describe('parseCoordinateText', () => {
-  it.each([
+  test.each([
     '38.71, -9.13',
     ' 38.71 -9.13 ',
     '(38.71; -9.13)',
@@ -13,11 +13,11 @@ describe('parseCoordinateText', () => {
     expect(parseCoordinateText(text)).toEqual({ lat: 38.71, lng: -9.13 });
   });
 
-  it('reads a longitude of 0', () => {
+  test('reads a longitude of 0', () => {
     expect(parseCoordinateText('51.4779, 0')).toEqual({ lat: 51.4779, lng: 0 });
   });
 
-  it.each(['', 'Lisbon', '38,71', '98.5, 10.2', 'example.com/menu'])(
+  test.each(['', 'Lisbon', '38,71', '98.5, 10.2', 'example.com/menu'])(
     'finds no pin in %j',
     (text) => {
       expect(parseCoordinateText(text)).toBeNull();

@@ -40,7 +40,7 @@ test('a move within a day leaves the day out of the edit', () => {
   ]);
 });
 
-test('a drop above the first heading lands at the top of day 1', () => {
+test('a drop above the first heading targets the top of day 1', () => {
   expect(findDropTarget(buildPlan().rows, 2, 0)).toEqual({ day: 1, index: 0 });
 });
 

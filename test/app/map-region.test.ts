@@ -1,9 +1,9 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { findBoundingRegion, fitRegion } from '@/components/map/map-region';
 
 describe('findBoundingRegion', () => {
-  it('spans 0.2° for two pins on either side of the antimeridian', () => {
+  test('spans 0.2° for two pins on either side of the antimeridian', () => {
     const region = findBoundingRegion([
       { lat: -16.8, lng: 179.9 },
       { lat: -16.7, lng: -179.9 },
@@ -13,7 +13,7 @@ describe('findBoundingRegion', () => {
     expect(Math.abs(region.lng)).toBeCloseTo(180);
   });
 
-  it('centers between two pins on either side of the prime meridian', () => {
+  test('centers between two pins on either side of the prime meridian', () => {
     const region = findBoundingRegion([
       { lat: 51, lng: -1 },
       { lat: 53, lng: 3 },
@@ -24,7 +24,7 @@ describe('findBoundingRegion', () => {
 });
 
 describe('fitRegion', () => {
-  it('opens close to a single pin at longitude 0', () => {
+  test('opens close to a single pin at longitude 0', () => {
     expect(fitRegion([{ lat: 51.4779, lng: 0 }])).toEqual({
       lat: 51.4779,
       lng: 0,
@@ -33,7 +33,7 @@ describe('fitRegion', () => {
     });
   });
 
-  it('opens on the world without pins', () => {
+  test('opens on the world without pins', () => {
     expect(fitRegion([]).lngSpan).toBeGreaterThan(100);
   });
 });

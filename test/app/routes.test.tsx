@@ -69,7 +69,7 @@ const routeCases: RouteCase[] = [
   ['welcome', 'Send me a code'],
 ];
 
-async function getVisitor(route: string, { server, user }: SampleData) {
+async function getSignedInUser(route: string, { server, user }: SampleData) {
   if (/^(welcome|code|answer-link)/.test(route)) return null;
   return route === 'profile-setup' ? server.signIn() : user;
 }
@@ -100,7 +100,7 @@ for (const [route, expectedText, getParameter] of routeCases) {
     const logError = jest.spyOn(console, 'error');
     const logWarning = jest.spyOn(console, 'warn');
     const data = await createSampleData();
-    const user = await getVisitor(route, data);
+    const user = await getSignedInUser(route, data);
 
     await renderApp(buildUrl(route, getParameter?.(data)), { server: data.server, user });
     await advanceTime(1000);

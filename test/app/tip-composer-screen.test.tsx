@@ -45,7 +45,7 @@ function mockImageManipulator() {
 
 beforeEach(() => jest.clearAllMocks());
 
-it.each([
+test.each([
   ['Take a photo', 'Wayword isn’t allowed to use your camera.'],
   ['Choose from library', 'Wayword isn’t allowed to see your photos.'],
 ])('links to the system settings when "%s" is denied', async (source, expectedMessage) => {
@@ -60,7 +60,7 @@ it.each([
   expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
 });
 
-it('pins a tip at the current position', async () => {
+test('pins a tip at the current position', async () => {
   requestLocationPermission.mockResolvedValue({ granted: true });
   await renderApp('/tips/new');
 
@@ -71,7 +71,7 @@ it('pins a tip at the current position', async () => {
   expect(await screen.findByText('51.4779, 0.0000')).toBeVisible();
 });
 
-it('explains a denied location permission', async () => {
+test('explains a denied location permission', async () => {
   requestLocationPermission.mockResolvedValue({ granted: false });
   await renderApp('/tips/new');
 
@@ -81,7 +81,7 @@ it('explains a denied location permission', async () => {
   expect(screen.getByText('Wayword isn’t allowed to see your position.')).toBeOnTheScreen();
 });
 
-it('saves a 3024×4032 HEIC photo as a 1536×2048 JPEG', async () => {
+test('saves a 3024×4032 HEIC photo as a 1536×2048 JPEG', async () => {
   const { image, context } = mockImageManipulator();
 
   await resizeImage({ uri: 'file:///photo.heic', mimeType: 'image/heic' });
@@ -90,7 +90,7 @@ it('saves a 3024×4032 HEIC photo as a 1536×2048 JPEG', async () => {
   expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
 });
 
-it('names a full disk as the reason that a photo was not added', async () => {
+test('names a full disk as the reason that a photo was not added', async () => {
   mockImageManipulator();
   (ImagePicker.requestCameraPermissionsAsync as jest.Mock).mockResolvedValueOnce({ granted: true });
   const photoFiles = { ...createPhotoFiles(), save: () => Promise.reject(new Error('ENOSPC')) };

@@ -25,7 +25,7 @@ test('a tie moves only the second of the two items', () => {
   expect(respaceItems(items).map((item) => item.id)).toEqual(['item-1']);
 });
 
-test('re-spacing keeps the order and leaves room between all neighbours', () => {
+test('re-spacing keeps the order and leaves room between all siblingItems', () => {
   const position = fc.oneof(
     fc.constantFrom(0, 1e-9, 1, 1024, 1e15),
     fc.double({ min: -1e15, max: 1e15, noNaN: true }),

@@ -4,7 +4,7 @@ import { createAsk } from '../support/posts';
 import { createSharedTrip } from '../support/trips';
 import { expect, test } from './support/fixtures';
 
-test('appearance and the e-mail setting hold after a reload', async ({ server, openApp }) => {
+test('appearance and the e-mail setting persist after a reload', async ({ server, openApp }) => {
   const user = await server.createUser();
   const page = await openApp(user, '/settings');
 

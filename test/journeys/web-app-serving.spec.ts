@@ -20,7 +20,7 @@ test('the page is revalidated on every visit', async ({ request }) => {
   expect((await request.get('/app/trips')).headers()['cache-control']).toBe('no-cache');
 });
 
-test('scripts are compressed and cached for good', async ({ request }) => {
+test('scripts are compressed and cached as immutable', async ({ request }) => {
   const [, scriptPath] = /<script src="([^"]+)"/.exec(await (await request.get('/app/')).text());
   expect((await request.get(scriptPath)).headers()).toMatchObject({
     'content-encoding': 'br',

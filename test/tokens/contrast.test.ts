@@ -14,15 +14,7 @@ function getContrastRatio(...hexColors: [string, string]) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-const surfaces: ColorName[] = [
-  'page',
-  'sunken',
-  'card',
-  'note',
-  'actionTint',
-  'dangerTint',
-  'successTint',
-];
+const surfaces: ColorName[] = ['page', 'sunken', 'card', 'note', 'actionTint', 'dangerTint'];
 const textColors: ColorName[] = [
   'textStrong',
   'textBody',

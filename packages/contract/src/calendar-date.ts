@@ -1,4 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import * as z from 'zod';
 
@@ -10,6 +11,11 @@ export type CalendarDate = string;
 export const calendarDateSchema = z.iso
   .date('Dates are written as year-month-day, like 2027-05-03.')
   .refine((date) => date >= '1900' && date < '2200', 'Dates must be between 1900 and 2199.');
+
+/** The day on which `instant` falls in the local time zone. */
+export function toCalendarDate(instant: Date | string): CalendarDate {
+  return formatISO(instant, { representation: 'date' });
+}
 
 /** Counts both ends: a range that starts and ends on one date has one day. */
 export function countDays(startDate: CalendarDate, endDate: CalendarDate): number {

@@ -22,7 +22,6 @@ export const lightColors = {
   dangerTint: '#FCE8E3',
   onDanger: '#FFFFFF',
   success: '#1B6444',
-  successTint: '#DDF1E5',
   selected: '#F6BE3A',
   onSelected: '#3A2C08',
   /** Outline of an icon that is filled with `selected`. */
@@ -57,7 +56,6 @@ export const darkColors: Colors = {
   dangerTint: '#42231F',
   onDanger: '#3A120B',
   success: '#7FD1A5',
-  successTint: '#18362A',
   selected: '#F6BE3A',
   onSelected: '#3A2C08',
   selectedOutline: '#F6BE3A',
@@ -68,7 +66,7 @@ export const darkColors: Colors = {
   shadow: 'rgba(0, 0, 0, 0.4)',
 };
 
-export type Hue = { background: string; foreground: string };
+type Hue = { background: string; foreground: string };
 
 export const lightHues = {
   orange: { background: '#FCE5D3', foreground: '#8A3B12' },

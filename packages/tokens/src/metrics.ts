@@ -41,8 +41,8 @@ export const sizes = {
   wallColumn: 230,
 } as const;
 
-/** Durations in milliseconds. */
-export const motion = {
+/** In milliseconds. */
+export const durations = {
   fast: 120,
   standard: 200,
   pulse: 900,

@@ -8,7 +8,7 @@ export type TypeStyle = {
 };
 
 /** Names under which the app registers each font file. */
-export const fontFamilies = {
+export const fontNames = {
   400: 'PlusJakartaSans_400Regular',
   600: 'PlusJakartaSans_600SemiBold',
   700: 'PlusJakartaSans_700Bold',

@@ -134,7 +134,7 @@ describe('a draft guide', () => {
     expect(await listSavedSections()).toMatchObject([{ heading: 'Alfama' }]);
   });
 
-  test('a section with photos, which the server deletes for good, is removed only on confirmation', async () => {
+  test('a section with photos, which the server deletes permanently, is removed only on confirmation', async () => {
     const listSavedSections = await pressRemoveSection({ hasPhoto: true });
     expect(await listSavedSections()).toHaveLength(1);
 

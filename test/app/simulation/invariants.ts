@@ -15,7 +15,7 @@ export async function fetchTrips(user: TestUser) {
   return Promise.all(items.map((trip) => getTrip(user, trip)));
 }
 
-export function expectNothingDoubledOrRevived(history: History, serverTrips: Trip[]) {
+export function expectNoDuplicateOrRecreatedRecords(history: History, serverTrips: Trip[]) {
   const expectedItemIds = [...history.tripIdsByItemId]
     .filter(([, tripId]) => history.tripIds.has(tripId))
     .map(([itemId]) => itemId)
@@ -26,7 +26,7 @@ export function expectNothingDoubledOrRevived(history: History, serverTrips: Tri
   expect(new Set(itemIds), 'the items').toEqual(new Set(expectedItemIds));
 }
 
-export function expectLatestEditsToStand({ edits }: History, serverTrips: Trip[]) {
+export function expectLatestEditsToWin({ edits }: History, serverTrips: Trip[]) {
   for (const item of serverTrips.flatMap((trip) => trip.items)) {
     const itemEdits = edits.filter((edit) => edit.itemId === item.id);
     const latestValues = Object.fromEntries(itemEdits.map(({ field, value }) => [field, value]));
@@ -50,8 +50,8 @@ export function expectLosingEditsToBeShown(history: History) {
       .slice(index + 1)
       .some((later) => isByAuthor(later) && later.field === edit.field);
     const isTripDeleted = !history.tripIds.has(history.tripIdsByItemId.get(edit.itemId)!);
-    const isWithdrawn = isReplaced || isTripDeleted || history.removals.some(isByAuthor);
-    return !history.wasStored(edit) && !edit.isResolved && !isWithdrawn;
+    const isSuperseded = isReplaced || isTripDeleted || history.removals.some(isByAuthor);
+    return !history.wasStored(edit) && !edit.isResolved && !isSuperseded;
   });
 
   const hiddenEdits = losingEdits.filter((edit) => !isShownToAuthor(edit));

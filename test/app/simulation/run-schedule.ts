@@ -7,9 +7,9 @@ import type { TestUser } from '../../support/users';
 import { createHistory } from './history';
 import {
   expectDeviceToEqualServer,
-  expectLatestEditsToStand,
+  expectLatestEditsToWin,
   expectLosingEditsToBeShown,
-  expectNothingDoubledOrRevived,
+  expectNoDuplicateOrRecreatedRecords,
   expectTipsPublishedOnce,
   fetchTrips,
 } from './invariants';
@@ -19,7 +19,7 @@ import { weightedSteps } from './steps';
 const STEP_COUNT = 40;
 const PAUSES_MS = [20, 20, 500, 4000, 20_000];
 /** Longer than any backoff or delayed request. */
-const SETTLING_TIME_MS = 6 * 60_000;
+const CONVERGENCE_TIME_MS = 6 * 60_000;
 
 type Device = { app: TestApp; user: TestUser };
 
@@ -38,13 +38,13 @@ async function recoverDevices(devices: Device[], { clock }: Environment) {
     app.faults.clear();
     await app.setConnected(true);
   }
-  await clock.advance(SETTLING_TIME_MS);
+  await clock.advance(CONVERGENCE_TIME_MS);
   for (const device of devices) {
     await restoreSession(device);
     const changes = device.app.getChanges().filter(({ resolution }) => resolution === 'retry');
     for (const change of changes) device.app.actions.retryChange(change.id);
   }
-  await clock.advance(SETTLING_TIME_MS);
+  await clock.advance(CONVERGENCE_TIME_MS);
 }
 
 /**
@@ -80,8 +80,8 @@ export async function runSchedule(seed: number, { clock, server }: Environment) 
     await Promise.all(users.map(async (user) => [user, await fetchTrips(user)] as const)),
   );
   const serverTrips = [...tripsByUser.values()].flat();
-  expectNothingDoubledOrRevived(history, serverTrips);
-  expectLatestEditsToStand(history, serverTrips);
+  expectNoDuplicateOrRecreatedRecords(history, serverTrips);
+  expectLatestEditsToWin(history, serverTrips);
   const lostEditCount = expectLosingEditsToBeShown(history);
   for (const user of users) await expectTipsPublishedOnce(history, user);
 

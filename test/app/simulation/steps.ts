@@ -10,7 +10,7 @@ import type { TestUser } from '../../support/users';
 import type { History } from './history';
 import { createRandom, type Random } from './random';
 
-export type StepContext = Environment & {
+type StepContext = Environment & {
   app: TestApp;
   users: TestUser[];
   history: History;

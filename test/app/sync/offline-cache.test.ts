@@ -3,8 +3,8 @@ import { expect, test, vi } from 'vitest';
 import { postQueries } from '@/lib/posts/post-queries';
 import { selectIsTripReadyOffline } from '@/lib/trips/trip-selectors';
 
-import { setUpSharedTrip, type TestApp } from '../../support/device/test-app';
 import type { ApiClient } from '../../support/api-client';
+import { setUpSharedTrip, type TestApp } from '../../support/device/test-app';
 import { createTip } from '../../support/posts';
 import { addItem, createTrip, removeItem } from '../../support/trips';
 
@@ -53,7 +53,7 @@ test('a trip is ready offline only after a failed download has been retried', as
   expect(selectIsTripReadyOffline(app.getState(), trip.id)).toBe(true);
 });
 
-test('a deleted post and its pictures leave the device', async () => {
+test('a deleted post and its pictures are removed from the device', async () => {
   const { app, clock, tom, trip } = await setUpSharedTrip();
   const { tip } = await saveTipWithPhoto(tom, trip);
   await clock.advance(1000);
@@ -81,7 +81,7 @@ test('at the picture limit, a coming trip is stored in place of a past one', asy
   expect([...app.device.disk.images]).toEqual([photo.cardUrl, photo.url]);
 });
 
-test('an item that another member removed stays gone offline', async () => {
+test('an item that another member removed is absent after an offline start', async () => {
   const { app, clock, tom, trip, item } = await setUpSharedTrip();
   await removeItem(tom, item);
   await clock.advance();
@@ -91,7 +91,7 @@ test('an item that another member removed stays gone offline', async () => {
   expect(app.getTrips()).toMatchObject([{ id: trip.id, items: [] }]);
 });
 
-test('an opened post that was later found deleted stays gone offline', async () => {
+test('an opened post that was later found deleted is absent after an offline start', async () => {
   const { app, tom } = await setUpSharedTrip();
   const tip = await createTip(tom);
   await openPost(app, tip.id);

@@ -14,7 +14,7 @@ test.each<[string, Fault]>([
   ['a login page answers 200', { type: 'captivePortal' }],
   ['a login page answers 401', { type: 'captivePortal', status: 401 }],
   ['a login page answers 403', { type: 'captivePortal', status: 403 }],
-])('when %s for ten minutes, the app is offline and spends no attempt', async (_name, fault) => {
+])('when %s for ten minutes, the app is offline and counts no attempt', async (_name, fault) => {
   const { app, clock, mia, trip } = await setUpSharedTrip();
   app.faults.inject('*', fault);
 
@@ -99,7 +99,7 @@ async function setUpRefusedTripWithNote() {
   return { ...context, refusedTripId };
 }
 
-test('a failed op holds back only the ops that depend on it', async () => {
+test('a failed op blocks only the ops that depend on it', async () => {
   const { app, clock, mia, trip } = await setUpRefusedTripWithNote();
 
   app.actions.addItem(trip.id, note);

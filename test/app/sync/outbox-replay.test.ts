@@ -7,7 +7,7 @@ import { addItem, listItems, removeItem } from '../../support/trips';
 const note = { sourceType: 'note', title: 'Flat keys' } as const;
 
 test.each(['createTrip', 'addItem', 'editItem'] as const)(
-  'five offline edits land once when the app is killed during %s',
+  'five offline edits are applied once when the app is killed during %s',
   async (operationId) => {
     const { app, mia } = await setUpSharedTrip();
     await app.setConnected(false);
@@ -63,7 +63,7 @@ test('nothing of an op stays stored once the cache holds its result', async () =
   expect([...app.device.disk.values.keys()]).toEqual(keysBeforeEdit);
 });
 
-test('a tip whose reply is lost is published and paid once', async () => {
+test('a tip whose reply is lost is published and awarded points once', async () => {
   const { app, clock, mia } = await setUpSharedTrip();
   app.faults.inject('createPost', { type: 'loseReply' }, 1);
 
@@ -85,7 +85,7 @@ test('two notes with the same title stay two notes', async () => {
   expect(await listItems(mia, trip)).toMatchObject([{ title: 'Lunch' }, note, note]);
 });
 
-test('a replayed create does not revive an item that another member removed', async () => {
+test('a replayed create does not recreate an item that another member removed', async () => {
   const { app, clock, tom, trip } = await setUpSharedTrip();
   app.faults.inject('addItem', { type: 'loseReply' }, 1);
   const id = app.actions.addItem(trip.id, note);

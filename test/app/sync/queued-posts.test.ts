@@ -55,7 +55,7 @@ describe('a tip with a photo', () => {
     expect(server.state.posts.get(postId)?.photos).toEqual([]);
   });
 
-  test('uploads the photo again on Retry when the server has swept it', async () => {
+  test('uploads the photo again on Retry when the server has deleted it as unused', async () => {
     const { app, server, clock, postId } = await postTipOffline();
     app.faults.inject('createPost', { type: 'delay', delayMs: 1000 }, 1);
     await app.setConnected(true);
@@ -206,7 +206,7 @@ test('only the last of several offline follows and unfollows is sent', async () 
   expect(app.getState().session.account?.followingCount).toBe(1);
 });
 
-test('a create that arrives after its timeout does not revive a deleted tip', async () => {
+test('a create that arrives after its timeout does not recreate a deleted tip', async () => {
   const { app, server, clock } = await setUpSharedTrip();
   app.faults.inject('createPost', { type: 'delay', delayMs: 40_000 }, 1);
   const postId = app.actions.createPost(buildTip());

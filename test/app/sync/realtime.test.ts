@@ -45,7 +45,7 @@ test('returning from the background refetches what a dead socket missed', async 
   expect(app.getItems(trip)).toHaveLength(2);
 });
 
-test('where sockets are blocked, the app backs off and still learns of changes', async () => {
+test('where sockets are blocked, the app backs off and still fetches changes', async () => {
   const { app, server, clock, tom, trip } = await setUpSharedTrip();
   const openSocket = vi.spyOn(server, 'openSocket').mockReturnValue({ send() {}, close() {} });
   server.realtime.closeAll();

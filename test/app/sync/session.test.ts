@@ -31,7 +31,7 @@ test.each([
   { type: 'fail' },
   { type: 'refuse', code: 'unavailable' },
   { type: 'captivePortal', status: 401 },
-] as const)('a refresh that meets %o does not end the session', async (fault) => {
+] as const)('a refresh that fails with %o does not end the session', async (fault) => {
   const { app, server, clock, mia, trip } = await setUpSharedTrip();
   await server.expireAccessTokens([mia]);
   app.faults.inject('refreshTokens', fault, 1);

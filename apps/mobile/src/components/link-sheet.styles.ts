@@ -15,6 +15,6 @@ export const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.page,
   },
-  buttons: { flexDirection: 'row', gap: spacing.md },
+
   fill: { flex: 1, minWidth: 0 },
 }));

@@ -6,13 +6,14 @@ import { View } from 'react-native';
 import { useIsOnline } from '@/lib/connectivity/use-is-online';
 import { hasShareSheet } from '@/lib/device/share-sheet';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Spinner } from '@/ui/spinner';
 import { Text } from '@/ui/text';
 
 import { useStyles } from './link-sheet.styles';
-import { useCopyLink, useShareLink, type SharedLink } from './use-share-link';
+import { useCopyLink, useShareLink, type OutgoingLink } from './use-share-link';
 
 type LinkSheetProps = {
   visible: boolean;
@@ -49,7 +50,7 @@ export function LinkSheet({
   );
 }
 
-function LinkActions({ url, message }: SharedLink): ReactNode {
+function LinkActions({ url, message }: OutgoingLink): ReactNode {
   const styles = useStyles();
   const copyLink = useCopyLink();
   const shareLink = useShareLink();
@@ -61,23 +62,18 @@ function LinkActions({ url, message }: SharedLink): ReactNode {
           {url}
         </Text>
       </View>
-      <View style={styles.buttons}>
+      <ButtonRow>
         <Button
           label="Copy link"
           icon={Copy}
           variant={canShare ? 'outline' : 'primary'}
           onPress={() => copyLink(url)}
-          style={styles.fill}
+          fill
         />
         {canShare && (
-          <Button
-            label="Share"
-            icon={Share}
-            onPress={() => shareLink({ url, message })}
-            style={styles.fill}
-          />
+          <Button label="Share" icon={Share} onPress={() => shareLink({ url, message })} fill />
         )}
-      </View>
+      </ButtonRow>
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { formatQuantity } from '@wayword/contract/text';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -14,18 +15,14 @@ import { Touchable } from '@/ui/touchable';
 
 import { useStyles } from './offline-banner.styles';
 
-function formatChangeCount(count: number): string {
-  return count === 1 ? '1 change' : `${count} changes`;
-}
-
 function describeSyncState(
   isOnline: boolean,
   { waitingCount, failedCount }: PendingCounts,
 ): string {
   const sentences = [
     !isOnline && 'You’re offline.',
-    !isOnline && waitingCount > 0 && `${formatChangeCount(waitingCount)} will sync later.`,
-    failedCount > 0 && `${formatChangeCount(failedCount)} didn’t sync.`,
+    !isOnline && waitingCount > 0 && `${formatQuantity(waitingCount, 'change')} will sync later.`,
+    failedCount > 0 && `${formatQuantity(failedCount, 'change')} didn’t sync.`,
   ];
   return sentences.filter(Boolean).join(' ');
 }

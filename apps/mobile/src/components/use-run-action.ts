@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 
 import { describeError } from '@/lib/api/api-error';
 import type { Actions } from '@/lib/runtime/actions';
@@ -21,4 +21,18 @@ export function useRunAction(): RunAction {
     },
     [actions, showToast],
   );
+}
+
+/** `useRunAction`, and whether its task is still running. */
+export function usePendingAction(): [isPending: boolean, runAction: RunAction] {
+  const runAction = useRunAction();
+  const [isPending, setIsPending] = useState(false);
+
+  const runPendingAction: RunAction = async (task) => {
+    setIsPending(true);
+    await runAction(task);
+    setIsPending(false);
+  };
+
+  return [isPending, runPendingAction];
 }

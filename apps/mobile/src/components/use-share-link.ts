@@ -3,9 +3,9 @@ import { setStringAsync } from 'expo-clipboard';
 import { openShareSheet } from '@/lib/device/share-sheet';
 import { useToast } from '@/ui/toast';
 
-export type SharedLink = { url: string; message: string };
+export type OutgoingLink = { url: string; message: string };
 
-export function formatSharedLink({ url, message }: SharedLink): string {
+export function formatOutgoingLink({ url, message }: OutgoingLink): string {
   return `${message} ${url}`;
 }
 
@@ -19,10 +19,10 @@ export function useCopyLink(): (url: string) => Promise<void> {
 }
 
 /** Returns a function that opens the share sheet, or copies the link where there is none. */
-export function useShareLink(): (link: SharedLink) => Promise<void> {
+export function useShareLink(): (link: OutgoingLink) => Promise<void> {
   const copyLink = useCopyLink();
   return async function shareLink(link) {
-    const isOpened = await openShareSheet(formatSharedLink(link));
+    const isOpened = await openShareSheet(formatOutgoingLink(link));
     if (!isOpened) await copyLink(link.url);
   };
 }

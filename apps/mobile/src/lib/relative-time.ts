@@ -1,6 +1,6 @@
+import { toCalendarDate } from '@wayword/contract/calendar-date';
 import { formatDate } from '@wayword/contract/date-format';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { formatISO } from 'date-fns/formatISO';
 
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
@@ -13,5 +13,5 @@ export function formatRelativeTime(instant: string, now: Date = new Date()): str
   if (minuteCount < MINUTES_PER_HOUR) return `${minuteCount} min`;
   if (minuteCount < MINUTES_PER_DAY) return `${Math.floor(minuteCount / MINUTES_PER_HOUR)} h`;
   if (minuteCount < MINUTES_PER_WEEK) return `${Math.floor(minuteCount / MINUTES_PER_DAY)} d`;
-  return formatDate(formatISO(instant, { representation: 'date' }), now.getFullYear());
+  return formatDate(toCalendarDate(instant), now.getFullYear());
 }

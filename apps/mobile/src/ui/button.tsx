@@ -26,6 +26,8 @@ export type ButtonProps = Omit<TouchableProps, 'children'> & {
   icon?: IconComponent;
   /** Shows a spinner and ignores presses. */
   loading?: boolean;
+  /** Takes an equal share of a `ButtonRow`. */
+  fill?: boolean;
 };
 
 export function Button({
@@ -34,29 +36,41 @@ export function Button({
   size = 'regular',
   icon,
   loading = false,
+  fill = false,
   disabled,
   style,
   ...touchableProps
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const color = contentColors[variant];
-const isSmall = size === 'small';
-const isTextOnly = variant === 'text' || variant === 'dangerText';
+  const isSmall = size === 'small';
+  const isTextOnly = variant === 'text' || variant === 'dangerText';
   return (
     <Touchable
       accessibilityLabel={label}
       aria-busy={loading}
       {...touchableProps}
       disabled={disabled || loading}
-      style={[styles.button, styles[size], isTextOnly && styles.textOnly, style]}>
-{!isTextOnly && <View style={[styles.background, isSmall && styles.smallBackground, styles[variant]]} />}
+      style={[
+        styles.button,
+        styles[size],
+        isTextOnly && styles.textOnly,
+        fill && styles.fill,
+        style,
+      ]}
+    >
+      {!isTextOnly && (
+        <View style={[styles.background, isSmall && styles.smallBackground, styles[variant]]} />
+      )}
       {loading && <Spinner color={color} />}
       {icon && !loading && <Icon icon={icon} size="sm" color={color} />}
       <Text
         variant={isSmall ? 'label' : 'subheading'}
         weight={700}
         color={color}
-        align="center" numberOfLines={2} maxFontSizeMultiplier={isSmall ? MAX_COMPACT_TEXT_SCALE : undefined}
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={isSmall ? MAX_COMPACT_TEXT_SCALE : undefined}
         style={styles.label}
       >
         {label}

@@ -16,7 +16,7 @@ export function FormScrollView(props: FormScrollViewProps): ReactNode {
   const contentRef = useRef<View>(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
 
-  function revealFocusedInput(): void {
+  function scrollToFocusedInput(): void {
     if (!Keyboard.isVisible() || !contentRef.current) return;
     const input = TextInput.State.currentlyFocusedInput();
     // The callback does not run for an input outside this scroll view.
@@ -27,7 +27,7 @@ export function FormScrollView(props: FormScrollViewProps): ReactNode {
     });
   }
 
-  const handleKeyboardShow = useEffectEvent(revealFocusedInput);
+  const handleKeyboardShow = useEffectEvent(scrollToFocusedInput);
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => handleKeyboardShow());
     return () => subscription.remove();
@@ -44,7 +44,7 @@ export function FormScrollView(props: FormScrollViewProps): ReactNode {
       }}
       onLayout={({ nativeEvent }) => {
         viewportRef.current.height = nativeEvent.layout.height;
-        revealFocusedInput();
+        scrollToFocusedInput();
       }}
       {...props}
     />

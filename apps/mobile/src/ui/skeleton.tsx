@@ -1,4 +1,4 @@
-import { motion, opacity, radius, sizes, spacing } from '@wayword/tokens';
+import { durations, opacity, radius, sizes, spacing } from '@wayword/tokens';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -31,7 +31,7 @@ export function SkeletonGroup({ style, children }: SkeletonGroupProps): ReactNod
     const steps = [opacity.disabled, 1].map((toValue) =>
       Animated.timing(pulse, {
         toValue,
-        duration: motion.pulse,
+        duration: durations.pulse,
         useNativeDriver: HAS_NATIVE_DRIVER,
       }),
     );

@@ -1,5 +1,5 @@
 import { Caveat_600SemiBold } from '@expo-google-fonts/caveat/600SemiBold';
-import { fontFamilies } from '@wayword/tokens';
+import { fontNames } from '@wayword/tokens';
 import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
 
@@ -9,7 +9,7 @@ import { Text } from './text';
 /** Loads the handwriting font itself, so that screens without the tagline never wait for it. */
 export function Tagline(): ReactNode {
   const styles = useStyles();
-  const [isFontLoaded] = useFonts({ [fontFamilies.tagline]: Caveat_600SemiBold });
+  const [isFontLoaded] = useFonts({ [fontNames.tagline]: Caveat_600SemiBold });
   return (
     <Text
       variant="display"

@@ -1,4 +1,4 @@
-import { motion } from '@wayword/tokens';
+import { durations } from '@wayword/tokens';
 import {
   createContext,
   useCallback,
@@ -40,7 +40,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
             <Snackbar
               key={toast.key}
               visible={toast.visible}
-              duration={toast.action ? motion.toastWithAction : motion.toast}
+              duration={toast.action ? durations.toastWithAction : durations.toast}
               action={toast.action && { ...toast.action, contentStyle: styles.action }}
               // An action may show another toast, which must stay visible.
               onDismiss={() =>

@@ -1,4 +1,4 @@
-import { motion } from '@wayword/tokens';
+import { durations } from '@wayword/tokens';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Animated, Easing, Platform } from 'react-native';
 
@@ -22,7 +22,7 @@ export function useTransitionProgress(
   const notifyExited = useEffectEvent(() => onExited?.());
 
   useEffect(() => {
-    const duration = isActive ? motion.standard : motion.fast;
+    const duration = isActive ? durations.standard : durations.fast;
     const animation = Animated.timing(progress, {
       toValue: isActive ? 1 : 0,
       duration: isMotionReduced ? 0 : duration,

@@ -1,7 +1,6 @@
-import { countDays, type CalendarDate } from '@wayword/contract/calendar-date';
+import { countDays, toCalendarDate, type CalendarDate } from '@wayword/contract/calendar-date';
 import { formatDate, formatDateRange, formatMonth } from '@wayword/contract/date-format';
 import { formatQuantity } from '@wayword/contract/text';
-import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -15,11 +14,7 @@ import { useStyles } from './date-range-picker.styles';
 export type DateRange = { startDate: CalendarDate | null; endDate: CalendarDate | null };
 
 // The calendar works in local time. Both conversions stay in it, so no zone can shift the day.
-function convertToCalendarDate(date: Date): CalendarDate {
-  return formatISO(date, { representation: 'date' });
-}
-
-function convertToLocalDate(date: CalendarDate | null): Date | undefined {
+function toLocalDate(date: CalendarDate | null): Date | undefined {
   return date === null ? undefined : parseISO(date);
 }
 
@@ -42,18 +37,18 @@ export function DateRangePicker({ initialRange, onConfirm }: DateRangePickerProp
         mode="range"
         locale="en-GB"
         startWeekOnMonday
-        startDate={convertToLocalDate(range.startDate)}
-        endDate={convertToLocalDate(range.endDate)}
+        startDate={toLocalDate(range.startDate)}
+        endDate={toLocalDate(range.endDate)}
         onChange={({ startDate, endDate }) =>
           setRange({
-            startDate: startDate ? convertToCalendarDate(startDate) : null,
-            endDate: endDate ? convertToCalendarDate(endDate) : null,
+            startDate: startDate ? toCalendarDate(startDate) : null,
+            endDate: endDate ? toCalendarDate(endDate) : null,
           })
         }
         // The library names each day by its number alone; this completes it for screen readers.
         dayContent={({ date, selected }) => (
           <Text numberOfLines={1} style={styles.screenReaderText}>
-            {`${formatMonth(convertToCalendarDate(date))}${selected ? ', selected' : ''}`}
+            {`${formatMonth(toCalendarDate(date))}${selected ? ', selected' : ''}`}
           </Text>
         )}
       />

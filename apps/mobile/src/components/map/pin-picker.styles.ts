@@ -10,6 +10,4 @@ export const useStyles = createStyles(() => ({
     paddingBottom: spacing.gutter,
   },
   map: { flex: 1 },
-  actions: { flexDirection: 'row', gap: spacing.md },
-  action: { flex: 1 },
 }));

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { PermissionNotice } from '@/components/permission-notice';
 import { readCurrentPosition } from '@/lib/device/current-position';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { Notice } from '@/ui/notice';
 import { TextField } from '@/ui/text-field';
 
@@ -86,21 +87,21 @@ export function PinPicker({ initialPin, nearbyPins, onConfirm }: PinPickerProps)
       {positionStatus === 'failed' && (
         <Notice tone="error" message="We couldn’t find your position. Is location turned on?" />
       )}
-      <View style={styles.actions}>
+      <ButtonRow>
         <Button
           label="I’m here"
           icon={LocateFixed}
           variant="outline"
           loading={positionStatus === 'reading'}
           onPress={selectCurrentPosition}
-          style={styles.action}
+          fill
         />
         <Button
           label="Use this pin"
           onPress={() => (pin ? onConfirm(pin) : setIsSubmitted(true))}
-          style={styles.action}
+          fill
         />
-      </View>
+      </ButtonRow>
     </View>
   );
 }

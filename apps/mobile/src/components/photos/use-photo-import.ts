@@ -12,7 +12,7 @@ type PhotoImportState =
   | { status: 'denied'; source: ImageSource }
   | { status: 'failed'; message: string };
 
-export type PhotoImport = {
+type PhotoImport = {
   state: PhotoImportState;
   /** Picks, resizes and stores up to `maxCount` photos. Resolves to those that succeeded. */
   importPhotos: (source: ImageSource, maxCount: number) => Promise<Photo[]>;

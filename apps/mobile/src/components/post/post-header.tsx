@@ -28,7 +28,7 @@ import { useDeletePost } from './use-delete-post';
 /** The header of a post's screen: its author, and the menu of what the viewer can do with it. */
 export function PostHeader({ post }: { post: Post }): ReactNode {
   const styles = useStyles();
-  const isOwn = useMe()?.id === post.authorId;
+  const isOwn = useMe().id === post.authorId;
   const profile = useUser(isOwn ? undefined : post.authorId).data;
   const avatarUri = usePhotoUri(post.author.avatarUrl);
   const publicUrl = useServerConfig().data?.publicUrl;

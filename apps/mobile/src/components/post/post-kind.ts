@@ -2,7 +2,7 @@ import { categoryLabels } from '@wayword/contract/fields';
 import { postTypeLabels, type Post } from '@wayword/contract/post';
 import { formatQuantity } from '@wayword/contract/text';
 
-function getPostDetail(post: Post): string | null {
+function formatKindDetail(post: Post): string | null {
   switch (post.type) {
     case 'tip':
       return post.category === 'other' ? null : categoryLabels[post.category];
@@ -16,6 +16,6 @@ function getPostDetail(post: Post): string | null {
 
 /** "Tip · Food", "Guide · 7 stops" or "Ask · 4 answers". */
 export function formatPostKind(post: Post): string {
-  const detail = getPostDetail(post);
+  const detail = formatKindDetail(post);
   return detail ? `${postTypeLabels[post.type]} · ${detail}` : postTypeLabels[post.type];
 }

@@ -5,14 +5,14 @@ import MailX from 'lucide-react-native/icons/mail-x';
 import type { ReactNode } from 'react';
 
 import { OfflineBanner } from '@/components/offline-banner';
-import { describeError, hasErrorCode } from '@/lib/api/api-error';
 import { usePost } from '@/lib/posts/post-hooks';
 import { useMe } from '@/lib/session/session-hooks';
 import { EmptyState } from '@/ui/empty-state';
-import { ErrorState } from '@/ui/error-state';
 import { Header } from '@/ui/header';
 import { Screen } from '@/ui/screen';
 import { Skeleton, SkeletonGroup } from '@/ui/skeleton';
+
+import { ReadPlaceholder } from '../read-placeholder';
 
 type PostLoaderProps = {
   /** A post of another type counts as missing. */
@@ -25,30 +25,29 @@ type PostLoaderProps = {
 /** Loads the post that the route's `id` names, and renders its loading and error states. */
 export function PostLoader({ type, ownOnly = false, children }: PostLoaderProps): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { data: post, isLoading, error, refetch } = usePost(id);
+  const read = usePost(id);
+  const { data: post } = read;
   const me = useMe();
-  if (post && (!type || post.type === type) && (!ownOnly || post.authorId === me?.id)) {
+  if (post && (!type || post.type === type) && (!ownOnly || post.authorId === me.id)) {
     return children(post);
   }
 
-  function renderState(): ReactNode {
-    if (isLoading) return <PostSkeleton />;
-    if (error && !hasErrorCode(error, 'not_found') && !hasErrorCode(error, 'invalid_request')) {
-      return <ErrorState message={describeError(error)} onRetry={refetch} />;
-    }
-    return (
-      <EmptyState
-        icon={MailX}
-        title={`This ${type ?? 'post'} isn’t here`}
-        message="It may have been deleted or made private."
-        action={{ label: 'Go to the feed', onPress: () => router.dismissTo('/') }}
-      />
-    );
-  }
+  const notFoundState = (
+    <EmptyState
+      icon={MailX}
+      title={`This ${type ?? 'post'} isn’t here`}
+      message="It may have been deleted or made private."
+      action={{ label: 'Go to the feed', onPress: () => router.dismissTo('/') }}
+    />
+  );
 
   return (
     <Screen scroll header={<Header />} banner={<OfflineBanner />}>
-      {renderState()}
+      {post ? (
+        notFoundState
+      ) : (
+        <ReadPlaceholder read={read} skeleton={<PostSkeleton />} notFoundState={notFoundState} />
+      )}
     </Screen>
   );
 }

@@ -1,11 +1,11 @@
 import { pointAmounts } from '@wayword/contract/points';
 import type { Post } from '@wayword/contract/post';
 
-import { describeError } from '@/lib/api/api-error';
-import { useActions } from '@/lib/runtime/use-actions';
 import { useConfirm } from '@/ui/confirm';
 import { navigateBack } from '@/ui/navigate-back';
 import { useToast } from '@/ui/toast';
+
+import { useRunAction } from '../use-run-action';
 
 function describeDeletion(post: Post): string {
   if (post.type === 'ask') {
@@ -18,7 +18,7 @@ function describeDeletion(post: Post): string {
 
 /** Returns a function that asks for confirmation, deletes `post` and leaves its screen. */
 export function useDeletePost(post: Post): () => Promise<void> {
-  const actions = useActions();
+  const runAction = useRunAction();
   const requestConfirmation = useConfirm();
   const showToast = useToast();
 
@@ -30,12 +30,10 @@ export function useDeletePost(post: Post): () => Promise<void> {
       destructive: true,
     });
     if (!isConfirmed) return;
-    try {
+    await runAction((actions) => {
       actions.deletePost(post.id);
       navigateBack('/profile');
       showToast(`Your ${post.type} was deleted`);
-    } catch (error) {
-      showToast(describeError(error));
-    }
+    });
   };
 }

@@ -2,16 +2,15 @@ import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { describeError } from '@/lib/api/api-error';
 import { useTrips } from '@/lib/trips/trip-hooks';
 import { Icon } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
-import { Notice } from '@/ui/notice';
 import { SkeletonRows } from '@/ui/skeleton';
 
 import { TripCover } from '../trip/trip-cover';
 import { TripPickerRow } from '../trip/trip-picker-row';
 import { useStyles } from '../trip/trip-picker-row.styles';
+import { TripsErrorNotice } from '../trip/trips-error-notice';
 import { useRemoveItem } from '../trip/use-remove-item';
 import { useToday } from '../trip/use-today';
 import { useRunAction } from '../use-run-action';
@@ -39,7 +38,7 @@ export function SaveTargetList({ request, onDone }: SaveTargetListProps): ReactN
   const { city, country } = request;
   const targets = listSaveTargets(trips, request, today);
 
-  /** A press unsaves only a single source, so that one slip cannot remove a whole plan. */
+  /** A press unsaves only a single source, so that a mistaken one cannot remove many items. */
   function toggleSaved({ trip, savedItems: [savedItem], unsavedSources }: SaveTarget): void {
     onDone();
     if (savedItem && request.sources.length === 1)
@@ -57,13 +56,7 @@ export function SaveTargetList({ request, onDone }: SaveTargetListProps): ReactN
 
   return (
     <View>
-      {error && trips.length === 0 && (
-        <Notice
-          tone="error"
-          message={`Your trips didn’t load. ${describeError(error)}`}
-          action={{ label: 'Try again', onPress: refetch }}
-        />
-      )}
+      <TripsErrorNotice error={error} refetch={refetch} />
       {shouldOfferBucketListTrip(targets, request) && (
         <ListRow
           title={city}

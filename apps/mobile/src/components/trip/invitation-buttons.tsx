@@ -1,26 +1,23 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { describeError } from '@/lib/api/api-error';
-import { useActions } from '@/lib/runtime/use-actions';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { useToast } from '@/ui/toast';
 
-import { useStyles } from './invitation-buttons.styles';
+import { useRunAction } from '../use-run-action';
 
 type InvitationReply = 'accept' | 'decline';
 
 export function InvitationButtons({ tripId }: { tripId: string }): ReactNode {
-  const styles = useStyles();
-  const actions = useActions();
+  const runAction = useRunAction();
   const showToast = useToast();
   const [pendingReply, setPendingReply] = useState<InvitationReply | null>(null);
 
   async function sendReply(reply: InvitationReply): Promise<void> {
     if (pendingReply !== null) return;
     setPendingReply(reply);
-    try {
+    await runAction(async (actions) => {
       if (reply === 'accept') {
         await actions.acceptInvitation(tripId);
         router.navigate(`/trips/${tripId}`);
@@ -28,30 +25,27 @@ export function InvitationButtons({ tripId }: { tripId: string }): ReactNode {
         await actions.declineInvitation(tripId);
         showToast('Invitation declined');
       }
-    } catch (error) {
-      showToast(describeError(error));
-    } finally {
-      setPendingReply(null);
-    }
+    });
+    setPendingReply(null);
   }
 
   return (
-    <View style={styles.row}>
+    <ButtonRow>
       <Button
         label="Decline"
         variant="outline"
         size="small"
         loading={pendingReply === 'decline'}
         onPress={() => sendReply('decline')}
-        style={styles.button}
+        fill
       />
       <Button
         label="Accept"
         size="small"
         loading={pendingReply === 'accept'}
         onPress={() => sendReply('accept')}
-        style={styles.button}
+        fill
       />
-    </View>
+    </ButtonRow>
   );
 }

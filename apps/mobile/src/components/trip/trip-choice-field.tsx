@@ -3,10 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { describeError } from '@/lib/api/api-error';
 import { useTrips } from '@/lib/trips/trip-hooks';
 import { Button } from '@/ui/button';
-import { Notice } from '@/ui/notice';
 import { SectionLabel } from '@/ui/section-label';
 import { SkeletonRows } from '@/ui/skeleton';
 import { Text } from '@/ui/text';
@@ -14,6 +12,7 @@ import { Text } from '@/ui/text';
 import { NewTripSheet } from './new-trip-sheet';
 import { useStyles } from './trip-choice-field.styles';
 import { TripPickerRow } from './trip-picker-row';
+import { TripsErrorNotice } from './trips-error-notice';
 import type { TripChoice } from './use-trip-choice';
 
 type TripChoiceFieldProps = { choice: TripChoice; getNote?: (trip: Trip) => string | null };
@@ -29,13 +28,7 @@ export function TripChoiceField({ choice, getNote }: TripChoiceFieldProps): Reac
   return (
     <View style={styles.field}>
       <SectionLabel>Save to a trip</SectionLabel>
-      {error && (
-        <Notice
-          tone="error"
-          message={`Your trips didn’t load. ${describeError(error)}`}
-          action={{ label: 'Try again', onPress: refetch }}
-        />
-      )}
+      <TripsErrorNotice error={error} refetch={refetch} />
       {trips.length === 0 && !error && <Text>You have no trips yet. Start one to save into.</Text>}
       {trips.length > 0 && (
         <View role="radiogroup" aria-label="Trip">
@@ -51,8 +44,17 @@ export function TripChoiceField({ choice, getNote }: TripChoiceFieldProps): Reac
           ))}
         </View>
       )}
-      <Button label="New trip" icon={Plus} variant="tonal" onPress={() => setIsSheetVisible(true)} />
-      <NewTripSheet visible={isSheetVisible} onClose={() => setIsSheetVisible(false)} onCreate={selectTrip} />
+      <Button
+        label="New trip"
+        icon={Plus}
+        variant="tonal"
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <NewTripSheet
+        visible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        onCreate={selectTrip}
+      />
     </View>
   );
 }

@@ -1,8 +1,7 @@
-import { countDays, type CalendarDate } from '@wayword/contract/calendar-date';
+import { countDays, toCalendarDate, type CalendarDate } from '@wayword/contract/calendar-date';
 import { formatDateRange } from '@wayword/contract/date-format';
 import { countLimits } from '@wayword/contract/limits';
 import type { TripSummary } from '@wayword/contract/trip';
-import { formatISO } from 'date-fns/formatISO';
 
 export const tripGroups = ['upcoming', 'bucketList', 'past'] as const;
 export type TripGroup = (typeof tripGroups)[number];
@@ -12,7 +11,7 @@ type ScheduledTrip = TripDates & Pick<TripSummary, 'bucketList'>;
 
 /** The date in the device's time zone. */
 export function getToday(): CalendarDate {
-  return formatISO(new Date(), { representation: 'date' });
+  return toCalendarDate(new Date());
 }
 
 /** A trip is past from the day after its end, whether or not it is on the bucket list. */

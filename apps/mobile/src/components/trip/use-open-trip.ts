@@ -12,9 +12,11 @@ export function useOpenTrip(): (tripId: string, message: string) => void {
 
   return function openTrip(tripId, message) {
     const routes = navigation.getState()?.routes ?? [];
-    const previousRoute: { name: string; params?: { id?: string } } | undefined = routes[routes.length - 2];
-    // A share can arrive over a half-filled form, which `dismissTo` would close too.
-    if (previousRoute?.name === TRIP_ROUTE_NAME && previousRoute.params?.id === tripId) router.back();
+    const previousRoute: { name: string; params?: { id?: string } } | undefined =
+      routes[routes.length - 2];
+    // A share can arrive over a form with unsaved input, which `dismissTo` would close too.
+    if (previousRoute?.name === TRIP_ROUTE_NAME && previousRoute.params?.id === tripId)
+      router.back();
     else router.replace(`/trips/${tripId}`);
     playLightHaptic();
     showToast(message);

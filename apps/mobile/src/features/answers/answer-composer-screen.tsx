@@ -18,7 +18,7 @@ import { SubmitButton } from '@/ui/submit-button';
 import { Text } from '@/ui/text';
 
 import { answerFormSchema, emptyTipValues } from './answer-form-values';
-import { TipFields } from './tip-fields';
+import { AnswerTipFields } from './tip-fields';
 
 export function AnswerComposerScreen(): ReactNode {
   return <PostLoader type="ask">{(ask) => <AnswerForm ask={ask} />}</PostLoader>;
@@ -61,7 +61,7 @@ function AnswerForm({ ask }: { ask: Post }): ReactNode {
       }
     >
       <AskEnvelope ask={ask} />
-      <TipFields control={control} />
+      <AnswerTipFields control={control} />
       <FormTextField
         control={control}
         name="body"

@@ -14,9 +14,9 @@ import { SectionLabel } from '@/ui/section-label';
 import { emptyTipValues, type AnswerFormOutput, type AnswerFormValues } from './answer-form-values';
 import { useStyles } from './tip-fields.styles';
 
-type TipFieldsProps = { control: Control<AnswerFormValues, unknown, AnswerFormOutput> };
+type AnswerTipFieldsProps = { control: Control<AnswerFormValues, unknown, AnswerFormOutput> };
 
-export function TipFields({ control }: TipFieldsProps): ReactNode {
+export function AnswerTipFields({ control }: AnswerTipFieldsProps): ReactNode {
   const styles = useStyles();
   const { fields, append, remove } = useFieldArray({ control, name: 'tips' });
   return (

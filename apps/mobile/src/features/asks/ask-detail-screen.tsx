@@ -4,17 +4,16 @@ import { router } from 'expo-router';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { OfflineBanner } from '@/components/offline-banner';
 import { PostHeader } from '@/components/post/post-header';
 import { useMe } from '@/lib/session/session-hooks';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { Screen } from '@/ui/screen';
 
 import { AnswerList } from './answer-list';
 import { AnswerMenu } from './answer-menu';
-import { useStyles } from './ask-detail-screen.styles';
 import { AskLinkSheet } from './ask-link-sheet';
 import { NoAnswers } from './no-answers';
 import { OwnAskHeader } from './own-ask-header';
@@ -24,7 +23,6 @@ import { useLinkSheet } from './use-link-sheet';
 import { usePlaceSaving } from './use-place-saving';
 
 export function AskDetailScreen({ ask }: { ask: Post }): ReactNode {
-  const styles = useStyles();
   const isAsker = useMe().id === ask.authorId;
   const answers = useAskAnswers(ask.id, isAsker);
   const places = useMemo(() => groupTipsByPlace(answers.items), [answers.items]);
@@ -51,14 +49,14 @@ export function AskDetailScreen({ ask }: { ask: Post }): ReactNode {
       banner={<OfflineBanner />}
       footer={
         (canSaveAll || canAnswer) && (
-          <View style={styles.buttons}>
+          <ButtonRow>
             {canSaveAll && (
               <Button
                 label="Save all"
                 icon={BookmarkPlus}
                 variant={canAnswer ? 'outline' : 'primary'}
                 onPress={() => saving.savePlaces(places)}
-                style={styles.button}
+                fill
               />
             )}
             {canAnswer && (
@@ -66,10 +64,10 @@ export function AskDetailScreen({ ask }: { ask: Post }): ReactNode {
                 label="Answer"
                 icon={PenLine}
                 onPress={() => router.navigate(`/asks/${ask.id}/answer`)}
-                style={styles.button}
+                fill
               />
             )}
-          </View>
+          </ButtonRow>
         )
       }
     >

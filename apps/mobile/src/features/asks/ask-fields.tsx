@@ -2,12 +2,12 @@ import { textLimits } from '@wayword/contract/limits';
 import type { ReactNode } from 'react';
 import { Controller, type Control } from 'react-hook-form';
 
-import { BudgetChips } from '@/components/budget-chips';
 import { CategoryChips } from '@/components/category-chips';
 import { DateRangeField } from '@/components/date-range-field';
+import { FormBudgetField } from '@/components/form/form-budget-field';
+import { FormVisibilityField } from '@/components/form/form-visibility-field';
 import { FormPlaceField } from '@/components/form-place-field';
 import { FormTextField } from '@/ui/form-text-field';
-import { SwitchRow } from '@/ui/switch-row';
 
 import type { AskFormOutput, AskFormValues } from './ask-form-values';
 
@@ -43,13 +43,7 @@ export function AskFields({ control, autoFocusQuestion }: AskFieldsProps): React
           />
         )}
       />
-      <Controller
-        control={control}
-        name="budgetBand"
-        render={({ field }) => (
-          <BudgetChips label="Budget" value={field.value} onChange={field.onChange} />
-        )}
-      />
+      <FormBudgetField control={control} name="budgetBand" label="Budget" />
       <Controller
         control={control}
         name="categories"
@@ -67,21 +61,14 @@ export function AskFields({ control, autoFocusQuestion }: AskFieldsProps): React
           />
         )}
       />
-      <Controller
+      <FormVisibilityField
         control={control}
         name="visibility"
-        render={({ field }) => (
-          <SwitchRow
-            label="Also post to the feed"
-            description={
-              field.value === 'public'
-                ? 'The feed shows your month, never the days.'
-                : 'Only people with your link see it.'
-            }
-            value={field.value === 'public'}
-            onValueChange={(isPublic) => field.onChange(isPublic ? 'public' : 'private')}
-          />
-        )}
+        label="Also post to the feed"
+        descriptions={{
+          public: 'The feed shows your month, never the days.',
+          private: 'Only people with your link see it.',
+        }}
       />
     </>
   );

@@ -2,7 +2,7 @@ import type { Post } from '@wayword/contract/post';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { formatSharedLink } from '@/components/use-share-link';
+import { formatOutgoingLink } from '@/components/use-share-link';
 import { openShareSheet } from '@/lib/device/share-sheet';
 import { useSyncStatus } from '@/lib/outbox/outbox-hooks';
 
@@ -28,7 +28,7 @@ export function useLinkSheet(ask: Post, isAuthor: boolean): LinkSheetState {
 
   useEffect(() => {
     if (status === 'sharing' && answerUrl)
-      void openShareSheet(formatSharedLink({ url: answerUrl, message }));
+      void openShareSheet(formatOutgoingLink({ url: answerUrl, message }));
   }, [status, answerUrl, message]);
 
   return {

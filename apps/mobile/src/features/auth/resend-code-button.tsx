@@ -1,44 +1,37 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { describeError } from '@/lib/api/api-error';
-import { useActions } from '@/lib/runtime/use-actions';
+import { usePendingAction } from '@/components/use-run-action';
 import { Button } from '@/ui/button';
-import { useToast } from '@/ui/toast';
 
 /** An address receives only a few codes an hour, which repeated presses would use up. */
-const COOLDOWN_MS = 30_000;
+const RESEND_INTERVAL_MS = 30_000;
 
 type ResendCodeButtonProps = { email: string; onSent: () => void };
 
 export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps): ReactNode {
-  const actions = useActions();
-  const showToast = useToast();
-  const [status, setStatus] = useState<'ready' | 'sending' | 'sent'>('ready');
+  const [isSending, runAction] = usePendingAction();
+  const [isSent, setIsSent] = useState(false);
 
   useEffect(() => {
-    if (status !== 'sent') return;
-    const timer = setTimeout(() => setStatus('ready'), COOLDOWN_MS);
+    if (!isSent) return;
+    const timer = setTimeout(() => setIsSent(false), RESEND_INTERVAL_MS);
     return () => clearTimeout(timer);
-  }, [status]);
+  }, [isSent]);
 
-  async function resendCode(): Promise<void> {
-    setStatus('sending');
-    try {
+  function resendCode(): Promise<void> {
+    return runAction(async (actions) => {
       await actions.requestCode(email);
-      setStatus('sent');
+      setIsSent(true);
       onSent();
-    } catch (error) {
-      setStatus('ready');
-      showToast(describeError(error));
-    }
+    });
   }
 
   return (
     <Button
-      label={status === 'sent' ? 'A new code is on its way' : 'Send a new code'}
+      label={isSent ? 'A new code is on its way' : 'Send a new code'}
       variant="text"
-      loading={status === 'sending'}
-      disabled={status === 'sent'}
+      loading={isSending}
+      disabled={isSent}
       onPress={resendCode}
     />
   );

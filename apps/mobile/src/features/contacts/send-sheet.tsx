@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { formatSharedLink, useShareLink, type SharedLink } from '@/components/use-share-link';
+import { formatOutgoingLink, useShareLink, type OutgoingLink } from '@/components/use-share-link';
 import { composeEmail, composeSms } from '@/lib/device/message-composer';
 import { Button } from '@/ui/button';
 import { FormTextField } from '@/ui/form-text-field';
@@ -27,7 +27,7 @@ type SendSheetProps = {
   onClose: () => void;
   onDone: () => void;
   recipients: Recipient[];
-  link: SharedLink;
+  link: OutgoingLink;
   subject: string;
 };
 
@@ -46,7 +46,7 @@ export function SendSheet({
   const isComplete = deliveries.every(({ key }) => composedKeys.includes(key));
 
   async function composeMessage(delivery: Delivery): Promise<void> {
-    const body = formatSharedLink({ ...link, ...getValues() });
+    const body = formatOutgoingLink({ ...link, ...getValues() });
     setFailedChannel(null);
     try {
       const isComposed =

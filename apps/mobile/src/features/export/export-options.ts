@@ -2,7 +2,7 @@ import { formatCount, formatQuantity } from '@wayword/contract/text';
 import type { Trip } from '@wayword/contract/trip';
 import type { ExportFormat } from '@wayword/contract/trip-export';
 
-export type ExportOption = {
+type ExportOption = {
   format: ExportFormat;
   title: string;
   /** What the file holds, or what the trip needs before it can be exported. */
@@ -26,7 +26,8 @@ export function listExportOptions({ items, startDate }: Trip): ExportOption[] {
     {
       format: 'gpx',
       title: 'Waypoints (GPX)',
-      subtitle: pinCount > 0 ? `For OsmAnd and GPS devices. ${pinSummary}` : 'Put a pin on a tip first.',
+      subtitle:
+        pinCount > 0 ? `For OsmAnd and GPS devices. ${pinSummary}` : 'Put a pin on a tip first.',
       isAvailable: pinCount > 0,
     },
     {

@@ -1,13 +1,13 @@
 import { textLimits } from '@wayword/contract/limits';
 import { useState, type ReactNode } from 'react';
 import { Controller, useFormState } from 'react-hook-form';
-import { View } from 'react-native';
 
-import { BudgetChips } from '@/components/budget-chips';
+import { FormBudgetField } from '@/components/form/form-budget-field';
+import { FormVisibilityField } from '@/components/form/form-visibility-field';
 import { FormPlaceField } from '@/components/form-place-field';
 import { OfflineBanner } from '@/components/offline-banner';
-import { VisibilitySwitch } from '@/components/post/visibility-switch';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { FormScreen } from '@/ui/form-screen';
 import { FormTextField } from '@/ui/form-text-field';
 import { Notice } from '@/ui/notice';
@@ -16,7 +16,6 @@ import { SubmitButton } from '@/ui/submit-button';
 
 import { CoverField } from './cover-field';
 import { GuideArticle } from './guide-article';
-import { useStyles } from './guide-form-screen.styles';
 import type { GuideForm } from './guide-form-values';
 import { SectionListField } from './section-list-field';
 
@@ -37,7 +36,6 @@ export function GuideFormScreen({
   submitLabel,
   onSubmit,
 }: GuideFormScreenProps): ReactNode {
-  const styles = useStyles();
   const { control } = form;
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   const shownError = useFormState({ control }).errors.root?.message ?? errorMessage;
@@ -51,20 +49,10 @@ export function GuideFormScreen({
       footer={
         <>
           {shownError ? <Notice tone="error" message={shownError} /> : null}
-          <View style={styles.buttons}>
-            <Button
-              label="Preview"
-              variant="outline"
-              onPress={() => setIsPreviewOpen(true)}
-              style={styles.button}
-            />
-            <SubmitButton
-              control={control}
-              label={submitLabel}
-              onPress={onSubmit}
-              style={styles.button}
-            />
-          </View>
+          <ButtonRow>
+            <Button label="Preview" variant="outline" onPress={() => setIsPreviewOpen(true)} fill />
+            <SubmitButton control={control} label={submitLabel} onPress={onSubmit} fill />
+          </ButtonRow>
         </>
       }
     >
@@ -89,18 +77,8 @@ export function GuideFormScreen({
         limit={textLimits.postBody}
       />
       <SectionListField form={form} />
-      <Controller
-        control={control}
-        name="budgetBand"
-        render={({ field }) => (
-          <BudgetChips label="Budget (optional)" value={field.value} onChange={field.onChange} />
-        )}
-      />
-      <Controller
-        control={control}
-        name="visibility"
-        render={({ field }) => <VisibilitySwitch value={field.value} onChange={field.onChange} />}
-      />
+      <FormBudgetField control={control} name="budgetBand" label="Budget (optional)" />
+      <FormVisibilityField control={control} name="visibility" />
       <Sheet tall visible={isPreviewOpen} title="Preview" onClose={() => setIsPreviewOpen(false)}>
         <GuideArticle guide={form.getValues()} isPreview />
       </Sheet>

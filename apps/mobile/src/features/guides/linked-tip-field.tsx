@@ -20,7 +20,7 @@ type LinkedTipFieldProps = { tip: Post | null; onChange: (tip: Post | null) => v
 export function LinkedTipField({ tip, onChange }: LinkedTipFieldProps): ReactNode {
   const [isPicking, setIsPicking] = useState(false);
   const me = useMe();
-  const ownTips = useUserPosts(isPicking ? me?.id : undefined, { type: 'tip' });
+  const ownTips = useUserPosts(isPicking ? me.id : undefined, { type: 'tip' });
 
   function selectTip(selectedTip: Post): void {
     setIsPicking(false);

@@ -12,7 +12,7 @@ import { createGuideFormValues, guidePublishSchema, type GuideFields } from './g
 
 type PublishedGuideEditorProps = { guide: PostDetail; onEdit: () => void };
 
-/** Readers must not see half-made changes, so these stay on the device until they are saved. */
+/** Readers must not see incomplete changes, so these stay on the device until they are saved. */
 export function PublishedGuideEditor({ guide, onEdit }: PublishedGuideEditorProps): ReactNode {
   const actions = useActions();
   const { form, isRestored, discardDraft, submitDraft } = useFormDraft(

@@ -5,7 +5,7 @@ import { ErrorState } from '@/ui/error-state';
 import { Screen } from '@/ui/screen';
 import { UiProvider } from '@/ui/ui-provider';
 
-/** Replaces the root layout after a render error, so it brings its own providers. */
+/** Replaces the root layout after a render error, so it renders its own providers. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   return (
     <UiProvider appearance="system">

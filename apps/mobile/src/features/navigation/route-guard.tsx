@@ -12,7 +12,7 @@ type RouteGuardProps = { routeName: string; children: ReactNode };
 
 /**
  * Renders a screen only in the session status that it requires. The screen also waits for its
- * first focus, so that a deep link does not pay for rendering the feed below it.
+ * first focus, so that a deep link does not render the feed below it.
  */
 export function RouteGuard({ routeName, children }: RouteGuardProps): ReactNode {
   const status = useSessionStatus();

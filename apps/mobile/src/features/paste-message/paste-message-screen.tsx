@@ -19,7 +19,7 @@ import { useDiscardGuard } from '@/ui/use-discard-guard';
 
 import { buildTipItems, type MessageFormOutput } from './message-form';
 import { useStyles } from './paste-message-screen.styles';
-import { TipFields } from './tip-fields';
+import { PastedTipFields } from './tip-fields';
 import { useMessageForm } from './use-message-form';
 
 export function PasteMessageScreen(): ReactNode {
@@ -99,7 +99,7 @@ export function PasteMessageScreen(): ReactNode {
     >
       <Text>Fix the names, and remove the lines that aren’t tips.</Text>
       {tipKeys.map((key, index) => (
-        <TipFields
+        <PastedTipFields
           key={key}
           control={form.control}
           index={index}

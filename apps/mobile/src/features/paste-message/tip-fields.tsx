@@ -11,9 +11,9 @@ import { IconButton } from '@/ui/icon-button';
 import type { MessageFormControl } from './message-form';
 import { useStyles } from './tip-fields.styles';
 
-type TipFieldsProps = { control: MessageFormControl; index: number; onRemove: () => void };
+type PastedTipFieldsProps = { control: MessageFormControl; index: number; onRemove: () => void };
 
-export function TipFields({ control, index, onRemove }: TipFieldsProps): ReactNode {
+export function PastedTipFields({ control, index, onRemove }: PastedTipFieldsProps): ReactNode {
   const styles = useStyles();
   const url = useWatch({ control, name: `tips.${index}.url` });
   const [hasLinkField] = useState(Boolean(url));
@@ -27,7 +27,15 @@ export function TipFields({ control, index, onRemove }: TipFieldsProps): ReactNo
           hideLabel
           placeholder={url ? 'Named after its page' : 'Place'}
         />
-        <FormTextField control={control} name={`tips.${index}.note`} label="What they said" hideLabel placeholder="What they said" multiline inputStyle={styles.noteInput} />
+        <FormTextField
+          control={control}
+          name={`tips.${index}.note`}
+          label="What they said"
+          hideLabel
+          placeholder="What they said"
+          multiline
+          inputStyle={styles.noteInput}
+        />
         {hasLinkField && (
           <FormTextField
             control={control}
@@ -41,7 +49,12 @@ export function TipFields({ control, index, onRemove }: TipFieldsProps): ReactNo
           />
         )}
       </View>
-      <IconButton icon={Trash} color="textMuted" label={`Remove tip ${index + 1}`} onPress={onRemove} />
+      <IconButton
+        icon={Trash}
+        color="textMuted"
+        label={`Remove tip ${index + 1}`}
+        onPress={onRemove}
+      />
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useRunAction } from '@/components/use-run-action';
 import type { PendingChange } from '@/lib/outbox/outbox-selectors';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { Card } from '@/ui/card';
 import { useConfirm } from '@/ui/confirm';
 import { Text } from '@/ui/text';
@@ -78,21 +79,10 @@ export function ChangeCard({ change }: { change: PendingChange }): ReactNode {
         </Card>
       )}
       {resolution && (
-        <View style={styles.row}>
-          <Button
-            label="Discard"
-            variant="outline"
-            size="small"
-            onPress={discardChange}
-            style={styles.fill}
-          />
-          <Button
-            label={resolutionLabels[resolution]}
-            size="small"
-            onPress={resolveChange}
-            style={styles.fill}
-          />
-        </View>
+        <ButtonRow>
+          <Button label="Discard" variant="outline" size="small" onPress={discardChange} fill />
+          <Button label={resolutionLabels[resolution]} size="small" onPress={resolveChange} fill />
+        </ButtonRow>
       )}
     </Card>
   );

@@ -1,11 +1,11 @@
 import type { UserSummary } from '@wayword/contract/user';
 import Ban from 'lucide-react-native/icons/ban';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { OfflineBanner } from '@/components/offline-banner';
 import { PagedList } from '@/components/paged-list';
+import { usePendingAction } from '@/components/use-run-action';
 import { UserRow } from '@/components/user-row';
-import { useRunAction } from '@/components/use-run-action';
 import { useBlockedUsers } from '@/lib/people/people-hooks';
 import { isolateDirection } from '@/lib/text-direction';
 import { Button } from '@/ui/button';
@@ -16,17 +16,14 @@ import { Screen } from '@/ui/screen';
 import { useToast } from '@/ui/toast';
 
 function UnblockButton({ user }: { user: UserSummary }): ReactNode {
-  const runAction = useRunAction();
+  const [isPending, runAction] = usePendingAction();
   const showToast = useToast();
-  const [isPending, setIsPending] = useState(false);
 
   async function unblockUser(): Promise<void> {
-    setIsPending(true);
     await runAction(async (actions) => {
       await actions.unblockUser(user.id);
       showToast(`${isolateDirection(user.displayName)} is unblocked.`);
     });
-    setIsPending(false);
   }
 
   return (
@@ -62,7 +59,7 @@ export function BlockedUsersScreen(): ReactNode {
             icon={Ban}
             title="Nobody is blocked"
             message="To block someone, open the menu on their profile."
-action={{ label: 'Done', onPress: () => navigateBack('/settings') }}
+            action={{ label: 'Done', onPress: () => navigateBack('/settings') }}
           />
         }
       />

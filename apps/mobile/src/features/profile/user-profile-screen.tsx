@@ -3,11 +3,10 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { OfflineBanner } from '@/components/offline-banner';
+import { ReadPlaceholder } from '@/components/read-placeholder';
 import { UnavailableProfile } from '@/components/unavailable-profile';
-import { isRefusal } from '@/lib/api/api-error';
 import { useUser } from '@/lib/people/people-hooks';
 import { useMe } from '@/lib/session/session-hooks';
-import { ErrorState } from '@/ui/error-state';
 import { Header } from '@/ui/header';
 import { Screen } from '@/ui/screen';
 import { Skeleton, SkeletonGroup } from '@/ui/skeleton';
@@ -16,25 +15,23 @@ import { ProfileMenu } from './profile-menu';
 import { useStyles } from './profile-summary.styles';
 import { ProfileWall } from './profile-wall';
 
-export function UserProfileScreen(): ReactNode {
+function ProfileSkeleton(): ReactNode {
   const styles = useStyles();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const { data: profile, error, refetch } = useUser(id);
-  const isOwn = useMe().id === id;
+  return (
+    <SkeletonGroup style={styles.summary}>
+      <Skeleton round width={sizes.avatar.xl} height={sizes.avatar.xl} />
+      <Skeleton width="40%" height={spacing.xl} />
+      <Skeleton width="25%" />
+      <Skeleton width="70%" />
+    </SkeletonGroup>
+  );
+}
 
-  function renderContent(): ReactNode {
-    if (profile) return <ProfileWall profile={profile} isOwn={isOwn} />;
-    if (error && isRefusal(error)) return <UnavailableProfile />;
-    if (error) return <ErrorState message={error.message} onRetry={refetch} />;
-    return (
-      <SkeletonGroup style={styles.summary}>
-        <Skeleton round width={sizes.avatar.xl} height={sizes.avatar.xl} />
-        <Skeleton width="40%" height={spacing.xl} />
-        <Skeleton width="25%" />
-        <Skeleton width="70%" />
-      </SkeletonGroup>
-    );
-  }
+export function UserProfileScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const read = useUser(id);
+  const { data: profile } = read;
+  const isOwn = useMe().id === id;
 
   return (
     <Screen
@@ -47,7 +44,15 @@ export function UserProfileScreen(): ReactNode {
         />
       }
     >
-      {renderContent()}
+      {profile ? (
+        <ProfileWall profile={profile} isOwn={isOwn} />
+      ) : (
+        <ReadPlaceholder
+          read={read}
+          skeleton={<ProfileSkeleton />}
+          notFoundState={<UnavailableProfile />}
+        />
+      )}
     </Screen>
   );
 }

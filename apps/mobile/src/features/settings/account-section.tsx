@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { useRunAction } from '@/components/use-run-action';
+import { usePendingAction } from '@/components/use-run-action';
 import { usePendingChanges } from '@/lib/outbox/outbox-hooks';
 import { useMe } from '@/lib/session/session-hooks';
 import { useConfirm } from '@/ui/confirm';
@@ -21,11 +21,10 @@ function describeSignOut(pendingCount: number): string {
 }
 
 export function AccountSection(): ReactNode {
-  const runAction = useRunAction();
+  const [isSigningOut, runAction] = usePendingAction();
   const me = useMe();
   const requestConfirmation = useConfirm();
   const pendingCount = usePendingChanges().length;
-  const [isSigningOut, setIsSigningOut] = useState(false);
 
   async function confirmSignOut({ isEverywhere }: { isEverywhere: boolean }): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -36,9 +35,7 @@ export function AccountSection(): ReactNode {
       destructive: pendingCount > 0,
     });
     if (!isConfirmed) return;
-    setIsSigningOut(true);
     await runAction((actions) => (isEverywhere ? actions.signOutEverywhere() : actions.signOut()));
-    setIsSigningOut(false);
   }
 
   return (

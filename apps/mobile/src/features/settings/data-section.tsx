@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Download from 'lucide-react-native/icons/download';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { useRunAction } from '@/components/use-run-action';
+import { usePendingAction } from '@/components/use-run-action';
 import { saveTextFile } from '@/lib/device/save-file';
 import { usePendingChanges } from '@/lib/outbox/outbox-hooks';
 import { ListRow } from '@/ui/list-row';
@@ -13,17 +13,14 @@ import { Spinner } from '@/ui/spinner';
 import { SettingsSection } from './settings-section';
 
 export function DataSection(): ReactNode {
-  const runAction = useRunAction();
+  const [isExporting, runAction] = usePendingAction();
   const pendingCount = usePendingChanges().length;
-  const [isExporting, setIsExporting] = useState(false);
 
   async function downloadData(): Promise<void> {
-    setIsExporting(true);
     await runAction(async (actions) => {
       const text = await actions.exportAccount();
       await saveTextFile({ fileName: 'wayword-data.json', mimeType: 'application/json', text });
     });
-    setIsExporting(false);
   }
 
   return (

@@ -6,6 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 
 import { OfflineBanner } from '@/components/offline-banner';
+import { TripsErrorNotice } from '@/components/trip/trips-error-notice';
 import { describeError } from '@/lib/api/api-error';
 import { useActions } from '@/lib/runtime/use-actions';
 import { useMe } from '@/lib/session/session-hooks';
@@ -29,7 +30,7 @@ function formatOtherMembers({ members, ownerId }: Pick<Trip, 'members' | 'ownerI
   return `Shared with ${names.join(', ')}`;
 }
 
-export function DeleteAccountScreen(): ReactNode {
+export function AccountDeletionScreen(): ReactNode {
   const actions = useActions();
   const me = useMe();
   const trips = useTrips();
@@ -84,13 +85,7 @@ export function DeleteAccountScreen(): ReactNode {
         Deleting is immediate and final. To keep a copy, download your data in Settings first.
       </Text>
       {trips.isLoading && <SkeletonRows count={2} />}
-      {trips.error && (
-        <Notice
-          tone="error"
-          message={trips.error.message}
-          action={{ label: 'Try again', onPress: trips.refetch }}
-        />
-      )}
+      <TripsErrorNotice error={trips.error} refetch={trips.refetch} />
       {sharedTrips.length > 0 && (
         <SettingsSection title="Shared trips that go, for everyone">
           {sharedTrips.map((trip) => (

@@ -1,10 +1,8 @@
-import { budgetLabels, categoryLabels } from '@wayword/contract/fields';
 import type { Post } from '@wayword/contract/post';
-import { categoryHueNames } from '@wayword/tokens';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
-import { categoryIcons, formatBudgetSymbol } from '@/components/post-labels';
+import { FactChips } from '@/components/post/fact-chips';
 import { Chip } from '@/ui/chip';
 import { ChipGroup } from '@/ui/chip-group';
 
@@ -15,16 +13,7 @@ export function TipFacts({ tip }: TipFactsProps): ReactNode {
   const { category, budgetBand } = tip;
   return (
     <ChipGroup label="About this tip">
-      {category !== 'other' && (
-        <Chip
-          label={categoryLabels[category]}
-          hue={categoryHueNames[category]}
-          icon={categoryIcons[category]}
-        />
-      )}
-      {budgetBand && (
-        <Chip label={`${formatBudgetSymbol(budgetBand)} ${budgetLabels[budgetBand]}`} />
-      )}
+      <FactChips category={category} budgetBand={budgetBand} />
       {tip.visibility === 'private' && <Chip label="Only you" icon={Lock} />}
     </ChipGroup>
   );

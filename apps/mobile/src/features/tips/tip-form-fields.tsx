@@ -2,12 +2,12 @@ import { countLimits, textLimits } from '@wayword/contract/limits';
 import type { ReactNode } from 'react';
 import { Controller, useWatch, type Control } from 'react-hook-form';
 
-import { BudgetChips } from '@/components/budget-chips';
 import { CategoryChips } from '@/components/category-chips';
+import { FormBudgetField } from '@/components/form/form-budget-field';
+import { FormVisibilityField } from '@/components/form/form-visibility-field';
 import { FormPlaceField } from '@/components/form-place-field';
 import { PinField } from '@/components/map/pin-field';
 import { PhotoListField } from '@/components/photos/photo-list-field';
-import { VisibilitySwitch } from '@/components/post/visibility-switch';
 import { FormTextField } from '@/ui/form-text-field';
 
 import type { TipFields, TipFormValues } from './tip-form-values';
@@ -60,13 +60,7 @@ export function TipFormFields({ control }: TipFormFieldsProps): ReactNode {
           />
         )}
       />
-      <Controller
-        control={control}
-        name="budgetBand"
-        render={({ field }) => (
-          <BudgetChips label="Budget (optional)" value={field.value} onChange={field.onChange} />
-        )}
-      />
+      <FormBudgetField control={control} name="budgetBand" label="Budget (optional)" />
       <Controller
         control={control}
         name="pin"
@@ -80,11 +74,7 @@ export function TipFormFields({ control }: TipFormFieldsProps): ReactNode {
         label="Headline (optional)"
         hint="Shown on the card in place of the name."
       />
-      <Controller
-        control={control}
-        name="visibility"
-        render={({ field }) => <VisibilitySwitch value={field.value} onChange={field.onChange} />}
-      />
+      <FormVisibilityField control={control} name="visibility" />
     </>
   );
 }

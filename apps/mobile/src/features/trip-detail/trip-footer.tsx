@@ -2,11 +2,10 @@ import type { TripSummary } from '@wayword/contract/trip';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 
-import { useStyles } from './button-row.styles';
 import { OwnAsksLink } from './own-asks-link';
 
 type TripFooterProps = Pick<TripSummary, 'destination' | 'country'> & {
@@ -20,19 +19,18 @@ export const TripFooter = memo(function TripFooter({
   country,
   onOpenSheet,
 }: TripFooterProps): ReactNode {
-  const styles = useStyles();
   return (
     <>
       <OwnAsksLink destination={destination} country={country} />
-      <View style={styles.row}>
+      <ButtonRow>
         <Button
           label="Ask for tips"
           variant="outline"
           onPress={() => router.navigate(`/asks/new?tripId=${tripId}`)}
-          style={styles.button}
+          fill
         />
-        <Button label="Add" icon={Plus} onPress={() => onOpenSheet('add')} style={styles.button} />
-      </View>
+        <Button label="Add" icon={Plus} onPress={() => onOpenSheet('add')} fill />
+      </ButtonRow>
     </>
   );
 });

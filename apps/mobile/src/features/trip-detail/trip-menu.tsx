@@ -31,7 +31,7 @@ export function TripMenu({ plan, visible, onClose, onSelectDay }: TripMenuProps)
   const exitAction = useExitTripAction(trip);
   const [openSheet, setOpenSheet] = useState<'days' | 'export' | null>(null);
   const hasItems = trip.items.length > 0;
-  const hasTravelled =
+  const canCreateGuide =
     getTripGroup(trip, today) === 'past' || trip.items.some((item) => item.visited);
 
   return (
@@ -58,7 +58,7 @@ export function TripMenu({ plan, visible, onClose, onSelectDay }: TripMenuProps)
               onPress: () => setOpenSheet('days'),
             },
           { label: 'Export', icon: Download, onPress: () => setOpenSheet('export') },
-          hasTravelled && {
+          canCreateGuide && {
             label: 'Turn into a guide',
             icon: BookOpen,
             onPress: () => createGuide(trip),

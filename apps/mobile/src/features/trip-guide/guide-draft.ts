@@ -6,7 +6,7 @@ import { countTripDays, type TripSummary } from '@wayword/contract/trip';
 import { isPlainNote, type TripItem } from '@wayword/contract/trip-item';
 
 /** All that a guide takes from an item. `tipId` is set for the guide author's own tip. */
-export type GuidePlace = { name: string; tipId: string | null };
+type GuidePlace = { name: string; tipId: string | null };
 
 /** Reminders, articles, asks and guides are left out, because their titles are someone's words. */
 function isGuideStop(item: TripItem): boolean {

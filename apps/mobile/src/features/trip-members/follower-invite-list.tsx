@@ -1,10 +1,10 @@
 import type { Trip } from '@wayword/contract/trip';
 import type { UserSummary } from '@wayword/contract/user';
 import Users from 'lucide-react-native/icons/users';
-import { useTransition, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { PagedList } from '@/components/paged-list';
-import { useRunAction } from '@/components/use-run-action';
+import { usePendingAction } from '@/components/use-run-action';
 import { UserRow } from '@/components/user-row';
 import { useFollowers } from '@/lib/people/people-hooks';
 import { useMe } from '@/lib/session/session-hooks';
@@ -13,8 +13,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { Text } from '@/ui/text';
 
 function InviteButton({ trip, user }: { trip: Trip; user: UserSummary }): ReactNode {
-  const runAction = useRunAction();
-  const [isInviting, startInviting] = useTransition();
+  const [isInviting, runAction] = usePendingAction();
   if (trip.members.some(({ userId }) => userId === user.id))
     return (
       <Text variant="label" color="textMuted">
@@ -34,9 +33,7 @@ function InviteButton({ trip, user }: { trip: Trip; user: UserSummary }): ReactN
       variant="tonal"
       size="small"
       loading={isInviting}
-      onPress={() =>
-        startInviting(() => runAction((actions) => actions.inviteToTrip(trip.id, user.id)))
-      }
+      onPress={() => runAction((actions) => actions.inviteToTrip(trip.id, user.id))}
     />
   );
 }

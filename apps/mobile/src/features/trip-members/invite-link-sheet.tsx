@@ -1,8 +1,8 @@
 import type { Trip } from '@wayword/contract/trip';
-import { useTransition, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { LinkSheet } from '@/components/link-sheet';
-import { useRunAction } from '@/components/use-run-action';
+import { usePendingAction } from '@/components/use-run-action';
 import { useMe } from '@/lib/session/session-hooks';
 import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
@@ -12,10 +12,9 @@ type InviteLinkSheetProps = { trip: Trip; visible: boolean; onClose: () => void 
 
 export function InviteLinkSheet({ trip, ...sheetProps }: InviteLinkSheetProps): ReactNode {
   const me = useMe();
-  const runAction = useRunAction();
+  const [isResetting, runAction] = usePendingAction();
   const requestConfirmation = useConfirm();
   const showToast = useToast();
-  const [isResetting, startResetting] = useTransition();
 
   async function resetLink(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -24,12 +23,10 @@ export function InviteLinkSheet({ trip, ...sheetProps }: InviteLinkSheetProps): 
       confirmLabel: 'Reset link',
     });
     if (!isConfirmed) return;
-    startResetting(() =>
-      runAction(async (actions) => {
-        await actions.resetInviteLink(trip.id);
-        showToast('Here’s your new link');
-      }),
-    );
+    await runAction(async (actions) => {
+      await actions.resetInviteLink(trip.id);
+      showToast('Here’s your new link');
+    });
   }
 
   return (

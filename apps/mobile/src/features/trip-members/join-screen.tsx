@@ -7,7 +7,8 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { OfflineBanner } from '@/components/offline-banner';
-import { describeError, isRefusal } from '@/lib/api/api-error';
+import { ReadPlaceholder } from '@/components/read-placeholder';
+import { describeError } from '@/lib/api/api-error';
 import { useActions } from '@/lib/runtime/use-actions';
 import { isolateDirection, joinFacts } from '@/lib/text-direction';
 import { useInvitePreview, useTrips } from '@/lib/trips/trip-hooks';
@@ -15,7 +16,6 @@ import { AirmailStripe } from '@/ui/airmail-stripe';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
-import { ErrorState } from '@/ui/error-state';
 import { FormScreen } from '@/ui/form-screen';
 import { playLightHaptic } from '@/ui/haptics';
 import { Notice } from '@/ui/notice';
@@ -59,7 +59,8 @@ function InviteCard({ invite }: { invite: InvitePreview }): ReactNode {
 export function JoinScreen(): ReactNode {
   const { token } = useLocalSearchParams<{ token: string }>();
   const actions = useActions();
-  const { data: invite, error, refetch } = useInvitePreview(token);
+  const read = useInvitePreview(token);
+  const { data: invite } = read;
   const joinedTrip = useTrips().items.find((trip) => trip.inviteToken === token);
   const [isJoining, setIsJoining] = useState(false);
   const [joinError, setJoinError] = useState<string | null>(null);
@@ -77,25 +78,6 @@ export function JoinScreen(): ReactNode {
     setIsJoining(false);
   }
 
-  function renderContent(): ReactNode {
-    if (invite) return <InviteCard invite={invite} />;
-    if (!error)
-      return (
-        <SkeletonGroup>
-          <Skeleton height={2 * POSTER_HEIGHT} />
-        </SkeletonGroup>
-      );
-    if (!isRefusal(error)) return <ErrorState message={error.message} onRetry={refetch} />;
-    return (
-      <EmptyState
-        icon={Unlink}
-        title="This link doesn’t work"
-        message="It may have been replaced or cut short. Ask whoever sent it for a new one."
-        action={{ label: 'Go to your trips', onPress: () => router.dismissTo('/trips') }}
-      />
-    );
-  }
-
   return (
     <FormScreen
       title="Invitation"
@@ -103,7 +85,26 @@ export function JoinScreen(): ReactNode {
       banner={<OfflineBanner />}
       footer={invite && <Button label="Join trip" loading={isJoining} onPress={joinTrip} />}
     >
-      {renderContent()}
+      {invite ? (
+        <InviteCard invite={invite} />
+      ) : (
+        <ReadPlaceholder
+          read={read}
+          skeleton={
+            <SkeletonGroup>
+              <Skeleton height={2 * POSTER_HEIGHT} />
+            </SkeletonGroup>
+          }
+          notFoundState={
+            <EmptyState
+              icon={Unlink}
+              title="This link doesn’t work"
+              message="It may have been replaced or cut short. Ask whoever sent it for a new one."
+              action={{ label: 'Go to your trips', onPress: () => router.dismissTo('/trips') }}
+            />
+          }
+        />
+      )}
       {joinError !== null && <Notice tone="error" message={joinError} />}
     </FormScreen>
   );

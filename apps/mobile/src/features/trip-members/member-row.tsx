@@ -1,8 +1,8 @@
 import type { Trip, TripMember } from '@wayword/contract/trip';
 import User from 'lucide-react-native/icons/user';
-import { useTransition, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { useRunAction } from '@/components/use-run-action';
+import { usePendingAction } from '@/components/use-run-action';
 import { UserRow } from '@/components/user-row';
 import { useMe } from '@/lib/session/session-hooks';
 import { Button } from '@/ui/button';
@@ -20,9 +20,8 @@ export function MemberRow({
   member: TripMember;
 }): ReactNode {
   const me = useMe();
-  const runAction = useRunAction();
+  const [isRemoving, runAction] = usePendingAction();
   const requestConfirmation = useConfirm();
-  const [isRemoving, startRemoving] = useTransition();
   const name = user?.displayName ?? 'Hidden traveller';
 
   async function removeMember(): Promise<void> {
@@ -33,8 +32,7 @@ export function MemberRow({
       confirmLabel: 'Remove',
       destructive: true,
     });
-    if (isConfirmed)
-      startRemoving(() => runAction((actions) => actions.removeMember(trip.id, userId)));
+    if (isConfirmed) await runAction((actions) => actions.removeMember(trip.id, userId));
   }
 
   const removeButton = trip.ownerId === me.id && role === 'editor' && (

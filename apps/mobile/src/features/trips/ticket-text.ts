@@ -6,11 +6,11 @@ import { getFirstName } from '@wayword/contract/user';
 import { formatSchedule, type TripGroup } from '@/components/trip/trip-schedule';
 import { joinFacts } from '@/lib/text-direction';
 
-function describeCompanions({ members }: Trip, viewerId: string): string | null {
-  const [companion, ...others] = members.filter(({ userId }) => userId !== viewerId);
-  if (!companion) return null;
+function describeOtherMembers({ members }: Trip, viewerId: string): string | null {
+  const [otherMember, ...others] = members.filter(({ userId }) => userId !== viewerId);
+  if (!otherMember) return null;
   if (others.length > 0) return `with ${others.length + 1} others`;
-  return companion.user ? `with ${getFirstName(companion.user.displayName)}` : 'with 1 other';
+  return otherMember.user ? `with ${getFirstName(otherMember.user.displayName)}` : 'with 1 other';
 }
 
 /** Where the trip goes, unless its title already says so. */
@@ -27,5 +27,5 @@ export function describeTicket(trip: Trip, group: TripGroup, viewerId: string): 
     bucketList: describeDestination(trip),
     past: formatMonth(trip.startDate ?? trip.endDate ?? trip.createdAt),
   };
-  return joinFacts([summaries[group], describeCompanions(trip, viewerId)]);
+  return joinFacts([summaries[group], describeOtherMembers(trip, viewerId)]);
 }

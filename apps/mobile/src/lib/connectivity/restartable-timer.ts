@@ -1,6 +1,6 @@
 import type { Clock } from '../adapters';
 
-export interface RestartableTimer {
+interface RestartableTimer {
   /** Replaces the pending call, if there is one. */
   restart(delayMs: number): void;
   cancel(): void;

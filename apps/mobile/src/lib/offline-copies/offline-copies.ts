@@ -62,9 +62,11 @@ export function startOfflineCopies(services: Services, scheduler: TaskScheduler)
     async function storeTrip(trip: Trip): Promise<boolean> {
       const previousErrorCount = errors.length;
       const postIds = listSavedPostIds(trip);
-      const hasRoom = postCount + postIds.length <= MAX_SAVED_POSTS;
-      if (hasRoom) postCount += postIds.length;
-      await storeSavedPosts(trip.id, hasRoom ? postIds : []).catch((error) => errors.push(error));
+      const isWithinPostLimit = postCount + postIds.length <= MAX_SAVED_POSTS;
+      if (isWithinPostLimit) postCount += postIds.length;
+      await storeSavedPosts(trip.id, isWithinPostLimit ? postIds : []).catch((error) =>
+        errors.push(error),
+      );
 
       const posts = store.getState().replica.savedPostsByTripId[trip.id]?.value ?? [];
       for (const url of listImageUrls(trip, posts)) {
@@ -78,7 +80,7 @@ export function startOfflineCopies(services: Services, scheduler: TaskScheduler)
           errors.push(error);
         }
       }
-      return hasRoom && errors.length === previousErrorCount;
+      return isWithinPostLimit && errors.length === previousErrorCount;
     }
 
     const { trips, hasLoadedTrips } = store.getState().replica;

@@ -58,9 +58,8 @@ export function discardOp(services: Services, opId: string): void {
 }
 
 /**
- * Discards the unsent and refused ops of a thing that is about to be deleted. One that the server
- * may have received is sent again instead: a create that arrived after the deletion would revive
- * the thing, unless the server has seen it and then deleted it.
+ * Discards the unsent and refused ops of a record that is about to be deleted. One that the server
+ * may have received is sent again instead: a create that arrived after the deletion would recreate the record, unless the server has seen it and then deleted it.
  */
 export function prepareDeletion(services: Services, subjectId: string): void {
   for (const queuedOp of services.store.getState().outbox) {

@@ -14,7 +14,7 @@ function getCreatedIds(op: PendingOp): string[] {
   return creatingKinds.includes(op.kind) ? getSubjectIds(op) : [];
 }
 
-/** The ids of the things that must exist on the server before `op` is sent. */
+/** The ids of the records that must exist on the server before `op` is sent. */
 function getRequiredIds({ kind, payload }: PendingOp): (string | null | undefined)[] {
   switch (kind) {
     case 'editTrip':

@@ -12,15 +12,15 @@ import type { PendingOp, Write } from './pending-op';
  * The server's reply replaces an op's record and stays until the cache, which is written later,
  * holds it too. A crash in between loses nothing, and other tabs read the reply from the record.
  */
-type Receipt = { id: string; confirmation: Confirmation };
-type OpRecord = PendingOp | Receipt;
+type AcknowledgedOp = { id: string; confirmation: Confirmation };
+type OpRecord = PendingOp | AcknowledgedOp;
 
-function isReceipt(record: OpRecord): record is Receipt {
+function isAcknowledgedOp(record: OpRecord): record is AcknowledgedOp {
   return 'confirmation' in record;
 }
 
 function isPendingOp(record: OpRecord): record is PendingOp {
-  return !isReceipt(record);
+  return !isAcknowledgedOp(record);
 }
 
 function openOpRecords({ adapters, store }: Services): RecordStorage<OpRecord> {
@@ -32,8 +32,8 @@ export function loadOps(services: Services): void {
   const { store } = services;
   const records = openOpRecords(services).readAll();
   const missingConfirmations = records
-    .filter(isReceipt)
-    .map((receipt) => receipt.confirmation)
+    .filter(isAcknowledgedOp)
+    .map((op) => op.confirmation)
     .filter(({ sequence }) => sequence > store.getState().replica.sequence)
     .sort((a, b) => a.sequence - b.sequence);
   for (const confirmation of missingConfirmations) store.dispatch(changeConfirmed(confirmation));
@@ -82,22 +82,22 @@ export function acknowledgeOp(services: Services, opId: string, change: ServerCh
   try {
     records.write(opId, { id: opId, confirmation });
   } catch {
-    // The storage is full. The server has the write, so the receipt can be skipped.
+    // The storage is full. The server has the write, so its reply need not be stored.
     records.remove(opId);
   }
   services.store.dispatch(changeConfirmed(confirmation));
   services.store.dispatch(opRemoved(opId));
 }
 
-/** Writes the cache, then removes the receipts that it contains. */
-export async function compactReceipts(services: Services): Promise<void> {
+/** Writes the cache, then removes the acknowledged ops whose replies it contains. */
+export async function removeAcknowledgedOps(services: Services): Promise<void> {
   const records = openOpRecords(services);
   const { sequence } = services.store.getState().replica;
-  const receipts = records
+  const acknowledgedOps = records
     .readAll()
-    .filter(isReceipt)
+    .filter(isAcknowledgedOp)
     .filter(({ confirmation }) => confirmation.sequence <= sequence);
-  if (receipts.length === 0) return;
+  if (acknowledgedOps.length === 0) return;
   await services.flushCache();
-  for (const receipt of receipts) records.remove(receipt.id);
+  for (const op of acknowledgedOps) records.remove(op.id);
 }

@@ -23,18 +23,18 @@ export function useSyncStatus(subjectId: string): SyncStatus {
 export function useVisibleSyncStatus(subjectId: string): SyncStatus {
   const status = useSyncStatus(subjectId);
   const isOnline = useIsOnline();
-  const [isOverdue, setIsOverdue] = useState(false);
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
 
   useEffect(() => {
     if (status !== 'waiting') return;
-    const timer = setTimeout(() => setIsOverdue(true), WAITING_MARK_DELAY_MS);
+    const timer = setTimeout(() => setHasDelayElapsed(true), WAITING_MARK_DELAY_MS);
     return () => {
       clearTimeout(timer);
-      setIsOverdue(false);
+      setHasDelayElapsed(false);
     };
   }, [status, subjectId]);
 
-  return status === 'waiting' && isOnline && !isOverdue ? 'synced' : status;
+  return status === 'waiting' && isOnline && !hasDelayElapsed ? 'synced' : status;
 }
 
 /** Oldest first. */

@@ -61,7 +61,7 @@ export function isOverlaid(op: PendingOp): boolean {
   return op.failure.code !== EDIT_CONFLICT && !deletionKinds.includes(op.kind);
 }
 
-/** The ids of the things that `write` creates, changes or deletes. */
+/** The ids of the records that `write` creates, changes or deletes. */
 export function getSubjectIds({ kind, payload }: Write): string[] {
   switch (kind) {
     case 'createTrip':

@@ -13,7 +13,7 @@ export type OpReply = {
   rejection?: OperationReply<'editItem'>;
 };
 
-/** A deletion whose subject is already gone has succeeded. */
+/** A deletion whose subject no longer exists has succeeded. */
 async function sendDeletion(request: Promise<unknown>): Promise<void> {
   await catchErrorCodes(request, ['not_found', 'item_removed']);
 }

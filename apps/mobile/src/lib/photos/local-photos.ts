@@ -1,6 +1,7 @@
 import type { Photo } from '@wayword/contract/photo';
 
 import { createLocalError, createRefusal } from '../api/api-error';
+import type { ImageFile } from '../device/image-size';
 import type { Services } from '../runtime/services';
 import { requireAccount } from '../session/session-slice';
 import {
@@ -16,9 +17,6 @@ const UNUSED_PHOTO_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 /** The record outlives the file, so a form that still holds the local URL shows `uploadedUrl`. */
 type LocalPhoto = { photo: Photo; storedAt: number; hasFile: boolean; uploadedUrl?: string };
 
-/** A JPEG that is already resized for upload. */
-export type PhotoFile = { uri: string; width: number; height: number };
-
 export function openLocalPhotos(
   { adapters, store }: Services,
   accountId: string = requireAccount(store.getState()).id,
@@ -27,7 +25,7 @@ export function openLocalPhotos(
 }
 
 /** Keeps a copy of `file` on the device. It is uploaded when a post or the profile uses its id. */
-export async function storePhoto(services: Services, file: PhotoFile): Promise<Photo> {
+export async function storePhoto(services: Services, file: ImageFile): Promise<Photo> {
   const { clock, createId, photoFiles } = services.adapters;
   const records = openLocalPhotos(services);
   const id = createId();

@@ -9,18 +9,17 @@ import { requireAccount, toUserSummary } from '../session/session-slice';
 import { confirmChange } from '../store/confirm-change';
 
 export type AnswerInput = {
-  id?: string;
   body?: string;
-  tips?: { id?: string; placeName: string; note?: string; url?: string | null }[];
+  tips?: { placeName: string; note?: string; url?: string | null }[];
 };
 
 export function createAnswer(services: Services, askId: string, fields: AnswerInput): string {
   const { createId } = services.adapters;
   const author = toUserSummary(requireAccount(services.store.getState()));
   const input = parseInput(newAnswerSchema, {
-    id: fields.id ?? createId(),
+    id: createId(),
     body: fields.body,
-    tips: fields.tips?.map((tip) => ({ ...tip, id: tip.id ?? createId() })),
+    tips: fields.tips?.map((tip) => ({ ...tip, id: createId() })),
   });
   const preview: Answer = {
     id: input.id,

@@ -47,7 +47,7 @@ function findInPages(pages: Snapshot<Post[]>[], postId: string): Snapshot<Post> 
 
 /**
  * The best copy of a post on this device, with the user's own changes applied: as it was opened,
- * as a trip saved it, or as a list or guide showed it. Null means that it is known to be gone.
+ * as a trip saved it, or as a list or guide showed it. Null means that it is known to be deleted or hidden.
  */
 export function findCachedPost(
   state: RootState,

@@ -19,8 +19,8 @@ import { findCachedPost, toPostDetail } from './cached-posts';
 import { listNewAnswers, omitHiddenAnswers, overlayPost, overlayPosts } from './post-overlay';
 import { postQueries } from './post-queries';
 
-export type SearchFilters = ListQuery<'search'>;
-export type SearchResult = ListResult<Post> &
+type SearchQuery = ListQuery<'search'>;
+type SearchListResult = ListResult<Post> &
   Pick<SearchPage, 'people' | 'correctedQuery' | 'correctedPlace'>;
 
 function isPublic(post: Post): boolean {
@@ -82,7 +82,7 @@ export function useFeed({ tab, category }: ListQuery<'getFeed'>): ListResult<Pos
 }
 
 /** Pass undefined while there is nothing to search for. */
-export function useSearch(filters: SearchFilters | undefined): SearchResult {
+export function useSearch(filters: SearchQuery | undefined): SearchListResult {
   const query = postQueries.useSearchInfiniteQuery(filters ?? skipToken);
   const firstPage = query.currentData?.pages[0];
   const socialChanges = useAppSelector(selectSocialChanges);

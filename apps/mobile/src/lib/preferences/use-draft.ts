@@ -6,7 +6,7 @@ import { selectAccountId } from '../session/session-slice';
 import { getAccountPrefix, openRecords, type RecordStorage } from '../storage/record-storage';
 import { useAppSelector } from '../store/use-app-selector';
 
-export type Draft<Values> = {
+type Draft<Values> = {
   /** What was stored when the form opened. */
   initialDraft: Values | undefined;
   saveDraft(values: Values): void;

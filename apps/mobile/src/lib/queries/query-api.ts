@@ -10,7 +10,7 @@ import type { ReplicaState, Snapshot } from '../store/replica-slice';
 export type QueryExtra = { callApi: CallApi };
 export type QueryCacheState = CombinedState<Record<never, never>, never, 'queryCache'>;
 
-/** A 404 is cached as null, so that content which is gone stays gone offline. */
+/** A 404 is cached as null, so that deleted or hidden content is not shown offline. */
 export type QueryReply<Value> = Snapshot<Value | null>;
 
 type ReadFromApi = (callApi: CallApi) => Promise<unknown>;

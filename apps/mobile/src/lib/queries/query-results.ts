@@ -38,7 +38,7 @@ type Query<Data> = {
   refetch(): PromiseLike<unknown>;
 };
 
-type ListQuery<Item> = Query<InfiniteData<QueryReply<Page<Item>>, string>> & {
+type InfiniteQuery<Item> = Query<InfiniteData<QueryReply<Page<Item>>, string>> & {
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
   fetchNextPage(): unknown;
@@ -65,7 +65,7 @@ function useAutomaticRefetch(query: Query<unknown>, topic: QueryTopic): void {
 function useRequestState(
   query: Query<unknown>,
   topic: QueryTopic,
-  { hasData, isGone }: { hasData: boolean; isGone: boolean },
+  { hasData, isNotFound }: { hasData: boolean; isNotFound: boolean },
 ): RequestState {
   useAutomaticRefetch(query, topic);
   const { isFetching, isUninitialized, refetch: refetchQuery } = query;
@@ -78,7 +78,7 @@ function useRequestState(
     setIsRefreshing(false);
   }, [isUninitialized, refetchQuery]);
 
-  const failure = isGone ? notFoundError : (query.error as ApiError | undefined);
+  const failure = isNotFound ? notFoundError : (query.error as ApiError | undefined);
   return {
     isLoading: !hasData && isFetching,
     error: hasData || isFetching ? undefined : failure,
@@ -94,7 +94,7 @@ export function useReadResult<Data>(
   value: Data | null | undefined,
 ): ReadResult<Data> {
   const data = value ?? undefined;
-  const content = { hasData: data !== undefined, isGone: value === null };
+  const content = { hasData: data !== undefined, isNotFound: value === null };
   return { ...useRequestState(query, topic, content), data };
 }
 
@@ -106,7 +106,7 @@ export type PageOverlay<Item> = (
 ) => Item[];
 
 export function useListResult<Item extends { id: string }>(
-  query: ListQuery<Item>,
+  query: InfiniteQuery<Item>,
   topic: QueryTopic,
   overlayPage?: PageOverlay<Item>,
 ): ListResult<Item> {
@@ -135,7 +135,10 @@ export function useListResult<Item extends { id: string }>(
   }, [loadMore]);
 
   const firstPage = currentData?.pages[0]?.value;
-  const content = { hasData: Boolean(firstPage) || items.length > 0, isGone: firstPage === null };
+  const content = {
+    hasData: Boolean(firstPage) || items.length > 0,
+    isNotFound: firstPage === null,
+  };
   return {
     ...useRequestState(query, topic, content),
     items,

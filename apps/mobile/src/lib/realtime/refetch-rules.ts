@@ -12,7 +12,7 @@ import { refreshAllTrips, refreshTrip } from '../trips/refresh-trips';
 const OWN_EVENT_DELAY_MS = 3000;
 
 /** Decides what to fetch again after an event, a reconnection or a write. */
-export interface RefetchRules {
+interface RefetchRules {
   handleEvent(event: RealtimeEvent): void;
   handleMissedEvents(): void;
   handleOpEnd(op: PendingOp): void;

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '../adapters';
 import { startOfflineCopies } from '../offline-copies/offline-copies';
-import { compactReceipts, loadOps } from '../outbox/op-storage';
+import { removeAcknowledgedOps, loadOps } from '../outbox/op-storage';
 import { startOutboxSender } from '../outbox/outbox-sender';
 import { isPostSave, type PendingOp } from '../outbox/pending-op';
 import { removeLocalPhotos, removeUnusedPhotos } from '../photos/local-photos';
@@ -11,7 +11,7 @@ import { getAccountPrefix } from '../storage/record-storage';
 import type { Services } from './services';
 import { createTaskScheduler } from './task-scheduler';
 
-const COMPACTION_DELAY_MS = 2000;
+const OP_CLEANUP_DELAY_MS = 2000;
 
 /** Runs everything that keeps one signed-in account synchronized with the server. */
 export function startAccountSync(services: Services, accountId: string): Unsubscribe {
@@ -19,13 +19,15 @@ export function startAccountSync(services: Services, accountId: string): Unsubsc
   const scheduler = createTaskScheduler(services);
   const refetchRules = createRefetchRules(services, scheduler);
 
-  function scheduleCompaction(): void {
-    scheduler.debounce('receipts', COMPACTION_DELAY_MS, () => compactReceipts(services));
+  function scheduleOpCleanup(): void {
+    scheduler.debounce('acknowledged-ops', OP_CLEANUP_DELAY_MS, () =>
+      removeAcknowledgedOps(services),
+    );
   }
 
   function handleOpEnd(op: PendingOp): void {
     refetchRules.handleOpEnd(op);
-    scheduleCompaction();
+    scheduleOpCleanup();
     if (isPostSave(op) && !op.failure) {
       const photoIds = listPostPhotos(op.payload.preview).map((photo) => photo.id);
       scheduler.run(`photos/${op.id}`, () => removeLocalPhotos(services, photoIds));
@@ -33,7 +35,7 @@ export function startAccountSync(services: Services, accountId: string): Unsubsc
   }
 
   loadOps(services);
-  scheduleCompaction();
+  scheduleOpCleanup();
   scheduler.run('photos', () => removeUnusedPhotos(services));
   // Notifications are also stored on the server, so the app works without push.
   pushGateway?.register().catch(() => undefined);

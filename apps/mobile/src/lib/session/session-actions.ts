@@ -16,7 +16,7 @@ async function startSession(services: Services, result: SignInResult): Promise<A
 }
 
 /** Removes the account's pending ops, drafts and photos, and revokes its tokens when online. */
-async function wipeAccount(services: Services, accountId: string): Promise<void> {
+async function deleteLocalAccountData(services: Services, accountId: string): Promise<void> {
   const { keyValueStorage, photoFiles } = services.adapters;
   const localPhotos = openLocalPhotos(services, accountId).readAll();
   for (const key of listKeysWithPrefix(keyValueStorage, getAccountPrefix(accountId))) {
@@ -70,19 +70,19 @@ export async function updateProfile(services: Services, changes: AccountChanges)
 }
 
 export async function signOut(services: Services): Promise<void> {
-  await wipeAccount(services, requireAccount(services.store.getState()).id);
+  await deleteLocalAccountData(services, requireAccount(services.store.getState()).id);
 }
 
 export async function signOutEverywhere(services: Services): Promise<void> {
   const { id } = requireAccount(services.store.getState());
   await services.callApi('signOutEverywhere', {});
-  await wipeAccount(services, id);
+  await deleteLocalAccountData(services, id);
 }
 
 export async function deleteAccount(services: Services): Promise<void> {
   const { id } = requireAccount(services.store.getState());
   await services.callApi('deleteAccount', {});
-  await wipeAccount(services, id);
+  await deleteLocalAccountData(services, id);
 }
 
 /** Returns everything that the server stores about the account, as JSON text. */

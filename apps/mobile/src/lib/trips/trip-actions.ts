@@ -14,11 +14,11 @@ import type { Services } from '../runtime/services';
 import { requireAccount, toUserSummary } from '../session/session-slice';
 import { requireTrip } from './trip-selectors';
 
-export type TripInput = Omit<NewTrip, 'id'> & { id?: string };
+export type TripInput = Omit<NewTrip, 'id'>;
 
 export function createTrip(services: Services, fields: TripInput): string {
   const owner = toUserSummary(requireAccount(services.store.getState()));
-  const id = fields.id ?? services.adapters.createId();
+  const id = services.adapters.createId();
   const input = parseInput(newTripSchema, { ...fields, id });
   const preview: Trip = {
     id,

@@ -1,18 +1,18 @@
-import { fontFamilies } from '@wayword/tokens';
+import { fontNames } from '@wayword/tokens';
 import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 import type { MD3Theme } from 'react-native-paper';
 
 import type { Theme } from './theme';
 
 const baseFonts = configureFonts({
-  config: { fontFamily: fontFamilies[600], fontWeight: 'normal', letterSpacing: 0 },
+  config: { fontFamily: fontNames[600], fontWeight: 'normal', letterSpacing: 0 },
 });
 
 /** The calendar sets its days in `bodySmall` and its month names in `titleSmall`. */
 const fonts = {
   ...baseFonts,
   bodySmall: baseFonts.bodyLarge,
-  titleSmall: { ...baseFonts.titleMedium, fontFamily: fontFamilies[700] },
+  titleSmall: { ...baseFonts.titleMedium, fontFamily: fontNames[700] },
 };
 
 export function createPaperTheme({ scheme, colors }: Theme): MD3Theme {

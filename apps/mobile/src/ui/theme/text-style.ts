@@ -1,5 +1,5 @@
 import {
-  fontFamilies,
+  fontNames,
   typeScale,
   type FontWeight,
   type TypeStyle,
@@ -10,5 +10,5 @@ import type { TextStyle } from 'react-native';
 /** Each weight is its own font family, because Android ignores `fontWeight` on loaded fonts. */
 export function getTextStyle(variant: TypeVariant, weight?: FontWeight): TextStyle {
   const { weight: defaultWeight, ...metrics }: TypeStyle = typeScale[variant];
-  return { ...metrics, fontFamily: fontFamilies[weight ?? defaultWeight] };
+  return { ...metrics, fontFamily: fontNames[weight ?? defaultWeight] };
 }

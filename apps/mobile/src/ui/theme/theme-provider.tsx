@@ -1,7 +1,7 @@
 import { PlusJakartaSans_400Regular } from '@expo-google-fonts/plus-jakarta-sans/400Regular';
 import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
 import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
-import { fontFamilies } from '@wayword/tokens';
+import { fontNames } from '@wayword/tokens';
 import { useFonts } from 'expo-font';
 import { ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -16,9 +16,9 @@ import { applySystemTheme } from './system-theme';
 import { ThemeContext, themes, type AppearanceSetting } from './theme';
 
 const fontSources = {
-  [fontFamilies[400]]: PlusJakartaSans_400Regular,
-  [fontFamilies[600]]: PlusJakartaSans_600SemiBold,
-  [fontFamilies[700]]: PlusJakartaSans_700Bold,
+  [fontNames[400]]: PlusJakartaSans_400Regular,
+  [fontNames[600]]: PlusJakartaSans_600SemiBold,
+  [fontNames[700]]: PlusJakartaSans_700Bold,
 };
 
 /** No icon font is bundled, so Paper's named icons render nothing instead of a placeholder. */

@@ -1,4 +1,4 @@
-import { fontFamilies, radius, sizes, spacing, typeScale } from '@wayword/tokens';
+import { fontNames, radius, sizes, spacing, typeScale } from '@wayword/tokens';
 import type { CSSProperties } from 'react';
 
 import { createStyles } from '@/ui/theme/create-styles';
@@ -7,11 +7,19 @@ import type { Theme } from '@/ui/theme/theme';
 import { LABEL_WIDTH } from './use-labelled-pin-ids';
 
 /** `zIndex` keeps Leaflet's panes below the controls and sheets that follow the container. */
-export function getContainerStyle({ colors }: Theme): CSSProperties & { '--scale-background': string } {
-return {
-position: 'absolute', inset: 0, zIndex: 0, background: 'transparent',
-color: colors.textMuted, fontFamily: fontFamilies[600], fontSize: typeScale.tag.fontSize, '--scale-background': colors.card,
-};
+export function getContainerStyle({
+  colors,
+}: Theme): CSSProperties & { '--scale-background': string } {
+  return {
+    position: 'absolute',
+    inset: 0,
+    zIndex: 0,
+    background: 'transparent',
+    color: colors.textMuted,
+    fontFamily: fontNames[600],
+    fontSize: typeScale.tag.fontSize,
+    '--scale-background': colors.card,
+  };
 }
 
 export const useStyles = createStyles(({ colors }) => ({

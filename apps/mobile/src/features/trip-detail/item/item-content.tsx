@@ -1,17 +1,14 @@
-import { budgetLabels, categoryLabels } from '@wayword/contract/fields';
 import { countCodePoints } from '@wayword/contract/text';
 import type { TripMember } from '@wayword/contract/trip';
 import type { Recommendation, TripItem } from '@wayword/contract/trip-item';
-import { categoryHueNames } from '@wayword/tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PhotoImage } from '@/components/photo-image';
-import { categoryIcons, formatBudgetSymbol } from '@/components/post-labels';
+import { FactChips } from '@/components/post/fact-chips';
 import { useMe } from '@/lib/session/session-hooks';
 import { Avatar } from '@/ui/avatar';
 import { Card } from '@/ui/card';
-import { Chip } from '@/ui/chip';
 import { Text } from '@/ui/text';
 
 import { getContributorName } from '../plan/item-text';
@@ -41,7 +38,7 @@ export function ItemContent({ item, members }: ItemContentProps): ReactNode {
   const styles = useStyles();
   const contributorName = getContributorName(item, members, useMe().id);
   const { title, note, source, recommendedBy, imageUrl } = item;
-const category = item.category === 'other' ? null : item.category;
+  const category = item.category === 'other' ? null : item.category;
   const budgetBand = source?.budgetBand ?? null;
   const hasOwnNote = note !== '' && note !== title;
   const isSourceHidden =
@@ -59,16 +56,7 @@ const category = item.category === 'other' ? null : item.category;
       )}
       {(category !== null || budgetBand !== null || contributorName !== null) && (
         <View style={styles.facts}>
-          {category && (
-            <Chip
-              label={categoryLabels[category]}
-              icon={categoryIcons[category]}
-              hue={categoryHueNames[category]}
-            />
-          )}
-          {budgetBand && (
-            <Chip label={`${formatBudgetSymbol(budgetBand)} ${budgetLabels[budgetBand]}`} />
-          )}
+          <FactChips category={category} budgetBand={budgetBand} />
           {contributorName !== null && <Text variant="caption">Added by {contributorName}</Text>}
         </View>
       )}

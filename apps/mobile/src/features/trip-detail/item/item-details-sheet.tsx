@@ -2,15 +2,14 @@ import type { ItemChanges, TripItem } from '@wayword/contract/trip-item';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { CategoryChips } from '@/components/category-chips';
-import { FailedChangeList } from '@/features/pending-changes/failed-change-list';
 import { useRunAction } from '@/components/use-run-action';
+import { FailedChangeList } from '@/features/pending-changes/failed-change-list';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { Sheet } from '@/ui/sheet';
 
-import { useStyles } from '../button-row.styles';
 import { isPlace } from '../plan/item-kind';
 import type { Plan } from '../plan/use-plan';
 import { ItemActionList } from './item-action-list';
@@ -32,7 +31,6 @@ export function ItemDetailsSheet({
   onOpenSheet,
   onClose,
 }: ItemDetailsSheetProps): ReactNode {
-  const styles = useStyles();
   const runAction = useRunAction();
 
   function editItem(changes: ItemChanges): void {
@@ -45,13 +43,13 @@ export function ItemDetailsSheet({
       title={item.title}
       onClose={onClose}
       footer={
-        <View style={styles.row}>
+        <ButtonRow>
           <Button
             label="Edit"
             icon={Pencil}
             variant="outline"
             onPress={() => onOpenSheet({ kind: 'edit', item })}
-            style={styles.button}
+            fill
           />
           <Button
             role="checkbox"
@@ -60,9 +58,9 @@ export function ItemDetailsSheet({
             icon={item.visited ? Check : undefined}
             variant={item.visited ? 'tonal' : 'primary'}
             onPress={() => editItem({ visited: !item.visited })}
-            style={styles.button}
+            fill
           />
-        </View>
+        </ButtonRow>
       }
     >
       <FailedChangeList subjectId={item.id} />

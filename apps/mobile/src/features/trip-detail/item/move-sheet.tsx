@@ -1,9 +1,9 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { useToast } from '@/ui/toast';
 
 import { DayPickerSheet } from '../plan/day-picker-sheet';
@@ -12,13 +12,11 @@ import type { ItineraryEntry } from '../plan/itinerary';
 import { formatDay, type Day } from '../plan/trip-days';
 import { useMoveItem } from '../plan/use-move-item';
 import type { Plan } from '../plan/use-plan';
-import { useStyles } from '../button-row.styles';
 
 type MoveSheetProps = { plan: Plan; entry: ItineraryEntry; visible: boolean; onClose: () => void };
 
 /** Every move that dragging can make: to another day, and up or down within a day. */
 export function MoveSheet({ plan, entry, visible, onClose }: MoveSheetProps): ReactNode {
-  const styles = useStyles();
   const moveItem = useMoveItem(plan);
   const showToast = useToast();
   const targetAbove = findAdjacentTarget(plan.itinerary, entry, -1);
@@ -47,14 +45,14 @@ export function MoveSheet({ plan, entry, visible, onClose }: MoveSheetProps): Re
       onClose={onClose}
       footer={
         (targetAbove || targetBelow) && (
-          <View style={styles.row}>
+          <ButtonRow>
             <Button
               label="Move up"
               icon={ArrowUp}
               variant="tonal"
               disabled={!targetAbove}
               onPress={() => moveWithinDay(targetAbove)}
-              style={styles.button}
+              fill
             />
             <Button
               label="Move down"
@@ -62,9 +60,9 @@ export function MoveSheet({ plan, entry, visible, onClose }: MoveSheetProps): Re
               variant="tonal"
               disabled={!targetBelow}
               onPress={() => moveWithinDay(targetBelow)}
-              style={styles.button}
+              fill
             />
-          </View>
+          </ButtonRow>
         )
       }
     />

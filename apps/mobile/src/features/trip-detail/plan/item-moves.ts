@@ -8,7 +8,7 @@ import type { Day } from './trip-days';
 /** `index` counts the day's items without the moved one. Past the last item it means the end. */
 export type MoveTarget = { day: Day; index: number };
 
-export type ItemMove = { itemId: string; changes: Pick<ItemChanges, 'day' | 'position'> };
+type ItemMove = { itemId: string; changes: Pick<ItemChanges, 'day' | 'position'> };
 
 /**
  * Returns the edits that put `item` at `target`: one for the item, and one for each following item
@@ -19,13 +19,15 @@ export function planMove(
   item: TripItem,
   target: MoveTarget,
 ): ItemMove[] {
-  const neighbours = itinerary
+  const siblingItems = itinerary
     .filter((entry) => entry.day === target.day && entry.item.id !== item.id)
     .map((entry) => entry.item);
-  const index = Math.min(target.index, neighbours.length);
-  const previousPosition = neighbours[index - 1]?.position;
-  const tiedItems = neighbours.slice(index).filter(({ position }) => position === previousPosition);
-  const nextPosition = neighbours[index + tiedItems.length]?.position;
+  const index = Math.min(target.index, siblingItems.length);
+  const previousPosition = siblingItems[index - 1]?.position;
+  const tiedItems = siblingItems
+    .slice(index)
+    .filter(({ position }) => position === previousPosition);
+  const nextPosition = siblingItems[index + tiedItems.length]?.position;
 
   let position = getPositionBetween(previousPosition, nextPosition);
   const moves: ItemMove[] = [

@@ -1,8 +1,8 @@
+import { toCalendarDate } from '@wayword/contract/calendar-date';
 import { formatDate, formatDateRange } from '@wayword/contract/date-format';
 import { countLimits } from '@wayword/contract/limits';
 import { countTripDays, type Trip } from '@wayword/contract/trip';
 import { addDays } from 'date-fns/addDays';
-import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
 /** A day of a trip, counted from 1. Null is "not on a day yet". */
@@ -23,7 +23,7 @@ export function countAvailableDays(
 }
 
 function getDayDate(startDate: string, day: number): string {
-  return formatISO(addDays(parseISO(startDate), day - 1), { representation: 'date' });
+  return toCalendarDate(addDays(parseISO(startDate), day - 1));
 }
 
 /** "Day 1 · Mon 3 May", "Day 1" without `startDate`, and with " · Today" on `currentDay`. */

@@ -1,4 +1,4 @@
-import { motion } from '@wayword/tokens';
+import { durations } from '@wayword/tokens';
 import { useMemo, useRef, useState } from 'react';
 import type {
   ReorderableListDragEndEvent,
@@ -10,7 +10,7 @@ import { playLightHaptic } from '@/ui/haptics';
 
 import { useLatest } from './use-latest';
 
-export const DROP_ANIMATION_MS = motion.fast;
+export const DROP_ANIMATION_MS = durations.fast;
 /** The list skips `onReorder` when a row is released exactly on its slot's pixel. */
 const REORDER_TIMEOUT_MS = 3 * DROP_ANIMATION_MS;
 const MAX_TAP_DURATION_MS = 300;
