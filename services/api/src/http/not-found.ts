@@ -1,8 +1,8 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { DomainError } from '../domain/domain-error';
-import { sendPage, setErrorStatus } from '../pages/send-page';
-import { sendError } from './error-handler';
+import { sendPage } from '../pages/send-page';
+import { sendError, setErrorStatus } from './error-handler';
 
 /** Answers a browser's navigation with the error page, and any other request with JSON. */
 export function sendNotFound(request: FastifyRequest, reply: FastifyReply): void {
