@@ -48,8 +48,9 @@ export function sanitizeLine(text: string, maxLength: number): string {
   return sanitizeText(text.replace(/\s+/g, ' '), maxLength);
 }
 
+/** "1,204" for an integer. Schemas call it at startup, where loading `Intl` data is too slow. */
 export function formatCount(count: number): string {
-  return count.toLocaleString('en-US');
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
 /** "1 tip" or "1,204 tips". `noun` must take a regular plural. */

@@ -1,6 +1,6 @@
 import { sizes, type ColorName } from '@wayword/tokens';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from './theme/theme';
@@ -16,7 +16,7 @@ type IconProps = {
 };
 
 /** A decorative line icon. The surrounding control or text carries the accessible name. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 'md',
   color = 'textStrong',
@@ -33,4 +33,4 @@ export function Icon({
       />
     </View>
   );
-}
+});

@@ -1,6 +1,7 @@
 import { durations } from '@wayword/tokens';
 import {
   createContext,
+  startTransition,
   useCallback,
   useContext,
   useState,
@@ -27,7 +28,10 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const hasOpenOverlay = useHasOpenOverlay();
   const [toast, setToast] = useState<Toast | null>(null);
   const showToast = useCallback<ShowToast>((message, action) => {
-    setToast((previous) => ({ key: (previous?.key ?? 0) + 1, message, action, visible: true }));
+    // The change that the toast reports is painted first.
+    startTransition(() => {
+      setToast((previous) => ({ key: (previous?.key ?? 0) + 1, message, action, visible: true }));
+    });
     AccessibilityInfo.announceForAccessibility(message);
   }, []);
 

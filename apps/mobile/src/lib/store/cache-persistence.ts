@@ -4,6 +4,7 @@ import type { AsyncStorage } from '../adapters';
 import { limitQueryCache } from '../queries/limit-query-cache';
 import { queryApi } from '../queries/query-api';
 import type { RootState } from './root-reducer';
+import { serializeCache } from './serialize-cache';
 
 /** Increment when a cached shape changes, and add a migration under the new number. */
 const CACHE_VERSION = 1;
@@ -11,18 +12,6 @@ const migrateCache = createMigrate({});
 
 /** Keeps serialization away from the tap that caused it, and batches a burst of changes. */
 const WRITE_THROTTLE_MS = 300;
-
-const serializedSlices = new WeakMap<object, string>();
-
-/** Equals `JSON.stringify(state)`, but fetching a feed page does not serialize every trip again. */
-function serializeSlices(state: Record<string, object>): string {
-  const members = Object.entries(state).map(([name, slice]) => {
-    const text = serializedSlices.get(slice) ?? JSON.stringify(slice);
-    serializedSlices.set(slice, text);
-    return `"${name}":${text}`;
-  });
-  return `{${members.join(',')}}`;
-}
 
 export function createCacheConfig(
   storage: AsyncStorage,
@@ -41,7 +30,7 @@ export function createCacheConfig(
     storage: {
       getItem: async (key: string) => JSON.parse((await storage.get(key)) ?? 'null') as unknown,
       setItem: (key: string, state: Record<string, object>) =>
-        storage.set(key, serializeSlices(state)),
+        storage.set(key, serializeCache(state)),
       removeItem: (key: string) => storage.remove(key),
     },
     transforms: [createTransform(limitQueryCache, null, { whitelist: [queryApi.reducerPath] })],

@@ -1,5 +1,5 @@
 import { fontNames } from '@wayword/tokens';
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 import type { MD3Theme } from 'react-native-paper';
 
 import type { Theme } from './theme';
@@ -15,14 +15,18 @@ const fonts = {
   titleSmall: { ...baseFonts.titleMedium, fontFamily: fontNames[700] },
 };
 
+/**
+ * Both schemes start from `DefaultTheme`. Paper's Babel plugin cannot rewrite an import of
+ * `MD3DarkTheme` or `MD3LightTheme`, and bundles the whole library for it.
+ */
 export function createPaperTheme({ scheme, colors }: Theme): MD3Theme {
-  const baseTheme = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const { card } = colors;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: scheme === 'dark',
     fonts,
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.action,
       onPrimary: colors.onAction,
       primaryContainer: colors.actionTint,
@@ -35,6 +39,8 @@ export function createPaperTheme({ scheme, colors }: Theme): MD3Theme {
       onSurface: colors.textStrong,
       surfaceVariant: colors.sunken,
       onSurfaceVariant: colors.textStrong,
+      surfaceDisabled: colors.sunken,
+      onSurfaceDisabled: colors.textMuted,
       outline: colors.borderStrong,
       outlineVariant: colors.border,
       error: colors.danger,
