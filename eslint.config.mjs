@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 
@@ -6,6 +8,8 @@ const api = './services/api/src';
 const productFiles = ['{apps,services,packages}/**/*.{ts,tsx}'];
 const sourceFiles = [...productFiles, '{dev,bench,scripts}/**/*.{ts,tsx}'];
 
+const featureNames = readdirSync(new URL(`${mobile}/features`, import.meta.url));
+
 /** Each `target` directory must not import from its `from` directories. */
 const importZones = [
   { target: ['./apps', './services', './packages'], from: ['./dev', './test', './bench'] },
@@ -13,6 +17,11 @@ const importZones = [
   { target: './apps', from: './services' },
   { target: './services', from: './apps' },
   { target: `${mobile}/features`, from: `${mobile}/app` },
+  ...featureNames.map((name) => ({
+    target: `${mobile}/features/${name}`,
+    from: `${mobile}/features`,
+    except: [`./${name}`],
+  })),
   { target: `${mobile}/components`, from: [`${mobile}/app`, `${mobile}/features`] },
   {
     target: [`${mobile}/ui`, `${mobile}/lib`],

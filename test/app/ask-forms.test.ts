@@ -2,8 +2,11 @@ import { collectFieldErrors } from '@wayword/contract/error';
 import { describe, expect, test } from 'vitest';
 import type { ZodType } from 'zod';
 
-import { answerFormSchema, emptyTipValues } from '@/features/answers/answer-form-values';
-import { askFormSchema, createAskFormValues } from '@/features/asks/ask-form-values';
+import {
+  answerFormSchema,
+  emptyTipValues,
+} from '@/features/asks/answer-composer/answer-form-values';
+import { askFormSchema, createAskFormValues } from '@/features/asks/ask-composer/ask-form-values';
 
 import { buildTripModel } from '../support/trip-models';
 

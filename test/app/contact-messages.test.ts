@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
-import { indexContacts, searchContacts } from '@/features/contacts/contact-search';
-import { planDeliveries } from '@/features/contacts/deliveries';
+import { indexContacts, searchContacts } from '@/features/asks/contacts/contact-search';
+import { planDeliveries } from '@/features/asks/contacts/deliveries';
 import { createAddresses } from '@/lib/address-book';
 import { createMailtoUrl, createSmsUrl } from '@/lib/device/message-urls';
 

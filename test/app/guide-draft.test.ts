@@ -4,7 +4,7 @@ import { newPostSchema } from '@wayword/contract/post-input';
 import type { TripItem } from '@wayword/contract/trip-item';
 import { expect, test } from 'vitest';
 
-import { buildGuideDraft, listGuidePlaces } from '@/features/trip-guide/guide-draft';
+import { buildGuideDraft, listGuidePlaces } from '@/components/trip-guide/guide-draft';
 
 import { buildItemModel, buildItemSource, buildTripModel } from '../support/trip-models';
 

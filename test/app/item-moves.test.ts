@@ -2,12 +2,12 @@ import type { TripItem } from '@wayword/contract/trip-item';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { buildItinerary } from '@/components/trip/itinerary';
 import {
   findAdjacentTarget,
   findDropTarget,
   planMove,
 } from '@/features/trip-detail/plan/item-moves';
-import { buildItinerary } from '@/features/trip-detail/plan/itinerary';
 import { buildDayRows, type PlanRowData } from '@/features/trip-detail/plan/plan-rows';
 
 import { buildItemModel, buildTripModel } from '../support/trip-models';

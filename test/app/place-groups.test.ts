@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Answer } from '@wayword/contract/answer';
 import { expect, test } from 'vitest';
 
-import { groupTipsByPlace } from '@/features/asks/place-groups';
+import { groupTipsByPlace } from '@/features/asks/detail/place-groups';
 
 function buildAnswer(
   guestName: string | null,

@@ -1,8 +1,8 @@
 import type { TripItem } from '@wayword/contract/trip-item';
 import { describe, expect, test } from 'vitest';
 
+import { buildItinerary, listPins } from '@/components/trip/itinerary';
 import { summarizeItem } from '@/features/trip-detail/plan/item-text';
-import { buildItinerary, listPins } from '@/features/trip-detail/plan/itinerary';
 import {
   buildCategoryRows,
   buildDayRows,

@@ -1,5 +1,6 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 
+import { countAvailableDays, formatDay } from '@/components/trip/trip-days';
 import {
   formatCountdown,
   formatSchedule,
@@ -8,7 +9,6 @@ import {
   getTripGroup,
   sortTrips,
 } from '@/components/trip/trip-schedule';
-import { countAvailableDays, formatDay } from '@/features/trip-detail/plan/trip-days';
 import { buildTripListRows } from '@/features/trips/trip-list-rows';
 
 import { buildItemModel, buildTripModel } from '../support/trip-models';

@@ -1,1 +1,1 @@
-export { ProfileSetupScreen as default } from '@/features/auth/profile-setup-screen';
+export { ProfileSetupScreen as default } from '@/features/profile/profile-setup-screen';

@@ -1,1 +1,1 @@
-export { AnswerLinkScreen as default } from '@/features/answer-link/answer-link-screen';
+export { AnswerLinkScreen as default } from '@/features/asks/answer-link-screen';

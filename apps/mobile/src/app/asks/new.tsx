@@ -1,1 +1,1 @@
-export { AskComposerScreen as default } from '@/features/asks/ask-composer-screen';
+export { AskComposerScreen as default } from '@/features/asks/ask-composer/ask-composer-screen';

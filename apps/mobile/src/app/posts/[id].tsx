@@ -2,7 +2,7 @@ import type { PostDetail } from '@wayword/contract/post';
 import type { ReactNode } from 'react';
 
 import { PostLoader } from '@/components/post/post-loader';
-import { AskDetailScreen } from '@/features/asks/ask-detail-screen';
+import { AskDetailScreen } from '@/features/asks/detail/ask-detail-screen';
 import { GuideDetailScreen } from '@/features/guides/guide-detail-screen';
 import { TipDetailScreen } from '@/features/tips/tip-detail-screen';
 

@@ -1,1 +1,1 @@
-export { AccountDeletionScreen as default } from '@/features/settings/delete-account-screen';
+export { AccountDeletionScreen as default } from '@/features/settings/account-deletion-screen';

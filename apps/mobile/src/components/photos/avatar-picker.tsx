@@ -3,13 +3,13 @@ import Camera from 'lucide-react-native/icons/camera';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PhotoImage } from '@/components/photo-image';
 import { Avatar } from '@/ui/avatar';
 import { IconTile } from '@/ui/icon-tile';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
 
 import { useStyles } from './avatar-picker.styles';
+import { PhotoImage } from './photo-image';
 import { PhotoSourceMenu } from './photo-source-menu';
 
 type AvatarPickerProps = {

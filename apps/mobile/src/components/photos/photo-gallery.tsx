@@ -4,12 +4,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { PhotoImage } from '@/components/photo-image';
 import { IconButton } from '@/ui/icon-button';
 import { Tag } from '@/ui/tag';
 import { useIsMotionReduced } from '@/ui/theme/reduced-motion';
 
 import { useStyles } from './photo-gallery.styles';
+import { PhotoImage } from './photo-image';
 
 const MIN_ASPECT_RATIO = 3 / 4;
 const MAX_ASPECT_RATIO = 16 / 9;

@@ -8,7 +8,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PhotoImage } from '@/components/photo-image';
 import { ActionMenu } from '@/ui/action-menu';
 import { Field } from '@/ui/field';
 import { Icon } from '@/ui/icon';
@@ -16,6 +15,7 @@ import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
 
+import { PhotoImage } from './photo-image';
 import { useStyles } from './photo-list-field.styles';
 import { PhotoSourceMenu } from './photo-source-menu';
 
@@ -65,7 +65,12 @@ export function PhotoListField({
         {photos.length < maxCount && (
           <Touchable style={[styles.tile, styles.addTile]} onPress={() => setOpenMenu('source')}>
             <Icon icon={ImagePlus} color="action" />
-            <Text variant="tag" color="action" align="center" maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>
+            <Text
+              variant="tag"
+              color="action"
+              align="center"
+              maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
+            >
               Add photos
             </Text>
           </Touchable>

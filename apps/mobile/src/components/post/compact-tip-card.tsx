@@ -10,9 +10,9 @@ import { IconTile } from '@/ui/icon-tile';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
 
-import { PhotoImage } from '../photo-image';
-import { categoryIcons } from '../post-labels';
+import { PhotoImage } from '../photos/photo-image';
 import { useStyles } from './compact-tip-card.styles';
+import { categoryIcons } from './post-labels';
 import { PostSaveButton } from './post-save-button';
 
 type CompactTipCardProps = { tip: Post; action?: ReactNode; style?: StyleProp<ViewStyle> };

@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 
 import { Chip } from '@/ui/chip';
 
-import { categoryIcons, formatBudgetSymbol } from '../post-labels';
+import { categoryIcons, formatBudgetSymbol } from './post-labels';
 
 type FactChipsProps = { category: Category | null; budgetBand: BudgetBand | null };
 

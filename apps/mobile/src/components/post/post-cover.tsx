@@ -10,7 +10,7 @@ import { Postmark } from '@/ui/postmark';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 
-import { PhotoImage } from '../photo-image';
+import { PhotoImage } from '../photos/photo-image';
 import { useStyles } from './post-cover.styles';
 import { formatPostKind } from './post-kind';
 

@@ -8,7 +8,6 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 
-import { FollowButton } from '@/components/follow-button';
 import { ReportSheet } from '@/components/report-sheet';
 import { useShareLink } from '@/components/use-share-link';
 import { useServerConfig } from '@/lib/config/use-server-config';
@@ -22,6 +21,7 @@ import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
 
+import { FollowButton } from '../people/follow-button';
 import { useStyles } from './post-header.styles';
 import { useDeletePost } from './use-delete-post';
 

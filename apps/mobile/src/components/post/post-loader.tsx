@@ -4,7 +4,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import MailX from 'lucide-react-native/icons/mail-x';
 import type { ReactNode } from 'react';
 
-import { OfflineBanner } from '@/components/offline-banner';
 import { usePost } from '@/lib/posts/post-hooks';
 import { useMe } from '@/lib/session/session-hooks';
 import { EmptyState } from '@/ui/empty-state';
@@ -13,6 +12,7 @@ import { Screen } from '@/ui/screen';
 import { Skeleton, SkeletonGroup } from '@/ui/skeleton';
 
 import { ReadPlaceholder } from '../read-placeholder';
+import { OfflineBanner } from '../sync/offline-banner';
 
 type PostLoaderProps = {
   /** A post of another type counts as missing. */

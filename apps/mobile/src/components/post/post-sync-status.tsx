@@ -3,11 +3,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
-import { SyncMark } from '@/components/sync-mark';
 import { useIsOnline } from '@/lib/connectivity/use-is-online';
 import { selectSyncStatus } from '@/lib/outbox/outbox-selectors';
 import { useAppSelector } from '@/lib/store/use-app-selector';
 import { Field } from '@/ui/field';
+
+import { SyncMark } from '../sync/sync-mark';
 
 /** The progress of a post's photo uploads while they run, and its sync mark otherwise. */
 export function PostSyncStatus({ post }: { post: Post }): ReactNode {

@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Poster } from '@/ui/poster';
 
-import { PhotoImage } from '../photo-image';
+import { PhotoImage } from '../photos/photo-image';
 import { useStyles } from './trip-cover.styles';
 
 type TripCoverProps = {

@@ -4,8 +4,8 @@ import { useController } from 'react-hook-form';
 import { SwitchRow } from '@/ui/switch-row';
 import { TextField } from '@/ui/text-field';
 
-import { DateRangeField } from '../date-range-field';
-import { PlaceField } from '../place-field';
+import { DateRangeField } from '../date-range/date-range-field';
+import { PlaceField } from '../place/place-field';
 import type { TripForm } from './use-trip-form';
 
 type TripFieldsProps = {

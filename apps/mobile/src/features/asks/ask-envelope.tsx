@@ -5,7 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { FailedChangeList } from '@/features/pending-changes/failed-change-list';
+import { FailedChangeList } from '@/components/sync/failed-change-list';
 import { AirmailStripe } from '@/ui/airmail-stripe';
 import { Card } from '@/ui/card';
 import { Tag } from '@/ui/tag';

@@ -7,9 +7,9 @@ import { useActions } from '@/lib/runtime/use-actions';
 import { Button } from '@/ui/button';
 import { FormScreen } from '@/ui/form-screen';
 import { Notice } from '@/ui/notice';
+import { PageHeading } from '@/ui/page-heading';
 import { Text } from '@/ui/text';
 
-import { AuthHeading } from './auth-heading';
 import { CodeInput } from './code-input';
 import { ResendCodeButton } from './resend-code-button';
 
@@ -47,13 +47,13 @@ function CodeForm({ email }: { email: string }): ReactNode {
 
   return (
     <FormScreen leading="back" fallbackHref="/welcome">
-      <AuthHeading title="Check your inbox">
+      <PageHeading title="Check your inbox">
         We sent a {SIGN_IN_CODE_LENGTH}-digit code to{' '}
         <Text weight={700} color="textStrong">
           {email}
         </Text>
         . It works for 10 minutes.
-      </AuthHeading>
+      </PageHeading>
       <CodeInput value={code} onChange={changeCode} error={errors.code} />
       {errors.request ? (
         <Notice

@@ -4,7 +4,7 @@ import Compass from 'lucide-react-native/icons/compass';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 
-import { categoryIcons } from '@/components/post-labels';
+import { categoryIcons } from '@/components/post/post-labels';
 import { EmptyState } from '@/ui/empty-state';
 
 import type { FeedTab } from './feed-tabs';

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CategoryChipList } from '@/components/category-chips';
-import { OfflineBanner } from '@/components/offline-banner';
+import { OfflineBanner } from '@/components/sync/offline-banner';
 import { Chip } from '@/ui/chip';
 import { ChipRail } from '@/ui/chip-group';
 import { Header } from '@/ui/header';

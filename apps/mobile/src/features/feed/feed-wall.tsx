@@ -4,7 +4,7 @@ import type { Post } from '@wayword/contract/post';
 import { useScrollToTop } from 'expo-router';
 import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 
-import { PostWall } from '@/components/post-wall';
+import { PostWall } from '@/components/post/post-wall';
 import { useFeed } from '@/lib/posts/post-hooks';
 
 import type { FeedTab } from './feed-tabs';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PersonRow } from '@/components/person-row';
+import { PersonRow } from '@/components/people/person-row';
 import { useSuggestedPeople } from '@/lib/people/people-hooks';
 import { SectionLabel } from '@/ui/section-label';
 import { SkeletonRows } from '@/ui/skeleton';

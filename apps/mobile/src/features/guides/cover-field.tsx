@@ -3,7 +3,7 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { PhotoImage } from '@/components/photo-image';
+import { PhotoImage } from '@/components/photos/photo-image';
 import { PhotoSourceMenu } from '@/components/photos/photo-source-menu';
 import { Tag } from '@/ui/tag';
 import { Touchable } from '@/ui/touchable';

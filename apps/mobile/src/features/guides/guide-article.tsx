@@ -3,7 +3,7 @@ import { formatQuantity } from '@wayword/contract/text';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { PhotoImage } from '@/components/photo-image';
+import { PhotoImage } from '@/components/photos/photo-image';
 import { formatPlace } from '@/components/place/place-text';
 import { joinFacts } from '@/lib/text-direction';
 import { AirmailStripe } from '@/ui/airmail-stripe';

@@ -3,11 +3,11 @@ import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 
-import { OfflineBanner } from '@/components/offline-banner';
 import { PostFootnote } from '@/components/post/post-footnote';
 import { PostHeader } from '@/components/post/post-header';
 import { PostSaveFooter } from '@/components/post/post-save-footer';
 import { PostSyncStatus } from '@/components/post/post-sync-status';
+import { OfflineBanner } from '@/components/sync/offline-banner';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';

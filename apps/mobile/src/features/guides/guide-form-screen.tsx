@@ -3,9 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { Controller, useFormState } from 'react-hook-form';
 
 import { FormBudgetField } from '@/components/form/form-budget-field';
+import { FormPlaceField } from '@/components/form/form-place-field';
 import { FormVisibilityField } from '@/components/form/form-visibility-field';
-import { FormPlaceField } from '@/components/form-place-field';
-import { OfflineBanner } from '@/components/offline-banner';
+import { OfflineBanner } from '@/components/sync/offline-banner';
 import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
 import { FormScreen } from '@/ui/form-screen';

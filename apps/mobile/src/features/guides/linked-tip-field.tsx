@@ -6,7 +6,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 
 import { PagedList } from '@/components/paged-list';
-import { categoryIcons } from '@/components/post-labels';
+import { categoryIcons } from '@/components/post/post-labels';
 import { useUserPosts } from '@/lib/posts/post-hooks';
 import { useMe } from '@/lib/session/session-hooks';
 import { EmptyState } from '@/ui/empty-state';

@@ -8,8 +8,8 @@ import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Table from 'lucide-react-native/icons/table';
 import type { ReactNode } from 'react';
 
-import { OfflineBanner } from '@/components/offline-banner';
-import { TripLoader } from '@/features/trips/trip-loader';
+import { OfflineBanner } from '@/components/sync/offline-banner';
+import { TripLoader } from '@/components/trip/trip-loader';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { FormScreen } from '@/ui/form-screen';
@@ -25,14 +25,20 @@ const sources = [
   {
     icon: Bookmark,
     title: 'Google Maps lists',
-    subtitle: 'In Google Takeout, export Saved and Maps (your places). Unzip it, then pick a list’s CSV or Saved Places.json.',
+    subtitle:
+      'In Google Takeout, export Saved and Maps (your places). Unzip it, then pick a list’s CSV or Saved Places.json.',
   },
   { icon: MapIcon, title: 'Google My Maps', subtitle: 'Export the map as KML, not KMZ.' },
-  { icon: MapPinned, title: 'Mapstr and other map apps', subtitle: 'Export as GeoJSON, KML or GPX.' },
+  {
+    icon: MapPinned,
+    title: 'Mapstr and other map apps',
+    subtitle: 'Export as GeoJSON, KML or GPX.',
+  },
   {
     icon: Table,
     title: 'Your own spreadsheet',
-    subtitle: 'Save it as CSV UTF-8 with a Name column. Note, URL, Latitude and Longitude are optional.',
+    subtitle:
+      'Save it as CSV UTF-8 with a Name column. Note, URL, Latitude and Longitude are optional.',
   },
 ];
 
@@ -56,14 +62,17 @@ function PlaceImport({ trip }: { trip: Trip }): ReactNode {
         </>
       }
     >
-      <Text>Bring the places you saved elsewhere into {trip.title}. You tick which ones to keep.</Text>
+      <Text>
+        Bring the places you saved elsewhere into {trip.title}. You tick which ones to keep.
+      </Text>
       <Card>
         {sources.map(({ icon, ...texts }) => (
           <ListRow key={texts.title} {...texts} leading={<IconTile icon={icon} />} />
         ))}
       </Card>
       <Text variant="caption">
-        Up to {FILE_SIZE_LABEL} and {formatQuantity(countLimits.tripItems, 'place')}. We don’t keep the file.
+        Up to {FILE_SIZE_LABEL} and {formatQuantity(countLimits.tripItems, 'place')}. We don’t keep
+        the file.
       </Text>
     </FormScreen>
   );

@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import { useState, type ReactNode } from 'react';
 
-import { OfflineBanner } from '@/components/offline-banner';
 import { PagedList } from '@/components/paged-list';
+import { OfflineBanner } from '@/components/sync/offline-banner';
+import { useMarkRead } from '@/components/use-mark-read';
 import { useNotifications } from '@/lib/notifications/notification-hooks';
 import { EmptyState } from '@/ui/empty-state';
 import { Header } from '@/ui/header';
 import { Screen } from '@/ui/screen';
 
 import { NotificationRow } from './notification-row';
-import { useMarkRead } from './use-mark-read';
 
 export function NotificationsScreen(): ReactNode {
   const notifications = useNotifications();

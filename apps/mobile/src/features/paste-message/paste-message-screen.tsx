@@ -2,8 +2,8 @@ import { formatQuantity } from '@wayword/contract/text';
 import type { ReactNode } from 'react';
 
 import { submitForm } from '@/components/form/submit-form';
-import { OfflineBanner } from '@/components/offline-banner';
 import { PasteButton } from '@/components/paste-button';
+import { OfflineBanner } from '@/components/sync/offline-banner';
 import { TripChoiceField } from '@/components/trip/trip-choice-field';
 import { useOpenTrip } from '@/components/trip/use-open-trip';
 import { useTripChoice } from '@/components/trip/use-trip-choice';
@@ -19,7 +19,7 @@ import { useDiscardGuard } from '@/ui/use-discard-guard';
 
 import { buildTipItems, type MessageFormOutput } from './message-form';
 import { useStyles } from './paste-message-screen.styles';
-import { PastedTipFields } from './tip-fields';
+import { PastedTipFields } from './pasted-tip-fields';
 import { useMessageForm } from './use-message-form';
 
 export function PasteMessageScreen(): ReactNode {

@@ -3,6 +3,7 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactNode } from 'react';
 import { SectionList, View } from 'react-native';
 
+import { ChangeCard } from '@/components/sync/change-card';
 import { useIsOnline } from '@/lib/connectivity/use-is-online';
 import { usePendingChanges } from '@/lib/outbox/outbox-hooks';
 import { EmptyState } from '@/ui/empty-state';
@@ -12,7 +13,6 @@ import { Screen } from '@/ui/screen';
 import { SectionLabel } from '@/ui/section-label';
 import { Text } from '@/ui/text';
 
-import { ChangeCard } from './change-card';
 import { useStyles } from './pending-changes-screen.styles';
 
 export function PendingChangesScreen(): ReactNode {

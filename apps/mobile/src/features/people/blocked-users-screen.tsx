@@ -2,10 +2,10 @@ import type { UserSummary } from '@wayword/contract/user';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
 
-import { OfflineBanner } from '@/components/offline-banner';
 import { PagedList } from '@/components/paged-list';
+import { UserRow } from '@/components/people/user-row';
+import { OfflineBanner } from '@/components/sync/offline-banner';
 import { usePendingAction } from '@/components/use-run-action';
-import { UserRow } from '@/components/user-row';
 import { useBlockedUsers } from '@/lib/people/people-hooks';
 import { isolateDirection } from '@/lib/text-direction';
 import { Button } from '@/ui/button';

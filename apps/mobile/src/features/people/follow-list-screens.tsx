@@ -3,11 +3,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ComponentProps, ReactNode } from 'react';
 
-import { OfflineBanner } from '@/components/offline-banner';
 import { PagedList } from '@/components/paged-list';
-import { PersonRow } from '@/components/person-row';
+import { PersonRow } from '@/components/people/person-row';
+import { UnavailableProfile } from '@/components/people/unavailable-profile';
 import { composePostActions } from '@/components/post/compose-post-actions';
-import { UnavailableProfile } from '@/components/unavailable-profile';
+import { OfflineBanner } from '@/components/sync/offline-banner';
 import { isRefusal } from '@/lib/api/api-error';
 import { useFollowers, useFollowing, useUser } from '@/lib/people/people-hooks';
 import type { ListResult } from '@/lib/queries/query-results';
@@ -37,7 +37,13 @@ const shareSuggestion: Suggestion = {
   action: composePostActions.tip,
 };
 
-function FollowList({ userId, title, people, emptyTitle, ownSuggestion }: FollowListProps): ReactNode {
+function FollowList({
+  userId,
+  title,
+  people,
+  emptyTitle,
+  ownSuggestion,
+}: FollowListProps): ReactNode {
   const { data: user } = useUser(userId);
   const suggestion = useMe().id === userId ? ownSuggestion : searchSuggestion;
   return (
@@ -63,11 +69,27 @@ function FollowList({ userId, title, people, emptyTitle, ownSuggestion }: Follow
 export function FollowersScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const people = useFollowers(id);
-  return <FollowList userId={id} title="Followers" people={people} emptyTitle="No followers yet" ownSuggestion={shareSuggestion} />;
+  return (
+    <FollowList
+      userId={id}
+      title="Followers"
+      people={people}
+      emptyTitle="No followers yet"
+      ownSuggestion={shareSuggestion}
+    />
+  );
 }
 
 export function FollowingScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const people = useFollowing(id);
-  return <FollowList userId={id} title="Following" people={people} emptyTitle="Not following anyone yet" ownSuggestion={searchSuggestion} />;
+  return (
+    <FollowList
+      userId={id}
+      title="Following"
+      people={people}
+      emptyTitle="Not following anyone yet"
+      ownSuggestion={searchSuggestion}
+    />
+  );
 }

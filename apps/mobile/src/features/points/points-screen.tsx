@@ -1,9 +1,9 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
-import { OfflineBanner } from '@/components/offline-banner';
 import { PagedList } from '@/components/paged-list';
 import { composePostActions } from '@/components/post/compose-post-actions';
+import { OfflineBanner } from '@/components/sync/offline-banner';
 import { usePoints } from '@/lib/people/people-hooks';
 import { EmptyState } from '@/ui/empty-state';
 import { Header } from '@/ui/header';

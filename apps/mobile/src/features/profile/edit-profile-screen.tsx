@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { OfflineBanner } from '@/components/offline-banner';
+import { OfflineBanner } from '@/components/sync/offline-banner';
 import { Button } from '@/ui/button';
 import { FormScreen } from '@/ui/form-screen';
 import { navigateBack } from '@/ui/navigate-back';
@@ -25,7 +25,11 @@ export function EditProfileScreen(): ReactNode {
       fallbackHref="/profile"
       banner={<OfflineBanner />}
       footer={
-        <Button label="Save changes" loading={isSubmitting} onPress={() => submitProfile(closeScreen)} />
+        <Button
+          label="Save changes"
+          loading={isSubmitting}
+          onPress={() => submitProfile(closeScreen)}
+        />
       }
     >
       <ProfileFields form={form} hasBio />

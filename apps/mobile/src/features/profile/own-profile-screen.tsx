@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 
-import { OfflineBanner } from '@/components/offline-banner';
+import { OfflineBanner } from '@/components/sync/offline-banner';
 import { useUser } from '@/lib/people/people-hooks';
 import { useMe } from '@/lib/session/session-hooks';
 import { Header } from '@/ui/header';

@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { FollowButton } from '@/components/follow-button';
-import { SyncMark } from '@/components/sync-mark';
+import { FollowButton } from '@/components/people/follow-button';
+import { SyncMark } from '@/components/sync/sync-mark';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';

@@ -1,10 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type Post, type PostType } from '@wayword/contract/post';
+import type { Post, PostType } from '@wayword/contract/post';
 import type { Profile } from '@wayword/contract/user';
 import { useScrollToTop } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 
-import { PostWall } from '@/components/post-wall';
+import { PostWall } from '@/components/post/post-wall';
 import { useUserPosts } from '@/lib/posts/post-hooks';
 import { SegmentedTabs, type TabOption } from '@/ui/segmented-tabs';
 

@@ -2,9 +2,9 @@ import { sizes, spacing } from '@wayword/tokens';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { OfflineBanner } from '@/components/offline-banner';
+import { UnavailableProfile } from '@/components/people/unavailable-profile';
 import { ReadPlaceholder } from '@/components/read-placeholder';
-import { UnavailableProfile } from '@/components/unavailable-profile';
+import { OfflineBanner } from '@/components/sync/offline-banner';
 import { useUser } from '@/lib/people/people-hooks';
 import { useMe } from '@/lib/session/session-hooks';
 import { Header } from '@/ui/header';

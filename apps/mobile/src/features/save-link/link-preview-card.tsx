@@ -7,7 +7,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PhotoImage } from '@/components/photo-image';
+import { PhotoImage } from '@/components/photos/photo-image';
 import type { LinkPreviewState } from '@/lib/trips/use-link-preview';
 import { Card } from '@/ui/card';
 import { IconTile } from '@/ui/icon-tile';
@@ -34,7 +34,11 @@ export function LinkPreviewCard({ link, status, preview }: LinkPreviewCardProps)
   return (
     <Card padded={false}>
       {preview?.imageUrl ? (
-        <PhotoImage url={preview.imageUrl} accessibilityLabel="The page’s picture" style={styles.picture} />
+        <PhotoImage
+          url={preview.imageUrl}
+          accessibilityLabel="The page’s picture"
+          style={styles.picture}
+        />
       ) : null}
       <View style={styles.body}>
         <View style={styles.row}>

@@ -6,8 +6,8 @@ import { router } from 'expo-router';
 import Link from 'lucide-react-native/icons/link';
 import { useState, type ReactNode } from 'react';
 
-import { OfflineBanner } from '@/components/offline-banner';
 import { PasteButton } from '@/components/paste-button';
+import { OfflineBanner } from '@/components/sync/offline-banner';
 import { TripChoiceField } from '@/components/trip/trip-choice-field';
 import { useOpenTrip } from '@/components/trip/use-open-trip';
 import { useTripChoice } from '@/components/trip/use-trip-choice';

@@ -2,7 +2,7 @@ import type { Person } from '@wayword/contract/user';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PersonRow } from '@/components/person-row';
+import { PersonRow } from '@/components/people/person-row';
 import { Button } from '@/ui/button';
 import { SectionLabel } from '@/ui/section-label';
 

@@ -3,7 +3,7 @@ import { postTypeLabels, postTypes } from '@wayword/contract/post';
 import type { ReactNode } from 'react';
 
 import { CategoryChipList } from '@/components/category-chips';
-import { formatBudgetSymbol } from '@/components/post-labels';
+import { formatBudgetSymbol } from '@/components/post/post-labels';
 import { Chip } from '@/ui/chip';
 import { ChipRail } from '@/ui/chip-group';
 

@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { parsePlaceText } from '@/components/place/place-text';
-import { PostWall } from '@/components/post-wall';
+import { PostWall } from '@/components/post/post-wall';
 import { useSearch } from '@/lib/posts/post-hooks';
 import { EmptyState } from '@/ui/empty-state';
 import { Text } from '@/ui/text';
 
+import { openAskComposer } from './open-ask-composer';
 import { PeopleResults } from './people-results';
 import { PlaceBanner } from './place-banner';
-import { openAskComposer } from './open-ask-composer';
 import { hasActiveFilter, type SearchFilters } from './search-criteria';
 import { useStyles } from './search-screen.styles';
 
@@ -33,10 +33,12 @@ export function SearchResults({
   const correction = [results.correctedQuery, results.correctedPlace].filter(Boolean).join(', ');
   const [firstPost] = results.items;
 
-function getEmptyMessage(): string {
-if (isFiltered) return 'Nothing matches these filters. Try with fewer.';
-return text === '' ? 'Nobody has posted about this place yet. Ask the people who would know.' : 'Try other words, or ask the people who would know.';
-}
+  function getEmptyMessage(): string {
+    if (isFiltered) return 'Nothing matches these filters. Try with fewer.';
+    return text === ''
+      ? 'Nobody has posted about this place yet. Ask the people who would know.'
+      : 'Try other words, or ask the people who would know.';
+  }
 
   return (
     <PostWall

@@ -3,7 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { OfflineBanner } from '@/components/offline-banner';
+import { OfflineBanner } from '@/components/sync/offline-banner';
 import { useSearchText } from '@/components/use-search-text';
 import { usePreference } from '@/lib/preferences/use-preference';
 import { Screen } from '@/ui/screen';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { OfflineBanner } from '@/components/offline-banner';
+import { OfflineBanner } from '@/components/sync/offline-banner';
 import { Header } from '@/ui/header';
 import { Screen } from '@/ui/screen';
 

@@ -5,7 +5,7 @@ import { useWatch } from 'react-hook-form';
 
 import { StartOverButton } from '@/components/form/start-over-button';
 import { useFormDraft } from '@/components/form/use-form-draft';
-import { OfflineBanner } from '@/components/offline-banner';
+import { OfflineBanner } from '@/components/sync/offline-banner';
 import { hasFields } from '@/lib/changed-fields';
 import { useActions } from '@/lib/runtime/use-actions';
 import { FormError } from '@/ui/form-error';

@@ -2,13 +2,13 @@ import { getPostHeading, type Post } from '@wayword/contract/post';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { OfflineBanner } from '@/components/offline-banner';
 import { PhotoGallery } from '@/components/photos/photo-gallery';
 import { formatPlace } from '@/components/place/place-text';
 import { PostFootnote } from '@/components/post/post-footnote';
 import { PostHeader } from '@/components/post/post-header';
 import { PostSaveFooter } from '@/components/post/post-save-footer';
 import { PostSyncStatus } from '@/components/post/post-sync-status';
+import { OfflineBanner } from '@/components/sync/offline-banner';
 import { Card } from '@/ui/card';
 import { Postmark } from '@/ui/postmark';
 import { Screen } from '@/ui/screen';

@@ -4,8 +4,8 @@ import { Controller, useWatch, type Control } from 'react-hook-form';
 
 import { CategoryChips } from '@/components/category-chips';
 import { FormBudgetField } from '@/components/form/form-budget-field';
+import { FormPlaceField } from '@/components/form/form-place-field';
 import { FormVisibilityField } from '@/components/form/form-visibility-field';
-import { FormPlaceField } from '@/components/form-place-field';
 import { PinField } from '@/components/map/pin-field';
 import { PhotoListField } from '@/components/photos/photo-list-field';
 import { FormTextField } from '@/ui/form-text-field';

@@ -4,7 +4,7 @@ import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 
-import { FollowedTipsRail } from '@/components/followed-tips-rail';
+import { FollowedTipsRail } from '@/components/post/followed-tips-rail';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 

@@ -1,10 +1,10 @@
 import type { Trip } from '@wayword/contract/trip';
 import { useCallback, useState, type ReactNode } from 'react';
 
-import { OfflineBanner } from '@/components/offline-banner';
+import { OfflineBanner } from '@/components/sync/offline-banner';
+import { TripLoader } from '@/components/trip/trip-loader';
 import { formatSchedule } from '@/components/trip/trip-schedule';
-import { useMarkRead } from '@/features/notifications/use-mark-read';
-import { TripLoader } from '@/features/trips/trip-loader';
+import { useMarkRead } from '@/components/use-mark-read';
 import { useNotifications } from '@/lib/notifications/notification-hooks';
 import { Screen } from '@/ui/screen';
 

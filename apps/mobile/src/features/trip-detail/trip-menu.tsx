@@ -6,15 +6,15 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 
+import type { Day } from '@/components/trip/trip-days';
 import { getTripGroup } from '@/components/trip/trip-schedule';
+import { useExitTripAction } from '@/components/trip/use-exit-trip-action';
 import { useToday } from '@/components/trip/use-today';
-import { ExportSheet } from '@/features/export/export-sheet';
-import { useTripToGuide } from '@/features/trip-guide/use-trip-to-guide';
-import { useExitTripAction } from '@/features/trip-members/use-exit-trip-action';
+import { useTripToGuide } from '@/components/trip-guide/use-trip-to-guide';
 import { ActionMenu } from '@/ui/action-menu';
 
+import { ExportSheet } from './export/export-sheet';
 import { DayPickerSheet } from './plan/day-picker-sheet';
-import type { Day } from './plan/trip-days';
 import type { Plan } from './plan/use-plan';
 
 type TripMenuProps = {

@@ -3,11 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { submitForm } from '@/components/form/submit-form';
-import { OfflineBanner } from '@/components/offline-banner';
+import { OfflineBanner } from '@/components/sync/offline-banner';
 import { TripFields } from '@/components/trip/trip-fields';
 import { getTripFormValues } from '@/components/trip/trip-form-values';
+import { TripLoader } from '@/components/trip/trip-loader';
 import { useTripForm } from '@/components/trip/use-trip-form';
-import { TripLoader } from '@/features/trips/trip-loader';
 import { useActions } from '@/lib/runtime/use-actions';
 import { FormError } from '@/ui/form-error';
 import { FormScreen } from '@/ui/form-screen';

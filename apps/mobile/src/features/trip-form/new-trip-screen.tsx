@@ -6,10 +6,10 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { FollowedTipsRail } from '@/components/followed-tips-rail';
 import { StartOverButton } from '@/components/form/start-over-button';
 import { useFormDraft } from '@/components/form/use-form-draft';
-import { OfflineBanner } from '@/components/offline-banner';
+import { FollowedTipsRail } from '@/components/post/followed-tips-rail';
+import { OfflineBanner } from '@/components/sync/offline-banner';
 import { matchDestination } from '@/components/trip/destination-match';
 import { TripFields } from '@/components/trip/trip-fields';
 import { createTripFormValues, tripFormSchema } from '@/components/trip/trip-form-values';

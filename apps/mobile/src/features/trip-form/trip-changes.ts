@@ -2,7 +2,7 @@ import { formatQuantity } from '@wayword/contract/text';
 import { countTripDays, type TripChanges, type TripDetails } from '@wayword/contract/trip';
 import type { TripItem } from '@wayword/contract/trip-item';
 
-import { UNSCHEDULED_LABEL } from '@/features/trip-detail/plan/trip-days';
+import { UNSCHEDULED_LABEL } from '@/components/trip/trip-days';
 import { diffFields } from '@/lib/changed-fields';
 
 /** The fields that the user changed, so that a save cannot undo another member's edit. */

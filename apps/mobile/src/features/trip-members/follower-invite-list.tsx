@@ -4,8 +4,8 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
 import { PagedList } from '@/components/paged-list';
+import { UserRow } from '@/components/people/user-row';
 import { usePendingAction } from '@/components/use-run-action';
-import { UserRow } from '@/components/user-row';
 import { useFollowers } from '@/lib/people/people-hooks';
 import { useMe } from '@/lib/session/session-hooks';
 import { Button } from '@/ui/button';

@@ -6,8 +6,8 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { OfflineBanner } from '@/components/offline-banner';
 import { ReadPlaceholder } from '@/components/read-placeholder';
+import { OfflineBanner } from '@/components/sync/offline-banner';
 import { describeError } from '@/lib/api/api-error';
 import { useActions } from '@/lib/runtime/use-actions';
 import { isolateDirection, joinFacts } from '@/lib/text-direction';

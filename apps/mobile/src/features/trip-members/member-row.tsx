@@ -2,8 +2,8 @@ import type { Trip, TripMember } from '@wayword/contract/trip';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 
+import { UserRow } from '@/components/people/user-row';
 import { usePendingAction } from '@/components/use-run-action';
-import { UserRow } from '@/components/user-row';
 import { useMe } from '@/lib/session/session-hooks';
 import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';

@@ -6,8 +6,9 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { OfflineBanner } from '@/components/offline-banner';
-import { TripLoader } from '@/features/trips/trip-loader';
+import { OfflineBanner } from '@/components/sync/offline-banner';
+import { TripLoader } from '@/components/trip/trip-loader';
+import { useExitTripAction } from '@/components/trip/use-exit-trip-action';
 import { AirmailStripe } from '@/ui/airmail-stripe';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -22,7 +23,6 @@ import { FollowerInviteList } from './follower-invite-list';
 import { InviteLinkSheet } from './invite-link-sheet';
 import { MemberRow } from './member-row';
 import { useStyles } from './members-screen.styles';
-import { useExitTripAction } from './use-exit-trip-action';
 
 export function MembersScreen(): ReactNode {
   return <TripLoader>{(trip) => <Members trip={trip} />}</TripLoader>;

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { SyncMark } from '@/components/sync-mark';
+import { SyncMark } from '@/components/sync/sync-mark';
 import { TripCover } from '@/components/trip/trip-cover';
 import { formatCountdown, formatSchedule } from '@/components/trip/trip-schedule';
 import { joinFacts } from '@/lib/text-direction';

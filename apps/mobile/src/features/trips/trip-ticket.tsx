@@ -5,10 +5,10 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { SyncMark } from '@/components/sync-mark';
+import { SyncMark } from '@/components/sync/sync-mark';
 import { TripCover } from '@/components/trip/trip-cover';
 import type { TripGroup } from '@/components/trip/trip-schedule';
-import { useTripToGuide } from '@/features/trip-guide/use-trip-to-guide';
+import { useTripToGuide } from '@/components/trip-guide/use-trip-to-guide';
 import { useMe } from '@/lib/session/session-hooks';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';

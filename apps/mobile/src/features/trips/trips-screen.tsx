@@ -4,8 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { OfflineBanner } from '@/components/offline-banner';
 import { PagedList } from '@/components/paged-list';
+import { OfflineBanner } from '@/components/sync/offline-banner';
 import { getTripGroup } from '@/components/trip/trip-schedule';
 import { useToday } from '@/components/trip/use-today';
 import { useTrips } from '@/lib/trips/trip-hooks';

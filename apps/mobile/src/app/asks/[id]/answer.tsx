@@ -1,1 +1,1 @@
-export { AnswerComposerScreen as default } from '@/features/answers/answer-composer-screen';
+export { AnswerComposerScreen as default } from '@/features/asks/answer-composer/answer-composer-screen';

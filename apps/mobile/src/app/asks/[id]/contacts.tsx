@@ -1,1 +1,1 @@
-export { ContactsScreen as default } from '@/features/contacts/contacts-screen';
+export { ContactsScreen as default } from '@/features/asks/contacts/contacts-screen';

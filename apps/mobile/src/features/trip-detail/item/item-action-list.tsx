@@ -13,12 +13,12 @@ import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { useOpenInMaps } from '@/components/map/use-open-in-maps';
+import { isPlace } from '@/components/trip/item-kind';
+import { formatDay } from '@/components/trip/trip-days';
 import { useRemoveItem } from '@/components/trip/use-remove-item';
 import { useOpenLink } from '@/components/use-open-link';
 import { ListRow } from '@/ui/list-row';
 
-import { isPlace } from '../plan/item-kind';
-import { formatDay } from '../plan/trip-days';
 import type { Plan } from '../plan/use-plan';
 import type { OpenItemSheet } from './item-sheet-request';
 

@@ -4,7 +4,7 @@ import type { Recommendation, TripItem } from '@wayword/contract/trip-item';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PhotoImage } from '@/components/photo-image';
+import { PhotoImage } from '@/components/photos/photo-image';
 import { FactChips } from '@/components/post/fact-chips';
 import { useMe } from '@/lib/session/session-hooks';
 import { Avatar } from '@/ui/avatar';

@@ -4,13 +4,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 
 import { CategoryChips } from '@/components/category-chips';
+import { FailedChangeList } from '@/components/sync/failed-change-list';
+import { isPlace } from '@/components/trip/item-kind';
 import { useRunAction } from '@/components/use-run-action';
-import { FailedChangeList } from '@/features/pending-changes/failed-change-list';
 import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
 import { Sheet } from '@/ui/sheet';
 
-import { isPlace } from '../plan/item-kind';
 import type { Plan } from '../plan/use-plan';
 import { ItemActionList } from './item-action-list';
 import { ItemContent } from './item-content';

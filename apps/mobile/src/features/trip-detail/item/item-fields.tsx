@@ -7,12 +7,12 @@ import { useController, type Control } from 'react-hook-form';
 
 import { CategoryChips } from '@/components/category-chips';
 import { PinField } from '@/components/map/pin-field';
+import { formatDay, UNSCHEDULED_LABEL } from '@/components/trip/trip-days';
 import { FormTextField } from '@/ui/form-text-field';
 import { Notice } from '@/ui/notice';
 import { PickerField } from '@/ui/picker-field';
 
 import { DayPickerSheet } from '../plan/day-picker-sheet';
-import { formatDay, UNSCHEDULED_LABEL } from '../plan/trip-days';
 import type { Plan } from '../plan/use-plan';
 import { useNearbyPins } from './use-nearby-pins';
 

@@ -2,14 +2,14 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
 
+import type { ItineraryEntry } from '@/components/trip/itinerary';
+import { formatDay, type Day } from '@/components/trip/trip-days';
 import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
 import { useToast } from '@/ui/toast';
 
 import { DayPickerSheet } from '../plan/day-picker-sheet';
 import { findAdjacentTarget, type MoveTarget } from '../plan/item-moves';
-import type { ItineraryEntry } from '../plan/itinerary';
-import { formatDay, type Day } from '../plan/trip-days';
 import { useMoveItem } from '../plan/use-move-item';
 import type { Plan } from '../plan/use-plan';
 

@@ -2,12 +2,12 @@ import { formatQuantity } from '@wayword/contract/text';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
+import { formatDay, type Day } from '@/components/trip/trip-days';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 
 import { useStyles } from './day-picker-sheet.styles';
-import { formatDay, type Day } from './trip-days';
 import type { Plan } from './use-plan';
 
 /** A trip with more days gets a tall sheet with a virtualised list. */

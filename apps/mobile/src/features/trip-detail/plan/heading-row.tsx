@@ -1,13 +1,13 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { formatDay, formatDayRange, type Day } from '@/components/trip/trip-days';
 import { SectionLabel } from '@/ui/section-label';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
 
 import { useStyles } from './heading-row.styles';
 import type { HeadingRowData } from './plan-rows';
-import { formatDay, formatDayRange, type Day } from './trip-days';
 
 type HeadingRowProps = HeadingRowData & {
   startDate: string | null;

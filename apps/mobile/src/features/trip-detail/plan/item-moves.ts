@@ -1,9 +1,10 @@
 import { getPositionBetween } from '@wayword/contract/item-position';
 import type { ItemChanges, TripItem } from '@wayword/contract/trip-item';
 
-import type { ItineraryEntry } from './itinerary';
+import type { ItineraryEntry } from '@/components/trip/itinerary';
+import type { Day } from '@/components/trip/trip-days';
+
 import type { PlanRowData } from './plan-rows';
-import type { Day } from './trip-days';
 
 /** `index` counts the day's items without the moved one. Past the last item it means the end. */
 export type MoveTarget = { day: Day; index: number };

@@ -5,13 +5,13 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import { getItemKind } from '@/components/trip/item-kind';
 import { useRunAction } from '@/components/use-run-action';
 import { Button } from '@/ui/button';
 import { playLightHaptic } from '@/ui/haptics';
 import { IconButton } from '@/ui/icon-button';
 
 import type { OpenItemSheet } from '../item/item-sheet-request';
-import { getItemKind } from './item-kind';
 import { useStyles } from './item-row.styles';
 import type { MissingField } from './plan-rows';
 

@@ -6,7 +6,8 @@ import Mail from 'lucide-react-native/icons/mail';
 import { memo, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { SyncMark } from '@/components/sync-mark';
+import { SyncMark } from '@/components/sync/sync-mark';
+import { getItemKind } from '@/components/trip/item-kind';
 import { Card } from '@/ui/card';
 import { IconTile } from '@/ui/icon-tile';
 import { Text } from '@/ui/text';
@@ -14,7 +15,6 @@ import { useTheme } from '@/ui/theme/theme';
 import { Touchable } from '@/ui/touchable';
 
 import type { OpenItemSheet } from '../item/item-sheet-request';
-import { getItemKind } from './item-kind';
 import { ItemRowControl } from './item-row-control';
 import { useStyles } from './item-row.styles';
 import { summarizeItem } from './item-text';

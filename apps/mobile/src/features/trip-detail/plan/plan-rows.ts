@@ -2,9 +2,9 @@ import { categories, categoryLabels } from '@wayword/contract/fields';
 import { formatCount } from '@wayword/contract/text';
 import type { TripItem } from '@wayword/contract/trip-item';
 
-import { getItemKind, isPlace } from './item-kind';
-import type { ItineraryEntry } from './itinerary';
-import type { Day } from './trip-days';
+import { getItemKind, isPlace } from '@/components/trip/item-kind';
+import type { ItineraryEntry } from '@/components/trip/itinerary';
+import type { Day } from '@/components/trip/trip-days';
 
 /** A field that the row offers to fill in. */
 export type MissingField = 'category' | 'pin';

@@ -1,10 +1,10 @@
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { listPins } from '@/components/trip/itinerary';
 import { SegmentedTabs } from '@/ui/segmented-tabs';
 
 import { DayList } from './day-list';
-import { listPins } from './itinerary';
 import { PlanList } from './plan-list';
 import { PlanMap } from './plan-map';
 import { buildCategoryRows, buildDayRows, buildMapRows } from './plan-rows';

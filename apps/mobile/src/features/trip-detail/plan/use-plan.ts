@@ -1,11 +1,10 @@
 import type { Trip } from '@wayword/contract/trip';
 import { useMemo } from 'react';
 
+import { buildItinerary, type ItineraryEntry } from '@/components/trip/itinerary';
+import { countAvailableDays, type Day } from '@/components/trip/trip-days';
 import { getCurrentDay } from '@/components/trip/trip-schedule';
 import { useToday } from '@/components/trip/use-today';
-
-import { buildItinerary, type ItineraryEntry } from './itinerary';
-import { countAvailableDays, type Day } from './trip-days';
 
 /** A trip with what its views and sheets derive from it. */
 export type Plan = { trip: Trip; itinerary: ItineraryEntry[]; dayCount: number; currentDay: Day };

@@ -1,0 +1,46 @@
+import { getCoordinates } from '@wayword/contract/coordinates';
+import { compareItemPositions } from '@wayword/contract/item-position';
+import { countTripDays, type Trip } from '@wayword/contract/trip';
+import type { TripItem } from '@wayword/contract/trip-item';
+
+import type { MapPin } from '../map/map-canvas-props';
+import { isPlace } from './item-kind';
+import type { Day } from './trip-days';
+
+/** `number` is the same in every view and on the map. Only a place has one. */
+export type ItineraryEntry = { item: TripItem; day: Day; number: number | null };
+
+/** Orders the items by day and position, unscheduled ones last, and numbers the places. */
+export function buildItinerary(
+  trip: Pick<Trip, 'startDate' | 'endDate' | 'items'>,
+): ItineraryEntry[] {
+  const lastDay = countTripDays(trip) ?? Infinity;
+  const entriesByDay: ItineraryEntry[][] = [];
+  const unscheduledEntries: ItineraryEntry[] = [];
+  for (const item of [...trip.items].sort(compareItemPositions)) {
+    const day = item.day !== null && item.day <= lastDay ? item.day : null;
+    const dayEntries = day === null ? unscheduledEntries : (entriesByDay[day] ??= []);
+    dayEntries.push({ item, day, number: null });
+  }
+
+  const entries = entriesByDay.flat().concat(unscheduledEntries);
+  let placeCount = 0;
+  for (const entry of entries) {
+    if (isPlace(entry.item)) entry.number = ++placeCount;
+  }
+  return entries;
+}
+
+export function listPins(itinerary: readonly ItineraryEntry[]): MapPin[] {
+  return itinerary.flatMap(({ item, number }) => {
+    const coordinates = getCoordinates(item);
+    if (coordinates === null) return [];
+    return {
+      ...coordinates,
+      id: item.id,
+      label: item.title,
+      number: number ?? undefined,
+      category: item.category,
+    };
+  });
+}

@@ -1,7 +1,0 @@
-import { spacing } from '@wayword/tokens';
-
-import { createStyles } from '@/ui/theme/create-styles';
-
-export const useStyles = createStyles(() => ({
-  container: { gap: spacing.xs, paddingBottom: spacing.xs },
-}));
