@@ -21,7 +21,7 @@ async function seedCity(
   }
   for (const guide of city.guides) {
     const guideId = await seedGuide(context, userIds, city, guide);
-    await backdatePost(context.database, guideId, 8 + cityIndex * 14);
+    await backdatePost(context.database, guideId, 2 + cityIndex * 6);
   }
   for (const [index, ask] of city.asks.entries()) {
     const askId = await seedAsk(context, userIds, city, ask);
