@@ -19,7 +19,14 @@ export function startExpoServer(port: number, apiUrl: string): ExpoServer {
   const child = spawn('expo', ['start', '--dev-client', '--port', String(port)], {
     cwd: fileURLToPath(new URL('../mobile', import.meta.url)),
     stdio: 'inherit',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_URL: apiUrl },
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      // Lazy bundling would stall the first map or calendar, and fail while offline.
+      EXPO_NO_METRO_LAZY: '1',
+      EXPO_PUBLIC_API_URL: apiUrl,
+    },
   });
   const exited = once(child, 'exit');
   process.on('exit', () => child.kill());

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 
 import type { FastifyInstance } from 'fastify';
@@ -17,6 +18,10 @@ export type Ports = Record<'api' | 'app' | 'inbox' | 'identity', number>;
 
 /** Pages link to the web app under /app/, which Expo serves from the root of its own port. */
 function addExpoRedirects(app: FastifyInstance, expoPort: number): void {
+  // The pages' content security policy forbids an icon from Expo's origin.
+  app.get('/app/icon-192.png', async (_request, reply) =>
+    reply.type('image/png').send(await readFile('apps/mobile/public/icon-192.png')),
+  );
   for (const path of ['/', '/app', '/app/*']) {
     app.get(path, ({ hostname, socket, url }, reply) => {
       // On this computer the app is signed in at localhost, which is also a secure context.

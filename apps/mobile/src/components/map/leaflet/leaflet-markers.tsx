@@ -18,7 +18,7 @@ export function LeafletMarkers({ map, pins, onPressPin }: LeafletMarkersProps): 
   const styles = useStyles();
   const labelledIds = useLabelledPinIds(map, pins);
   return pins.map((pin) => (
-    <MarkerPortal key={pin.id} map={map} pin={pin}>
+    <MarkerPortal key={pin.id} map={map} pin={pin} isRaised={labelledIds.has(pin.id)}>
       {onPressPin ? (
         <Touchable aria-label={pin.label} onPress={() => onPressPin(pin.id)}>
           <PinMarker pin={pin} />
@@ -37,20 +37,32 @@ export function LeafletMarkers({ map, pins, onPressPin }: LeafletMarkersProps): 
   ));
 }
 
-type MarkerPortalProps = { map: Map; pin: MapPin; children: ReactNode };
+type MarkerPortalProps = {
+  map: Map;
+  pin: MapPin;
+  /** Draws it over pins at the same spot, so that a label names the disc above it. */
+  isRaised: boolean;
+  children: ReactNode;
+};
 
 /** Renders `children` inside a Leaflet marker, so that no user text passes through HTML. */
-function MarkerPortal({ map, pin: { lat, lng }, children }: MarkerPortalProps): ReactNode {
+function MarkerPortal({
+  map,
+  pin: { lat, lng },
+  isRaised,
+  children,
+}: MarkerPortalProps): ReactNode {
   const [element] = useState(() => document.createElement('div'));
 
   useEffect(() => {
     const iconSize: [number, number] = [sizes.touchTarget, sizes.touchTarget];
     const icon = divIcon({ html: element, className: '', iconSize });
-    const layer = marker([lat, lng], { icon, keyboard: false }).addTo(map);
+    const zIndexOffset = isRaised ? sizes.touchTarget : 0;
+    const layer = marker([lat, lng], { icon, zIndexOffset, keyboard: false }).addTo(map);
     return () => {
       layer.remove();
     };
-  }, [map, element, lat, lng]);
+  }, [map, element, lat, lng, isRaised]);
 
   return createPortal(children, element);
 }
