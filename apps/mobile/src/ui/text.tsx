@@ -2,8 +2,7 @@ import type { ColorName, FontWeight, TypeVariant } from '@wayword/tokens';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { styles } from './text.styles';
-import { getTextStyle } from './theme/text-style';
+import { getBaseStyle } from './text.styles';
 import { useTheme } from './theme/theme';
 
 const defaultColors: Partial<Record<TypeVariant, ColorName>> = {
@@ -30,19 +29,8 @@ export function Text({
   ...textProps
 }: TextProps): ReactNode {
   const { colors } = useTheme();
+  const textColor = colors[color ?? defaultColors[variant] ?? 'textStrong'];
   return (
-    <NativeText
-      {...textProps}
-      style={[
-        styles.text,
-        getTextStyle(variant, weight),
-        {
-          color: colors[color ?? defaultColors[variant] ?? 'textStrong'],
-          textAlign: align,
-          textTransform: variant === 'overline' ? 'uppercase' : undefined,
-        },
-        style,
-      ]}
-    />
+    <NativeText {...textProps} style={[getBaseStyle(variant, weight, textColor, align), style]} />
   );
 }

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import { accountSwitched } from '../session/session-slice';
@@ -14,7 +14,7 @@ export const offlineCopiesSlice = createSlice({
   reducers: {
     copiesStored(state, action: PayloadAction<string[]>) {
       const copies = Object.fromEntries(action.payload.map((key) => [key, true as const]));
-      return shallowEqual(state, copies) ? state : copies;
+      return shallowEqual(original(state), copies) ? state : copies;
     },
   },
   extraReducers: (builder) => builder.addCase(accountSwitched, () => initialState),

@@ -88,10 +88,12 @@ export function startOfflineCopies(services: Services, scheduler: TaskScheduler)
     for (const trip of sortByOfflinePriority(Object.values(trips), clock.getTime())) {
       if (canContinue() && (await storeTrip(trip))) storedTrips.push(trip);
     }
+    const copyKeys = storedTrips.flatMap(listCopyKeys);
+    const { offlineCopies } = store.getState();
     // A trip is called ready only once the cache that holds it is on disk.
-    await services.flushCache();
+    if (copyKeys.some((key) => !offlineCopies[key])) await services.flushCache();
     if (!canContinue()) return;
-    store.dispatch(copiesStored(storedTrips.flatMap(listCopyKeys)));
+    store.dispatch(copiesStored(copyKeys));
 
     const hasUnusedImages =
       !storedImages || [...storedImages.keys()].some((url) => !images.has(url));

@@ -10,8 +10,8 @@ import { serializeCache } from './serialize-cache';
 const CACHE_VERSION = 1;
 const migrateCache = createMigrate({});
 
-/** Keeps serialization away from the tap that caused it, and batches a burst of changes. */
-const WRITE_THROTTLE_MS = 300;
+/** Batches a burst of changes into one write. redux-persist waits this long per changed slice. */
+const WRITE_THROTTLE_MS = 1000;
 
 export function createCacheConfig(
   storage: AsyncStorage,

@@ -4,12 +4,12 @@ import { PlanList } from './plan-list';
 import { PlanSkeleton } from './plan-skeleton';
 import type { PlanListProps } from './use-plan-list';
 
-const LazyList = lazy(() =>
-  import('./reorderable-plan-list').then(
-    (module) => ({ default: module.ReorderablePlanList }),
-    () => ({ default: PlanList }),
-  ),
+/** Requested when the trip screen first opens, so that it loads in parallel with the trip. */
+const listModule = import('./reorderable-plan-list').then(
+  (module) => ({ default: module.ReorderablePlanList }),
+  () => ({ default: PlanList }),
 );
+const LazyList = lazy(() => listModule);
 
 /**
  * Keeps the gesture and animation libraries out of the first download. A browser that goes offline
