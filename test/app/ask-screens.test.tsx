@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Share } from 'react-native';
 
 import { createMemoryServer } from '../support/memory-server/memory-server';
-import { pressButton } from '../support/native/interactions';
+import { pressButton, pressText } from '../support/native/interactions';
 import { advanceTime, renderApp } from '../support/native/render-app';
 import { createAsk } from '../support/posts';
 import { createTrip } from '../support/trips';
@@ -44,6 +44,15 @@ test('an ask from a trip needs only the question, and opens the share sheet once
   } = await user.call('listUserPosts', { params: { id: user.id } });
   expect(ask).toMatchObject({ city: 'Lisbon', travelFrom: '2031-05-03', travelTo: '2031-05-07' });
   expect(share.mock.calls).toEqual([[{ message: expect.stringContaining(ask!.answerUrl!) }]]);
+});
+
+test('an ask that is kept off the feed is private', async () => {
+  const { server } = await renderComposerFromTrip();
+
+  await pressText('Also post to the feed');
+  await pressButton('Ask and share the link');
+
+  expect([...server.state.posts.values()]).toMatchObject([{ visibility: 'private' }]);
 });
 
 test('an ask written offline is shared once it syncs', async () => {

@@ -4,6 +4,7 @@ import { createMemoryServer } from '../support/memory-server/memory-server';
 import {
   pressButton,
   pressText,
+  pullToRefresh,
   typeText,
   waitForTransitions,
 } from '../support/native/interactions';
@@ -114,6 +115,27 @@ describe('profile editor', () => {
 });
 
 describe('the feed', () => {
+  test('shows a new post after a pull to refresh', async () => {
+    const { server, author } = await createServerWithTip();
+    await renderApp('/', { server });
+    await createTip(author, { placeName: 'The tile museum' });
+
+    await pullToRefresh();
+
+    expect(screen.getByText('The tile museum')).toBeOnTheScreen();
+  });
+
+  test('shows only the selected category', async () => {
+    const { server, author } = await createServerWithTip();
+    await createTip(author, { placeName: 'Cais das Ostras', category: 'food' });
+    await renderApp('/', { server });
+
+    await pressText('Food');
+
+    expect(screen.getByText('Cais das Ostras')).toBeOnTheScreen();
+    expect(screen.queryByText('Senhora do Monte')).toBeNull();
+  });
+
   test('drops a post that was found deleted', async () => {
     const { server, author, tip } = await createServerWithTip();
     await createTip(author, { placeName: 'The tile museum' });
@@ -160,6 +182,16 @@ test('a search is offered again once the field is cleared', async () => {
   await pressButton('ramen');
 
   expect(screen.getByDisplayValue('ramen')).toBeOnTheScreen();
+});
+
+test('a profile shows new points after a pull to refresh', async () => {
+  const { user } = await renderApp('/profile');
+  await waitForTransitions();
+  await createTip(user);
+
+  await pullToRefresh();
+
+  expect(screen.getByRole('button', { name: 'points' })).toHaveTextContent(/^10/);
 });
 
 test('a points entry opens its cause', async () => {

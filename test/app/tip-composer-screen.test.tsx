@@ -7,7 +7,7 @@ import { Linking } from 'react-native';
 import { createPhotoFiles } from '@/lib/device/photo-files';
 import { resizeImage } from '@/lib/device/resize-image';
 
-import { pressButton } from '../support/native/interactions';
+import { pressButton, pressText, typeText } from '../support/native/interactions';
 import { renderApp } from '../support/native/render-app';
 
 jest.mock('expo-image-picker', () => ({
@@ -100,4 +100,16 @@ test('names a full disk as the reason that a photo was not added', async () => {
   await pressButton('Take a photo');
 
   expect(screen.getByText(/Free up some space/)).toBeOnTheScreen();
+});
+
+test('saves a private tip when sharing is switched off', async () => {
+  const { server } = await renderApp('/tips/new');
+  await typeText('Place name', 'Cais das Ostras');
+  await typeText('City', 'Lisbon, Portugal');
+  await typeText('Your tip', 'Go at six.');
+
+  await pressText('Share with everyone');
+  await pressButton('Save private tip');
+
+  expect([...server.state.posts.values()]).toMatchObject([{ visibility: 'private' }]);
 });

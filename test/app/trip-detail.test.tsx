@@ -3,13 +3,15 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Linking, Platform } from 'react-native';
 
 import { createMemoryServer } from '../support/memory-server/memory-server';
-import { pressText } from '../support/native/interactions';
+import { pressButton, pressText, typeText } from '../support/native/interactions';
 import { advanceTime, renderApp } from '../support/native/render-app';
+import { createGuide } from '../support/posts';
 import {
   addItem,
   createSharedTrip,
   createTrip,
   editItem,
+  getTrip,
   listItems,
   removeItem,
 } from '../support/trips';
@@ -27,7 +29,7 @@ async function renderTrip() {
     await advanceTime(1000);
     return listItems(member, trip);
   }
-  return { member, ferry, listSyncedItems };
+  return { member, trip, ferry, listSyncedItems };
 }
 
 test('the tick marks an item visited', async () => {
@@ -122,12 +124,44 @@ test('a short plan that opens at today also shows the earlier days', async () =>
 
 test('a link that no app opens says so', async () => {
   jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No activity found'));
-  const { member, ferry } = await renderTrip();
+  const { member, trip } = await renderTrip();
   const link = { sourceType: 'web', title: 'Rooftop bars', url: 'https://blog.example/bars' };
-  await act(() => addItem(member, { id: ferry.tripId }, link));
+  await act(() => addItem(member, trip, link));
 
   await pressText('Rooftop bars');
   await pressText('blog.example');
 
   expect(screen.getByText('We couldn’t find an app to open that.')).toBeOnTheScreen();
+});
+
+test('a missing category is added from the category view', async () => {
+  const { listSyncedItems } = await renderTrip();
+
+  await pressText('By category');
+  await pressButton('Add category: Ferry');
+  await pressText('Activity');
+
+  expect((await listSyncedItems())[0].category).toBe('activity');
+});
+
+test('a saved guide opens as itself', async () => {
+  const { member, trip } = await renderTrip();
+  const guide = await createGuide(member);
+  const item = await act(() => addItem(member, trip, { sourceType: 'post', sourceId: guide.id }));
+
+  await pressText(item.title);
+
+  expect(screen).toHavePathname(`/posts/${guide.id}`);
+});
+
+test('saving the trip form keeps a field that another member changed while it was open', async () => {
+  const { member, trip } = await renderTrip();
+  await pressButton('Trip options');
+  await pressButton('Edit trip');
+  await act(() => member.call('updateTrip', { params: trip, body: { bucketList: true } }));
+
+  await typeText('Title (optional)', 'Spring break');
+  await pressButton('Save changes');
+
+  expect(await getTrip(member, trip)).toMatchObject({ title: 'Spring break', bucketList: true });
 });

@@ -85,3 +85,17 @@ test('an open trip closes when its member is removed', async () => {
   expect(screen.getByText('This trip isn’t here')).toBeOnTheScreen();
   expect(screen.queryByText('Ferry', { includeHiddenElements: true })).toBeNull();
 });
+
+test('an invitation to a deleted trip disappears when accepting it fails', async () => {
+  const follower = await server.createUser();
+  await follower.call('followUser', { params: { id: owner.id } });
+  await owner.call('inviteFollower', { params: { id: trip.id, userId: follower.id } });
+  const { device } = await renderApp('/trips', { server, user: follower });
+  await waitForTransitions();
+  device.faults.inject('acceptInvitation', { type: 'refuse', code: 'not_found' });
+  server.setHandler('listNotifications', () => ({ items: [], nextCursor: null, unreadCount: 0 }));
+
+  await pressButton('Accept');
+
+  expect(screen.queryByText('Accept')).toBeNull();
+});

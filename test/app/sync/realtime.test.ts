@@ -1,7 +1,8 @@
-import { expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { addLocalPushGateway } from '../../../dev/mobile/local-push-gateway';
 import { launchSignedInApp, setUpSharedTrip } from '../../support/device/test-app';
+import { buildTip, createAnswer, createAsk } from '../../support/posts';
 import { addItem } from '../../support/trips';
 
 test('a removed member’s device drops the trip', async () => {
@@ -93,4 +94,33 @@ test('the local push gateway reports another member’s burst of edits once', as
   expect(onMessage.mock.calls).toEqual([
     [{ text: 'Someone changed your trip.', path: `/trips/${trip.id}` }],
   ]);
+});
+
+describe('a trip is refetched', () => {
+  test('when the user edits a tip that it holds', async () => {
+    const { app, clock, trip } = await setUpSharedTrip();
+    const sourceId = app.actions.createPost(buildTip());
+    app.actions.addItem(trip.id, { sourceType: 'post', sourceId });
+    await clock.advance(5000);
+
+    app.actions.editPost(sourceId, { body: 'Closed on Mondays.' });
+    await clock.advance(5000);
+
+    expect(app.getItems(trip)[1].source?.recommendations).toMatchObject([
+      { text: 'Closed on Mondays.' },
+    ]);
+  });
+
+  test('when the user removes an answer whose tip it holds', async () => {
+    const { app, clock, mia, tom, trip } = await setUpSharedTrip();
+    const ask = await createAsk(mia);
+    const answer = await createAnswer(tom, ask);
+    app.actions.addItem(trip.id, { sourceType: 'answerTip', sourceId: answer.tips[0].id });
+    await clock.advance(5000);
+
+    await app.actions.removeAnswer(ask.id, answer.id);
+    await clock.advance();
+
+    expect(app.getItems(trip)[1]).toMatchObject({ title: 'The tile museum', source: null });
+  });
 });

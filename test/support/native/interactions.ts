@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { RefreshControl } from 'react-native';
 
 import { advanceTime } from './render-app';
 
@@ -31,5 +32,10 @@ export async function pressText(text: string | RegExp) {
 
 export async function typeText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+  await waitForTransitions();
+}
+
+export async function pullToRefresh() {
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
   await waitForTransitions();
 }

@@ -13,7 +13,7 @@ import { Wordmark } from '@/ui/wordmark';
 import { ProfileWall } from './profile-wall';
 
 export function OwnProfileScreen(): ReactNode {
-  const { data: profile } = useUser(useMe().id);
+  const { data: profile, refetch } = useUser(useMe().id);
   return (
     <Screen
       width="wide"
@@ -33,7 +33,7 @@ export function OwnProfileScreen(): ReactNode {
         </Header>
       }
     >
-      {profile && <ProfileWall isOwn profile={profile} />}
+      {profile && <ProfileWall isOwn profile={profile} refetchProfile={refetch} />}
     </Screen>
   );
 }

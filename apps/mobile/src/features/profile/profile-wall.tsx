@@ -18,19 +18,23 @@ const tabOptions: TabOption<PostType>[] = [
   { value: 'ask', label: 'Asks' },
 ];
 
-type ProfileWallProps = { profile: Profile; isOwn: boolean };
+type ProfileWallProps = { profile: Profile; isOwn: boolean; refetchProfile: () => Promise<void> };
 
-export function ProfileWall({ profile, isOwn }: ProfileWallProps): ReactNode {
+export function ProfileWall({ profile, isOwn, refetchProfile }: ProfileWallProps): ReactNode {
   const styles = useStyles();
   const [type, setType] = useState<PostType>('tip');
   const posts = useUserPosts(profile.id, { type });
   const listRef = useRef<FlashListRef<Post>>(null);
   useScrollToTop(listRef);
 
+  async function refetchAll(): Promise<void> {
+    await Promise.all([refetchProfile(), posts.refetch()]);
+  }
+
   return (
     <PostWall
       ref={listRef}
-      list={posts}
+      list={{ ...posts, refetch: refetchAll }}
       emptyState={<ProfileEmptyState type={type} isOwn={isOwn} />}
       header={
         <>

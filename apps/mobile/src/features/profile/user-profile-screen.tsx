@@ -45,7 +45,7 @@ export function UserProfileScreen(): ReactNode {
       }
     >
       {profile ? (
-        <ProfileWall profile={profile} isOwn={isOwn} />
+        <ProfileWall profile={profile} isOwn={isOwn} refetchProfile={read.refetch} />
       ) : (
         <ReadPlaceholder
           read={read}

@@ -7,6 +7,8 @@ import { queriesInvalidated } from '../queries/staleness-slice';
 import type { Services } from '../runtime/services';
 import { requireAccount, toUserSummary } from '../session/session-slice';
 import { confirmChange } from '../store/confirm-change';
+import { refreshTrip } from '../trips/refresh-trips';
+import { listTripIdsWithSource } from '../trips/trip-selectors';
 
 export type AnswerInput = {
   body?: string;
@@ -53,6 +55,9 @@ export async function removeAnswer(
     ]);
     confirmChange(services, { kind: 'answer', id: answerId, answer: null });
     store.dispatch(queriesInvalidated(['posts', 'notifications']));
+    const tripIds = listTripIdsWithSource(store.getState(), askId);
+    // A trip whose refresh fails is fetched again when it is next opened.
+    void Promise.allSettled(tripIds.map((tripId) => refreshTrip(services, tripId)));
   }
   if (op) discardOp(services, op.id);
 }

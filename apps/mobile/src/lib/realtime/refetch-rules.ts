@@ -7,6 +7,7 @@ import type { TaskScheduler } from '../runtime/task-scheduler';
 import { refreshAccount } from '../session/current-account';
 import { selectAccountId } from '../session/session-slice';
 import { refreshAllTrips, refreshTrip } from '../trips/refresh-trips';
+import { listTripIdsWithSource } from '../trips/trip-selectors';
 
 /** The user's own edit is usually on this device already, so its event waits for a pause. */
 const OWN_EVENT_DELAY_MS = 3000;
@@ -31,6 +32,10 @@ export function createRefetchRules(services: Services, scheduler: TaskScheduler)
     else scheduler.debounce(`trips/${tripId}`, delayMs, task);
   }
 
+  function refetchTripsWithSource(postId: string): void {
+    for (const tripId of listTripIdsWithSource(store.getState(), postId)) refetchTrip(tripId);
+  }
+
   function refetchCounts(): void {
     invalidateQueries('points', 'profiles');
     scheduler.run('account', () => refreshAccount(services));
@@ -47,6 +52,7 @@ export function createRefetchRules(services: Services, scheduler: TaskScheduler)
       case 'ready':
         return handleMissedEvents();
       case 'answer.created':
+        refetchTripsWithSource(event.postId);
         return invalidateQueries('answers', 'notifications', 'posts');
       case 'follower.added':
         refetchCounts();
@@ -73,6 +79,7 @@ export function createRefetchRules(services: Services, scheduler: TaskScheduler)
     } else if (op.kind !== 'uploadPhoto') {
       refetchCounts();
       invalidateQueries(op.kind === 'setFollowing' ? 'followingFeed' : 'posts');
+      if ('postId' in op.payload) refetchTripsWithSource(op.payload.postId);
     }
   }
 

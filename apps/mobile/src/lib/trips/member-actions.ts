@@ -38,13 +38,20 @@ export async function inviteToTrip(
   await refreshTrip(services, tripId);
 }
 
+/** Also refetches after a refusal, because no event reports that an invitation was withdrawn. */
+function refetchInvitationsAfter<Reply>(
+  { store }: Services,
+  request: Promise<Reply>,
+): Promise<Reply> {
+  return request.finally(() => store.dispatch(queriesInvalidated(['notifications'])));
+}
+
 export async function acceptInvitation(services: Services, tripId: string): Promise<Trip> {
-  const trip = await services.callApi('acceptInvitation', { path: { id: tripId } });
-  services.store.dispatch(queriesInvalidated(['notifications']));
-  return storeTrip(services, trip);
+  const request = services.callApi('acceptInvitation', { path: { id: tripId } });
+  return storeTrip(services, await refetchInvitationsAfter(services, request));
 }
 
 export async function declineInvitation(services: Services, tripId: string): Promise<void> {
-  await services.callApi('declineInvitation', { path: { id: tripId } });
-  services.store.dispatch(queriesInvalidated(['notifications']));
+  const request = services.callApi('declineInvitation', { path: { id: tripId } });
+  await refetchInvitationsAfter(services, request);
 }

@@ -63,6 +63,13 @@ export const selectTripIdsBySourceId = createSelector([selectTrips], (trips) => 
   return tripIdsBySourceId;
 });
 
+/** The trips with an item that shows words from the post `postId` or from its answers. */
+export function listTripIdsWithSource(state: RootState, postId: string): string[] {
+  return Object.values(state.replica.trips)
+    .filter(({ items }) => items.some((item) => item.source?.postId === postId))
+    .map((trip) => trip.id);
+}
+
 /** False from the moment that an item arrives until its post and picture are stored too. */
 export const selectIsTripReadyOffline = createSelector(
   [
