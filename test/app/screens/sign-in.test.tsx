@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 
-import { createMemoryServer } from '../support/memory-server/memory-server';
-import { pressButton } from '../support/native/interactions';
-import { advanceTime, renderApp } from '../support/native/render-app';
+import { createMemoryServer } from '../../support/memory-server/memory-server';
+import { pressButton } from '../../support/native/interactions';
+import { advanceTime, renderApp } from '../../support/native/render-app';
 
 async function requestCode(email: string) {
   fireEvent.changeText(await screen.findByLabelText('E-mail'), email);

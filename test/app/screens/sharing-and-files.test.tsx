@@ -7,11 +7,11 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { redirectSystemPath } from '@/app/+native-intent';
 
-import { createMemoryServer } from '../support/memory-server/memory-server';
-import { pressButton } from '../support/native/interactions';
-import { advanceTime, renderApp } from '../support/native/render-app';
-import { createAsk } from '../support/posts';
-import { addItem, createTrip, listItems } from '../support/trips';
+import { createMemoryServer } from '../../support/memory-server/memory-server';
+import { pressButton } from '../../support/native/interactions';
+import { advanceTime, renderApp } from '../../support/native/render-app';
+import { createAsk } from '../../support/posts';
+import { addItem, createTrip, listItems } from '../../support/trips';
 
 jest.mock('expo-sharing', () => ({
   getSharedPayloads: jest.fn(),

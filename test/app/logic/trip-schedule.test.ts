@@ -11,7 +11,7 @@ import {
 } from '@/components/trip/trip-schedule';
 import { buildTripListRows } from '@/features/trips/trip-list-rows';
 
-import { buildItemModel, buildTripModel } from '../support/trip-models';
+import { buildItemModel, buildTripModel } from '../../support/trip-models';
 
 const undated = { startDate: null, endDate: null };
 

@@ -7,8 +7,8 @@ import { Linking } from 'react-native';
 import { createPhotoFiles } from '@/lib/device/photo-files';
 import { resizeImage } from '@/lib/device/resize-image';
 
-import { pressButton, pressText, typeText } from '../support/native/interactions';
-import { renderApp } from '../support/native/render-app';
+import { pressButton, pressText, typeText } from '../../support/native/interactions';
+import { renderApp } from '../../support/native/render-app';
 
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: false })),

@@ -1,16 +1,16 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { createMemoryServer } from '../support/memory-server/memory-server';
+import { createMemoryServer } from '../../support/memory-server/memory-server';
 import {
   pressButton,
   pressText,
   pullToRefresh,
   typeText,
   waitForTransitions,
-} from '../support/native/interactions';
-import { renderApp } from '../support/native/render-app';
-import { createTip } from '../support/posts';
-import { listItems } from '../support/trips';
+} from '../../support/native/interactions';
+import { renderApp } from '../../support/native/render-app';
+import { createTip } from '../../support/posts';
+import { listItems } from '../../support/trips';
 
 async function createServerWithTip() {
   const server = createMemoryServer();

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 
-import { serializeCache } from '../../apps/mobile/src/lib/store/serialize-cache';
+import { serializeCache } from '@/lib/store/serialize-cache';
 
 test('the cache is serialized as JSON.stringify would', () => {
   const states = fc.dictionary(fc.string(), fc.option(fc.jsonValue(), { nil: undefined }));

@@ -7,7 +7,7 @@ import {
 } from '@/components/trip/trip-form-values';
 import { describeDisplacedItems, diffTripDetails } from '@/features/trip-form/trip-changes';
 
-import { buildItemModel, buildTripModel } from '../support/trip-models';
+import { buildItemModel, buildTripModel } from '../../support/trip-models';
 
 test('a blank title becomes the destination', () => {
   const values = { ...createTripFormValues({ city: ' Lisbon ', country: null }), title: ' ' };

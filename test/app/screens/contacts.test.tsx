@@ -6,10 +6,10 @@ import { Linking, Share } from 'react-native';
 
 import { createAddressBook } from '@/lib/device/device-address-book';
 
-import { createMemoryServer } from '../support/memory-server/memory-server';
-import { pressButton } from '../support/native/interactions';
-import { renderApp } from '../support/native/render-app';
-import { createAsk } from '../support/posts';
+import { createMemoryServer } from '../../support/memory-server/memory-server';
+import { pressButton } from '../../support/native/interactions';
+import { renderApp } from '../../support/native/render-app';
+import { createAsk } from '../../support/posts';
 
 jest.mock('expo-contacts', () => ({
   Contact: { getAllDetails: jest.fn(), presentAccessPicker: jest.fn() },

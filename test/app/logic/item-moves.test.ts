@@ -10,7 +10,7 @@ import {
 } from '@/features/trip-detail/plan/item-moves';
 import { buildDayRows, type PlanRowData } from '@/features/trip-detail/plan/plan-rows';
 
-import { buildItemModel, buildTripModel } from '../support/trip-models';
+import { buildItemModel, buildTripModel } from '../../support/trip-models';
 
 const first = buildItemModel('first', { day: 1, position: 10 });
 const second = buildItemModel('second', { day: 1, position: 20 });

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { createMemoryServer } from '../support/memory-server/memory-server';
-import { pressButton, pressText, typeText } from '../support/native/interactions';
-import { advanceTime, renderApp } from '../support/native/render-app';
-import { buildTip, createGuide, createTip, updatePost } from '../support/posts';
+import { createMemoryServer } from '../../support/memory-server/memory-server';
+import { pressButton, pressText, typeText } from '../../support/native/interactions';
+import { advanceTime, renderApp } from '../../support/native/render-app';
+import { buildTip, createGuide, createTip, updatePost } from '../../support/posts';
 
 async function renderFeedWithTip() {
   const server = createMemoryServer();

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Share } from 'react-native';
 
-import { createMemoryServer } from '../support/memory-server/memory-server';
-import { pressButton, pressText } from '../support/native/interactions';
-import { advanceTime, renderApp } from '../support/native/render-app';
-import { createAsk } from '../support/posts';
-import { createTrip } from '../support/trips';
+import { createMemoryServer } from '../../support/memory-server/memory-server';
+import { pressButton, pressText } from '../../support/native/interactions';
+import { advanceTime, renderApp } from '../../support/native/render-app';
+import { createAsk } from '../../support/posts';
+import { createTrip } from '../../support/trips';
 
 const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
 beforeEach(() => share.mockClear());

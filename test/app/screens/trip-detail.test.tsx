@@ -2,10 +2,10 @@ import { addDays, lightFormat } from 'date-fns';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Linking, Platform } from 'react-native';
 
-import { createMemoryServer } from '../support/memory-server/memory-server';
-import { pressButton, pressText, typeText } from '../support/native/interactions';
-import { advanceTime, renderApp } from '../support/native/render-app';
-import { createGuide } from '../support/posts';
+import { createMemoryServer } from '../../support/memory-server/memory-server';
+import { pressButton, pressText, typeText } from '../../support/native/interactions';
+import { advanceTime, renderApp } from '../../support/native/render-app';
+import { createGuide } from '../../support/posts';
 import {
   addItem,
   createSharedTrip,
@@ -14,7 +14,7 @@ import {
   getTrip,
   listItems,
   removeItem,
-} from '../support/trips';
+} from '../../support/trips';
 
 async function renderTrip() {
   const server = createMemoryServer();

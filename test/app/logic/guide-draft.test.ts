@@ -6,7 +6,7 @@ import { expect, test } from 'vitest';
 
 import { buildGuideDraft, listGuidePlaces } from '@/components/trip-guide/guide-draft';
 
-import { buildItemModel, buildItemSource, buildTripModel } from '../support/trip-models';
+import { buildItemModel, buildItemSource, buildTripModel } from '../../support/trip-models';
 
 function buildDraft(items: TripItem[], trip = buildTripModel()) {
   return buildGuideDraft(trip, listGuidePlaces(items, 'sam'), randomUUID);

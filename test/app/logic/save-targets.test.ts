@@ -8,7 +8,7 @@ import {
   shouldOfferBucketListTrip,
 } from '@/components/save-to-trip/save-targets';
 
-import { buildItemModel, buildTripModel } from '../support/trip-models';
+import { buildItemModel, buildTripModel } from '../../support/trip-models';
 
 const tip: SaveSource = { sourceType: 'answerTip', sourceId: 'tip' };
 const request: SaveRequest = { city: 'São Paulo', country: 'BR', sources: [tip] };

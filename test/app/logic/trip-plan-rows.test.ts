@@ -11,7 +11,7 @@ import {
   type PlanRowData,
 } from '@/features/trip-detail/plan/plan-rows';
 
-import { buildItemModel, buildItemSource, buildTripModel } from '../support/trip-models';
+import { buildItemModel, buildItemSource, buildTripModel } from '../../support/trip-models';
 
 function describeRow(row: PlanRowData) {
   if (row.kind === 'day') return `day ${row.day}`;

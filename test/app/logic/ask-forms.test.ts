@@ -8,7 +8,7 @@ import {
 } from '@/features/asks/answer-composer/answer-form-values';
 import { askFormSchema, createAskFormValues } from '@/features/asks/ask-composer/ask-form-values';
 
-import { buildTripModel } from '../support/trip-models';
+import { buildTripModel } from '../../support/trip-models';
 
 function findErrors(schema: ZodType, values: unknown) {
   const { error } = schema.safeParse(values);

@@ -3,10 +3,10 @@ import { sep } from 'node:path';
 
 import { screen } from 'expo-router/testing-library';
 
-import { createMemoryServer } from '../support/memory-server/memory-server';
-import { advanceTime, renderApp, ROUTE_DIRECTORY } from '../support/native/render-app';
-import { createAnswer, createAsk, createGuide, createTip } from '../support/posts';
-import { addItem, createSharedTrip, createTrip } from '../support/trips';
+import { createMemoryServer } from '../../support/memory-server/memory-server';
+import { advanceTime, renderApp, ROUTE_DIRECTORY } from '../../support/native/render-app';
+import { createAnswer, createAsk, createGuide, createTip } from '../../support/posts';
+import { addItem, createSharedTrip, createTrip } from '../../support/trips';
 
 async function createSampleData() {
   const server = createMemoryServer();
