@@ -9,7 +9,7 @@ export function getPlanRows(page: Page) {
   return page.getByRole('heading', { level: 2 }).or(page.getByRole('article'));
 }
 
-export async function openItemSheet(page: Page, title: string) {
+async function openItemSheet(page: Page, title: string) {
   await getItemRow(page, title).getByRole('button').first().click();
   return page.getByRole('dialog', { name: title, exact: true });
 }

@@ -7,7 +7,7 @@ type FormScreenProps = Pick<
   HeaderProps,
   'title' | 'leading' | 'fallbackHref' | 'onBack' | 'actions'
 > &
-  Pick<ScreenProps, 'banner' | 'footer' | 'contentStyle' | 'children'>;
+  Pick<ScreenProps, 'banner' | 'footer' | 'children'>;
 
 /** A scrolling column of fields under a header with Close. Put the submit button in `footer`. */
 export function FormScreen({

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { useContext, type ReactNode } from 'react';
-import { View, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FormScrollView } from './form-scroll-view';
@@ -21,7 +21,6 @@ export type ScreenProps = {
   padded?: boolean;
   /** Set to false to draw under the status bar. */
   insetTop?: boolean;
-  refreshControl?: ScrollViewProps['refreshControl'];
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 };
@@ -34,7 +33,6 @@ export function Screen({
   scroll = false,
   padded = scroll,
   insetTop = true,
-  refreshControl,
   contentStyle,
   children,
 }: ScreenProps): ReactNode {
@@ -56,10 +54,7 @@ export function Screen({
         {header ? <View style={columnStyle}>{header}</View> : null}
         {banner}
         {scroll ? (
-          <FormScrollView
-            refreshControl={refreshControl}
-            contentContainerStyle={[styles.scrollContent, bodyStyle]}
-          >
+          <FormScrollView contentContainerStyle={[styles.scrollContent, bodyStyle]}>
             {children}
           </FormScrollView>
         ) : (

@@ -43,13 +43,11 @@ function useServerPostId(postId: string | undefined): string | typeof skipToken 
 }
 
 /** An ask has no `answerUrl` until the server has it. */
-export function usePost(
-  postId: string | undefined,
-): ReadResult<PostDetail> & { isFetching: boolean } {
+export function usePost(postId: string | undefined): ReadResult<PostDetail> {
   const query = postQueries.useGetPostQuery(useServerPostId(postId));
   const post = useAppSelector((state) => (postId ? findCachedPost(state, postId) : undefined));
   const detail = useMemo(() => post && toPostDetail(post), [post]);
-  return { ...useReadResult(query, 'posts', detail), isFetching: query.isFetching };
+  return useReadResult(query, 'posts', detail);
 }
 
 /** Newest first. */
