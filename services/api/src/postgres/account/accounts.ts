@@ -1,4 +1,3 @@
-import { createNameKey } from '@wayword/contract/text-folding';
 import type { Account, AccountChanges } from '@wayword/contract/user';
 
 import type { Queryable } from '../database';
@@ -58,8 +57,7 @@ export async function updateAccountRow(
        bio = coalesce($4, bio),
        email_on_answers = coalesce($5, email_on_answers),
        home_city = CASE WHEN $6 THEN $7 ELSE home_city END,
-       home_city_key = CASE WHEN $6 THEN $8 ELSE home_city_key END,
-       avatar_key = CASE WHEN $9 THEN $10 ELSE avatar_key END
+       avatar_key = CASE WHEN $8 THEN $9 ELSE avatar_key END
      WHERE id = $1`,
     [
       userId,
@@ -69,7 +67,6 @@ export async function updateAccountRow(
       emailOnAnswers,
       homeCity !== undefined,
       homeCity || null,
-      homeCity ? createNameKey(homeCity) : null,
       avatarKey !== undefined,
       avatarKey,
     ],

@@ -7,7 +7,6 @@ CREATE TABLE users (
   display_name text,
   bio text NOT NULL DEFAULT '',
   home_city text,
-  home_city_key text,
   avatar_key text,
   points integer NOT NULL DEFAULT 0 CHECK (points >= 0),
   follower_count integer NOT NULL DEFAULT 0,
@@ -31,5 +30,5 @@ CREATE INDEX photos_owner ON photos (owner_id);
 ALTER TABLE users ADD FOREIGN KEY (avatar_key) REFERENCES photos (storage_key) ON DELETE SET NULL;
 CREATE INDEX users_avatar ON users (avatar_key) WHERE avatar_key IS NOT NULL;
 
--- Client-made ids of deleted trips and answers, so that a replayed create revives nothing.
+-- Client-made ids of deleted rows, so that a replayed create does not recreate them.
 CREATE TABLE deleted_ids (id uuid PRIMARY KEY);

@@ -1,6 +1,6 @@
 CREATE INDEX users_suspended ON users (id) WHERE suspended_at IS NOT NULL;
 
--- A deleted post keeps its row, emptied, so that a replayed create revives nothing.
+-- A deleted post keeps its row, emptied, so that a replayed create does not recreate it.
 CREATE TABLE posts (
   id uuid PRIMARY KEY,
   author_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -120,7 +120,7 @@ CREATE TABLE point_entries (
   reason text NOT NULL,
   amount integer NOT NULL,
   ref_id uuid NOT NULL,
-  -- The answerer, saver or follower, for reasons that pay once per actor.
+  -- The answerer, saver or follower, for reasons that are awarded once per actor.
   actor_id uuid REFERENCES users ON DELETE SET NULL,
   created_at timestamptz(3) NOT NULL DEFAULT clock_timestamp()
 );

@@ -34,9 +34,9 @@ CREATE INDEX listings_tips_by_author ON listings (author_id, city_key)
   INCLUDE (country, created_at, post_id) WHERE type = 'tip';
 CREATE INDEX listings_newest ON listings (created_at, post_id) INCLUDE (author_id, category_mask);
 CREATE INDEX listings_spread ON listings (spread_at, id);
-CREATE INDEX listings_hottest ON listings (score);
-CREATE INDEX listings_hottest_by_city ON listings (city_key, score);
-CREATE INDEX listings_hottest_by_country ON listings (country, score);
+CREATE INDEX listings_top_score ON listings (score);
+CREATE INDEX listings_top_score_by_city ON listings (city_key, score);
+CREATE INDEX listings_top_score_by_country ON listings (country, score);
 CREATE INDEX listings_most_saved_by_city ON listings (city_key, save_count) WHERE save_count > 0;
 CREATE INDEX listings_most_saved_by_country ON listings (country, save_count) WHERE save_count > 0;
 CREATE INDEX listings_asks_by_city ON listings (city_key, spread_at) WHERE type = 'ask';

@@ -3,7 +3,6 @@ CREATE TABLE trips (
   owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   title text NOT NULL,
   destination text NOT NULL,
-  destination_key text COLLATE "C" NOT NULL,
   country text,
   start_date date,
   end_date date,

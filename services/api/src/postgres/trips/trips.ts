@@ -1,4 +1,3 @@
-import { createNameKey } from '@wayword/contract/text-folding';
 import type { TripMember, TripRole, TripSummary } from '@wayword/contract/trip';
 
 import { prepareStatement, type Queryable } from '../database';
@@ -95,16 +94,7 @@ export async function lockTrip(
 
 function listFieldValues(trip: TripFields): unknown[] {
   const { id, title, destination, country, startDate, endDate, bucketList } = trip;
-  return [
-    id,
-    title,
-    destination,
-    createNameKey(destination),
-    country,
-    startDate,
-    endDate,
-    bucketList,
-  ];
+  return [id, title, destination, country, startDate, endDate, bucketList];
 }
 
 /** Inserts the trip with its owner as the first member, unless its id is taken. */
@@ -114,9 +104,9 @@ export async function insertTrip(
 ): Promise<void> {
   await transaction.execute(
     `WITH trip AS (
-       INSERT INTO trips (id, title, destination, destination_key, country, start_date, end_date,
+       INSERT INTO trips (id, title, destination, country, start_date, end_date,
          bucket_list, owner_id, invite_token)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
        ON CONFLICT (id) DO NOTHING
        RETURNING id, owner_id
      )
@@ -127,8 +117,8 @@ export async function insertTrip(
 
 export async function updateTripFields(transaction: Queryable, trip: TripFields): Promise<void> {
   await transaction.execute(
-    `UPDATE trips SET title = $2, destination = $3, destination_key = $4, country = $5,
-       start_date = $6, end_date = $7, bucket_list = $8
+    `UPDATE trips SET title = $2, destination = $3, country = $4, start_date = $5,
+       end_date = $6, bucket_list = $7
      WHERE id = $1`,
     listFieldValues(trip),
   );
