@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { addItem, createSharedTrip, editItem, listItems } from '../support/trips';
+import { addItem, createSharedTrip, createTrip, editItem, listItems } from '../support/trips';
 import { expect, test } from './support/fixtures';
 import { addNote, getItemRow, renameItem } from './support/trip-plan';
 
@@ -68,4 +68,22 @@ test('an offline edit that lost to a later one is shown and can be applied again
   await page.getByRole('button', { name: 'Apply again' }).click();
   await expect(page.getByText('Everything is synced')).toBeVisible();
   expect(await listItems(tom, trip)).toMatchObject([{ title: 'Lunch by the river' }]);
+});
+
+test('a map that fails to download keeps the trip open, and loads on a retry', async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.createUser();
+  const trip = await createTrip(user);
+  await addItem(user, trip, { lat: 38.71, lng: -9.14 });
+  const page = await openApp(user, `/trips/${trip.id}`);
+  await page.route('**/leaflet-map-*.js', (route) => route.abort(), { times: 1 });
+
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await expect(page.getByText('The map didn’t load')).toBeVisible();
+  await expect(getItemRow(page, 'Lunch')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByRole('group', { name: 'Map' })).toBeVisible();
 });

@@ -33,7 +33,7 @@ export const typeScale = {
   overline: { fontSize: 11, lineHeight: 15, weight: 700, letterSpacing: 0.6 },
 } as const satisfies Record<string, TypeStyle>;
 
-/** The system's text size enlarges headers, tabs and small buttons by at most this factor. */
+/** The system's text size enlarges headers, banners, tabs and small buttons by at most this factor. */
 export const MAX_COMPACT_TEXT_SCALE = 1.4;
 
 export type TypeVariant = keyof typeof typeScale;

@@ -34,7 +34,7 @@ export const useStyles = createStyles(({ colors }) => ({
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
   },
 }));

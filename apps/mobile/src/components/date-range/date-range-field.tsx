@@ -1,16 +1,17 @@
 import { formatDateRange } from '@wayword/contract/date-format';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
+import { createLazyComponent } from '@/ui/lazy-component';
 import { PickerField } from '@/ui/picker-field';
 import { Sheet } from '@/ui/sheet';
-import { Spinner } from '@/ui/spinner';
 
 import type { DateRange } from './date-range-picker';
 
-const DateRangePicker = lazy(async () => ({
-  default: (await import('./date-range-picker')).DateRangePicker,
-}));
+const DateRangePicker = createLazyComponent(
+  async () => (await import('./date-range-picker')).DateRangePicker,
+  'The calendar didn’t load. Check your connection.',
+);
 
 type DateRangeFieldProps = {
   label: string;
@@ -44,9 +45,7 @@ export function DateRangeField({ value, onChange, ...fieldProps }: DateRangeFiel
         visible={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
       >
-        <Suspense fallback={<Spinner />}>
-          <DateRangePicker initialRange={value} onConfirm={confirmRange} />
-        </Suspense>
+        <DateRangePicker initialRange={value} onConfirm={confirmRange} />
       </Sheet>
     </>
   );

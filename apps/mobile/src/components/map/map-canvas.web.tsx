@@ -1,16 +1,7 @@
-import { lazy, Suspense, type ReactNode } from 'react';
-
-import type { MapCanvasProps } from './map-canvas-props';
-
-const LeafletMap = lazy(async () => ({
-  default: (await import('./leaflet/leaflet-map')).LeafletMap,
-}));
+import { createLazyComponent } from '@/ui/lazy-component';
 
 /** Loads Leaflet and the land outlines only when a map is first shown. */
-export function MapCanvas(props: MapCanvasProps): ReactNode {
-  return (
-    <Suspense>
-      <LeafletMap {...props} />
-    </Suspense>
-  );
-}
+export const MapCanvas = createLazyComponent(
+  async () => (await import('./leaflet/leaflet-map')).LeafletMap,
+  'The map didn’t load. Check your connection.',
+);

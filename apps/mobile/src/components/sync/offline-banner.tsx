@@ -1,4 +1,5 @@
 import { formatQuantity } from '@wayword/contract/text';
+import { MAX_COMPACT_TEXT_SCALE } from '@wayword/tokens';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -38,7 +39,12 @@ export function OfflineBanner(): ReactNode {
   const content = (
     <>
       <Icon icon={isOnline ? CircleAlert : CloudOff} size="sm" color="onInverse" />
-      <Text variant="label" color="onInverse" style={styles.message}>
+      <Text
+        variant="label"
+        color="onInverse"
+        style={styles.message}
+        maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
+      >
         {message}
       </Text>
     </>

@@ -16,12 +16,15 @@ type TripCoverProps = {
 export function TripCover({ trip, style }: TripCoverProps): ReactNode {
   const styles = useStyles();
   const imageUrl = trip.items.find((item) => item.imageUrl !== null)?.imageUrl;
+  const poster = (
+    <Poster seed={trip.destination} country={trip.country} style={StyleSheet.absoluteFill} />
+  );
   return (
     <View aria-hidden style={[styles.frame, style]}>
       {imageUrl ? (
-        <PhotoImage url={imageUrl} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+        <PhotoImage url={imageUrl} fallback={poster} style={StyleSheet.absoluteFill} />
       ) : (
-        <Poster seed={trip.destination} country={trip.country} style={StyleSheet.absoluteFill} />
+        poster
       )}
     </View>
   );
