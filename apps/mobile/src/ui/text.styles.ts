@@ -22,7 +22,7 @@ export function getBaseStyle(
   if (cachedStyle) return cachedStyle;
 
   const textTransform = variant === 'overline' ? 'uppercase' : undefined;
-  const { text } = StyleSheet.create({
+  const { text } = StyleSheet.create<{ text: TextStyle }>({
     text: { ...flexDefaults, ...getTextStyle(variant, weight), color, textAlign, textTransform },
   });
   stylesByKey.set(key, text);
