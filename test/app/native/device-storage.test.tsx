@@ -1,8 +1,10 @@
 import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 import { createImageStore } from '@/lib/device/image-store';
 import { createPhotoFiles } from '@/lib/device/photo-files';
 import { createRandomId } from '@/lib/device/random-id';
+import { clearTemporaryFiles } from '@/lib/device/temporary-files';
 
 const IMAGE_URL = 'https://wayword.test/media/first.jpg';
 const OTHER_IMAGE_URL = 'https://wayword.test/media/second.jpg';
@@ -32,4 +34,15 @@ test('an image that is no longer needed is deleted, and the others stay', async 
 
   expect(createImageStore().resolveUri(IMAGE_URL)).toBe(IMAGE_URL);
   expect(createImageStore().resolveUri(OTHER_IMAGE_URL)).toContain(Paths.document.uri);
+});
+
+test('clearing temporary files deletes an export and the viewed images', async () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+  const exportedFile = new File(Paths.cache, 'wayword-data.json');
+  exportedFile.write('{}');
+
+  await clearTemporaryFiles();
+
+  expect(exportedFile.exists).toBe(false);
+  expect(clearDiskCache).toHaveBeenCalled();
 });

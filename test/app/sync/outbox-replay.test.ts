@@ -165,3 +165,11 @@ test('a write that cannot be stored is reported and never shown', async () => {
   expect(() => app.actions.addItem(trip.id, note)).toThrow('Free up some space');
   expect(app.getItems(trip)).toHaveLength(1);
 });
+
+test('a trip is not exported without its unsent edits', async () => {
+  const { app, trip } = await setUpSharedTrip();
+  app.faults.inject('addItem', { type: 'fail' });
+  app.actions.addItem(trip.id, note);
+
+  await expect(app.actions.exportTrip(trip.id, 'kml')).rejects.toThrow('haven’t synced yet');
+});

@@ -81,6 +81,8 @@ export interface Adapters {
   secureStorage: AsyncStorage;
   photoFiles: PhotoFiles;
   imageStore: ImageStore;
+  /** Deletes exports, picked files and viewed images. Absent in a browser. */
+  clearTemporaryFiles?(): Promise<void>;
   onNetworkChange(listener: () => void): Unsubscribe;
   onForegroundChange(listener: (isForeground: boolean) => void): Unsubscribe;
   clock: Clock;

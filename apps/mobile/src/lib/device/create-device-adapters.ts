@@ -8,6 +8,7 @@ import { createNetworkListener } from './network';
 import { createPhotoFiles } from './photo-files';
 import { createRandomId } from './random-id';
 import { createCacheStorage, createKeyValueStorage, createSecureStorage } from './storage';
+import { clearTemporaryFiles } from './temporary-files';
 
 const systemClock: Clock = {
   getTime: () => Date.now(),
@@ -43,6 +44,7 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     secureStorage: createSecureStorage(),
     photoFiles: createPhotoFiles(),
     imageStore: createImageStore(),
+    clearTemporaryFiles,
     onNetworkChange: createNetworkListener(apiUrl),
     onForegroundChange,
     clock: systemClock,

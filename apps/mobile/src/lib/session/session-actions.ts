@@ -28,6 +28,7 @@ async function deleteLocalAccountData(services: Services, accountId: string): Pr
   const [tokens] = await Promise.allSettled([
     services.tokenStore.removeTokens(),
     services.flushCache(),
+    services.adapters.clearTemporaryFiles?.(),
     ...localPhotos.map(({ photo }) => photoFiles.remove(photo.id)),
   ]);
   if (tokens.status === 'fulfilled' && tokens.value) {
