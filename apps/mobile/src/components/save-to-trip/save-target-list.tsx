@@ -1,5 +1,6 @@
+import type { Trip } from '@wayword/contract/trip';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTrips } from '@/lib/trips/trip-hooks';
@@ -27,13 +28,29 @@ import { useSaveSources } from './use-save-sources';
 type SaveTargetListProps = { request: SaveRequest; onDone: () => void };
 
 export function SaveTargetList({ request, onDone }: SaveTargetListProps): ReactNode {
+  const { items, isLoading, error, refetch } = useTrips();
+  // A save changes the trips as it closes the sheet. The screen below is painted first.
+  const trips = useDeferredValue(isLoading ? null : items);
+  if (!trips) return <SkeletonRows count={2} />;
+
+  return (
+    <View>
+      <TripsErrorNotice error={error} refetch={refetch} />
+      <SaveTargetRows trips={trips} request={request} onDone={onDone} />
+    </View>
+  );
+}
+
+const SaveTargetRows = memo(function SaveTargetRows({
+  trips,
+  request,
+  onDone,
+}: SaveTargetListProps & { trips: readonly Trip[] }): ReactNode {
   const styles = useStyles();
   const runAction = useRunAction();
   const saveSources = useSaveSources();
   const removeItem = useRemoveItem();
   const today = useToday();
-  const { items: trips, isLoading, error, refetch } = useTrips();
-  if (isLoading) return <SkeletonRows count={2} />;
 
   const { city, country } = request;
   const targets = listSaveTargets(trips, request, today);
@@ -55,8 +72,7 @@ export function SaveTargetList({ request, onDone }: SaveTargetListProps): ReactN
   }
 
   return (
-    <View>
-      <TripsErrorNotice error={error} refetch={refetch} />
+    <>
       {shouldOfferBucketListTrip(targets, request) && (
         <ListRow
           title={city}
@@ -78,6 +94,6 @@ export function SaveTargetList({ request, onDone }: SaveTargetListProps): ReactN
           onPress={() => toggleSaved(target)}
         />
       ))}
-    </View>
+    </>
   );
-}
+});

@@ -1,24 +1,72 @@
-import { lazy, Suspense, type ReactNode } from 'react';
+import { spacing } from '@wayword/tokens';
+import { useMemo, useRef, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { PlanList } from './plan-list';
-import { PlanSkeleton } from './plan-skeleton';
+import { useMe } from '@/lib/session/session-hooks';
+import { useIsMotionReduced } from '@/ui/theme/reduced-motion';
+
+import { findDropTarget } from './item-moves';
+import { PlanCell, PlanCellContext } from './plan-cell';
+import { getRowKey } from './plan-rows';
+import { getTotalLength, layOutRows } from './row-layout';
+import { useMoveItem } from './use-move-item';
 import type { PlanListProps } from './use-plan-list';
-
-/** Requested when the trip screen first opens, so that it loads in parallel with the trip. */
-const listModule = import('./reorderable-plan-list').then(
-  (module) => ({ default: module.ReorderablePlanList }),
-  () => ({ default: PlanList }),
-);
-const LazyList = lazy(() => listModule);
+import { getCellStyle, scrollerStyle } from './web/day-list.styles';
+import { resolveDrag } from './web/drag-geometry';
+import { PointerDragHandle, StartDragContext } from './web/pointer-drag-handle';
+import { usePointerDrag } from './web/use-pointer-drag';
+import { useRenderWindow } from './web/use-render-window';
 
 /**
- * Keeps the gesture and animation libraries out of the first download. A browser that goes offline
- * before it has them still shows the plan, and moves items from their sheets.
+ * A virtualised list with dragging by pointer events, so that a browser need not download the
+ * gesture and animation libraries that phones use.
  */
-export function DayList(props: PlanListProps): ReactNode {
+export function DayList({ scrollTarget, ...content }: PlanListProps): ReactNode {
+  const me = useMe();
+  const { fontScale } = useWindowDimensions();
+  const isMotionReduced = useIsMotionReduced();
+  const moveItem = useMoveItem(content.plan);
+  const scrollerRef = useRef<HTMLDivElement>(null);
+
+  const { rows, gesture, startDrag } = usePointerDrag({
+    scrollerRef,
+    rows: content.rows,
+    onDrop(draggedRows, finalGesture) {
+      const drop = resolveDrag(layOutRows(draggedRows, fontScale), finalGesture);
+      const row = draggedRows[finalGesture.from];
+      if (!drop || drop.from === drop.to || row?.kind !== 'item') return;
+      moveItem(row.item, findDropTarget(draggedRows, drop.from, drop.to));
+    },
+  });
+  const layouts = useMemo(() => layOutRows(rows, fontScale), [rows, fontScale]);
+  const drag = gesture && resolveDrag(layouts, gesture);
+  const { isInWindow, updateWindow } = useRenderWindow({
+    scrollerRef,
+    rows,
+    layouts,
+    scrollTarget,
+  });
+
+  const cells = layouts
+    .filter((layout) => isInWindow(layout) || layout.index === drag?.from)
+    .map((layout) => {
+      const row = rows[layout.index];
+      return (
+        row && (
+          <div key={getRowKey(row)} style={getCellStyle(layout, drag, isMotionReduced)}>
+            <PlanCell index={layout.index} />
+          </div>
+        )
+      );
+    });
+
   return (
-    <Suspense fallback={<PlanSkeleton />}>
-      <LazyList {...props} />
-    </Suspense>
+    <StartDragContext value={startDrag}>
+      <PlanCellContext value={{ ...content, rows, viewerId: me.id, Handle: PointerDragHandle }}>
+        <div ref={scrollerRef} onScroll={updateWindow} style={scrollerStyle}>
+          <div style={{ height: getTotalLength(layouts) + spacing.xl }}>{cells}</div>
+        </div>
+      </PlanCellContext>
+    </StartDragContext>
   );
 }

@@ -1,5 +1,4 @@
 import type { TripItem } from '@wayword/contract/trip-item';
-import { categoryHueNames } from '@wayword/tokens';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Mail from 'lucide-react-native/icons/mail';
@@ -11,42 +10,28 @@ import { getItemKind } from '@/components/trip/item-kind';
 import { Card } from '@/ui/card';
 import { IconTile } from '@/ui/icon-tile';
 import { Text } from '@/ui/text';
-import { useTheme } from '@/ui/theme/theme';
 import { Touchable } from '@/ui/touchable';
 
 import type { OpenItemSheet } from '../item/item-sheet-request';
 import { ItemRowControl } from './item-row-control';
 import { useStyles } from './item-row.styles';
 import { summarizeItem } from './item-text';
+import { PlaceNumber } from './place-number';
 import type { MissingField } from './plan-rows';
 
 export type HandleProps = { item: TripItem; onOpenSheet: OpenItemSheet };
 
 type ItemRowProps = HandleProps & {
-  number: number | null;
+  /** Shows the number that `PlaceNumberContext` provides. */
+  isNumbered: boolean;
   contributorName: string | null;
   missingField?: MissingField;
   Handle?: ComponentType<HandleProps>;
 };
 
-function PlaceNumber({
-  number,
-  category,
-}: { number: number } & Pick<TripItem, 'category'>): ReactNode {
-  const styles = useStyles();
-  const hue = useTheme().hues[categoryHueNames[category ?? 'other']];
-  return (
-    <View style={[styles.number, { backgroundColor: hue.background }]}>
-      <Text variant="label" weight={700} allowFontScaling={false} style={{ color: hue.foreground }}>
-        {number}
-      </Text>
-    </View>
-  );
-}
-
 export const ItemRow = memo(function ItemRow({
   item,
-  number,
+  isNumbered,
   contributorName,
   missingField,
   Handle,
@@ -71,7 +56,7 @@ export const ItemRow = memo(function ItemRow({
     >
       <Touchable onPress={openItem} style={styles.body}>
         {opensPost && <IconTile icon={kind === 'ask' ? Mail : BookOpen} size="sm" />}
-        {number !== null && <PlaceNumber number={number} category={item.category} />}
+        {isNumbered && <PlaceNumber category={item.category} />}
         <View style={styles.texts}>
           <Text variant="subheading" align="left" numberOfLines={1}>
             {item.title}

@@ -4,6 +4,7 @@ import type { OpenItemSheet } from '../item/item-sheet-request';
 import { HeadingRow } from './heading-row';
 import { ItemRow, type HandleProps } from './item-row';
 import { getContributorName } from './item-text';
+import { PlaceNumberContext } from './place-number';
 import type { PlanRowData } from './plan-rows';
 import type { Plan } from './use-plan';
 
@@ -42,13 +43,15 @@ export function PlanCell({ index }: { index: number }): ReactNode {
     );
   }
   return (
-    <ItemRow
-      item={row.item}
-      number={row.number}
-      missingField={row.missingField}
-      contributorName={getContributorName(row.item, trip.members, viewerId)}
-      Handle={Handle}
-      onOpenSheet={onOpenSheet}
-    />
+    <PlaceNumberContext value={row.number}>
+      <ItemRow
+        item={row.item}
+        isNumbered={row.number !== null}
+        missingField={row.missingField}
+        contributorName={getContributorName(row.item, trip.members, viewerId)}
+        Handle={Handle}
+        onOpenSheet={onOpenSheet}
+      />
+    </PlaceNumberContext>
   );
 }

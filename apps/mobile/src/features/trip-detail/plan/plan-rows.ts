@@ -116,6 +116,11 @@ export function buildMapRows(itinerary: readonly ItineraryEntry[]): PlanRowData[
   ]);
 }
 
+export function getRowKey(row: PlanRowData): string {
+  if (row.kind === 'item') return row.item.id;
+  return row.kind === 'section' ? row.label : `${row.kind}:${row.day ?? 'none'}`;
+}
+
 export type ScrollTarget = { day: Day } | { itemId: string };
 
 export function findRowIndex(

@@ -28,8 +28,8 @@ export function ReorderablePlanList(props: PlanListProps): ReactNode {
     },
   });
   const { listProps, cellContent } = usePlanList({ ...props, rows, Handle: DragHandle });
-  // The list learns each index's offset from `onLayout`, which a browser does not fire for a cell
-  // that only moved. With this key, a cell remounts instead of moving.
+  // The list learns each index's offset from `onLayout`. With this key, a cell whose offset
+  // changes remounts and is measured again.
   const getCellKey = useCallback(
     ({ index, offset }: RowLayout) => `${cellVersions[index] ?? 0}:${index}:${offset}`,
     [cellVersions],

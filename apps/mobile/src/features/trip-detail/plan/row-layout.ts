@@ -29,3 +29,8 @@ export function layOutRows(rows: readonly PlanRowData[], fontScale: number): Row
     return layout;
   });
 }
+
+export function getTotalLength(layouts: readonly RowLayout[]): number {
+  const lastLayout = layouts[layouts.length - 1];
+  return lastLayout ? lastLayout.offset + lastLayout.length : 0;
+}
