@@ -12,12 +12,15 @@ test('the feed keeps its position on a later page after a profile is closed', as
   await reader.call('followUser', { params: { id: author.id } });
   const page = await openApp(reader);
   await page.getByRole('tab', { name: 'Following' }).click();
-  const card = page.getByRole('article').filter({ hasText: 'Stop 10.' });
+  // The last card, which scrolling cannot overshoot.
+  const card = page.getByRole('article').filter({ hasText: 'Stop 0.' });
   await page.mouse.move(195, 400);
   await expect(async () => {
-    await page.mouse.wheel(0, 300);
+    await page.mouse.wheel(0, 5000);
     await expect(card).toBeInViewport({ ratio: 1, timeout: 200 });
   }).toPass({ intervals: [0] });
+  // Hovering waits until the card has stopped moving.
+  await card.hover();
   const expectedBox = await card.boundingBox();
 
   await card.getByRole('button', { name: 'Pia Prolific' }).click();
