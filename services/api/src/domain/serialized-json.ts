@@ -1,12 +1,12 @@
 /** A `Value` that is already JSON, so that a route can send it without parsing it. */
 export class SerializedJson<Value> {
-  readonly text: string;
+  readonly bytes: Buffer;
 
-  constructor(text: string) {
-    this.text = text;
+  constructor(bytes: Buffer) {
+    this.bytes = bytes;
   }
 
   parse(): Value {
-    return JSON.parse(this.text);
+    return JSON.parse(this.bytes.toString());
   }
 }

@@ -59,7 +59,7 @@ export function addRoute<Route extends Endpoint>(
       const output: unknown = await handler(input);
       if (!(output instanceof SerializedJson)) return output;
       reply.type('application/json; charset=utf-8');
-      return output.text;
+      return output.bytes;
     },
   };
 

@@ -20,7 +20,9 @@ export async function getSerializedTrip(
   };
   const fieldsJson = JSON.stringify(fields).slice(1, -1);
   const itemsJson = await readItemsJson(database, publicUrl, viewerId, tripId);
-  return new SerializedJson(`{${fieldsJson},"items":${itemsJson}}`);
+  return new SerializedJson(
+    Buffer.concat([Buffer.from(`{${fieldsJson},"items":`), itemsJson, Buffer.from('}')]),
+  );
 }
 
 export async function getTrip(context: Context, viewerId: string, tripId: string): Promise<Trip> {

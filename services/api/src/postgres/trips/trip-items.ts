@@ -15,8 +15,10 @@ export type StoredItem = Omit<OwnItemFields, 'replacedTitle' | 'replacedNote'> &
 /** True while a link preview may replace the title of a `trip_items` row. */
 export const titleReplaceableSql = `(title_provisional AND NOT field_edited_at ? 'title')`;
 
+/** Base64 spares Node decoding the reply from UTF-8 and encoding it again, half of its work. */
 const selectItemsJson = prepareStatement(`
-  SELECT coalesce(json_agg(listed_item), '[]')::text AS json FROM (
+  SELECT encode(convert_to(coalesce(json_agg(listed_item), '[]')::text, 'UTF8'), 'base64') AS json
+  FROM (
     SELECT ${itemColumnsSql} ${itemsFromSql} AND item.removed_at IS NULL
     ORDER BY item.position, item.id
   ) listed_item`);
@@ -53,9 +55,10 @@ export async function readItemsJson(
   publicUrl: string,
   viewerId: string,
   tripId: string,
-): Promise<string> {
+): Promise<Buffer> {
   const values = listItemParameters(publicUrl, viewerId, tripId);
-  return (await database.queryRequired<{ json: string }>(selectItemsJson, values)).json;
+  const { json } = await database.queryRequired<{ json: string }>(selectItemsJson, values);
+  return Buffer.from(json, 'base64');
 }
 
 /** Reads those of `itemIds` that are in the trip, in order. The caller has checked membership. */
