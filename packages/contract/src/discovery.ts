@@ -37,12 +37,9 @@ export type SearchQuery = z.infer<typeof searchQuerySchema>;
 export const searchPageSchema = createPageSchema(postSchema).extend({
   people: z.array(personSchema),
   correctedQuery: z.string().nullable().meta({ description: 'Set when a typo was corrected.' }),
-  correctedPlace: z
-    .string()
-    .optional()
-    .meta({
-      description: 'The place that was searched, when `place` was unfinished or misspelled.',
-    }),
+  correctedPlace: z.string().optional().meta({
+    description: 'The place that was searched, when `place` was unfinished or misspelled.',
+  }),
 });
 export type SearchPage = z.infer<typeof searchPageSchema>;
 

@@ -17,5 +17,13 @@ export function PasteButton({ variant = 'text', onPaste }: PasteButtonProps): Re
     else onPaste(text);
   }
 
-  return <Button label="Paste" icon={ClipboardPaste} variant={variant} size="small" onPress={pasteText} />;
+  return (
+    <Button
+      label="Paste"
+      icon={ClipboardPaste}
+      variant={variant}
+      size="small"
+      onPress={pasteText}
+    />
+  );
 }

@@ -10,7 +10,7 @@ export const useStyles = createStyles(() => ({
     justifyContent: 'center',
     gap: spacing.xs + spacing.xxs,
     minHeight: sizes.chip,
-marginVertical: spacing.xs,
+    marginVertical: spacing.xs,
     paddingHorizontal: spacing.md + spacing.xxs,
     paddingVertical: spacing.xs,
     borderRadius: radius.pill,

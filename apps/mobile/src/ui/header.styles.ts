@@ -11,6 +11,6 @@ export const useStyles = createStyles(() => ({
   },
   rootHeader: { paddingLeft: spacing.gutter - spacing.xs },
   content: { flex: 1, padding: spacing.xs },
-contentAtEdge: { paddingRight: spacing.sm + spacing.xxs },
+  contentAtEdge: { paddingRight: spacing.sm + spacing.xxs },
   button: { marginRight: spacing.sm + spacing.xxs },
 }));

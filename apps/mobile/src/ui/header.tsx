@@ -53,11 +53,20 @@ export function Header({
             role="heading"
             variant={isRoot ? 'display' : 'heading'}
             align="left"
-            numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>{title}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
+          >
+            {title}
           </Text>
         ) : null}
         {subtitle && !children ? (
-          <Text variant="caption" align="left" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>{subtitle}
+          <Text
+            variant="caption"
+            align="left"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
+          >
+            {subtitle}
           </Text>
         ) : null}
       </View>

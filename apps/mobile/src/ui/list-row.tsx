@@ -13,8 +13,8 @@ type ListRowProps = Pick<TouchableProps, 'role' | 'disabled' | 'accessibilityLab
   title: string;
   subtitle?: string | null;
   /** Truncates `title` and `subtitle`, each to this many lines. */
-numberOfLines?: number;
-icon?: IconComponent;
+  numberOfLines?: number;
+  icon?: IconComponent;
   leading?: ReactNode;
   /** Static content at the end of the row, inside its touch target. */
   trailing?: ReactNode;
@@ -30,7 +30,10 @@ icon?: IconComponent;
 
 export function ListRow({
   title,
-  subtitle, numberOfLines, icon, leading,
+  subtitle,
+  numberOfLines,
+  icon,
+  leading,
   trailing,
   action,
   chevron,

@@ -37,7 +37,8 @@ export function SegmentedTabs<Value extends string>({
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text
                 variant="label"
-                align="center" maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
+                align="center"
+                maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
                 weight={isSelected ? 700 : 600}
                 color={isSelected ? 'textStrong' : 'textBody'}
               >

@@ -21,7 +21,7 @@ const MAX_DESCRIPTION_LENGTH = 200;
 function listTags(post: PostDetail): { label: string; hue: HueName }[] {
   const tags: { label: string; hue: HueName }[] = [];
   if (post.type === 'tip' && post.category !== 'other') {
-tags.push({ label: categoryLabels[post.category], hue: categoryHueNames[post.category] });
+    tags.push({ label: categoryLabels[post.category], hue: categoryHueNames[post.category] });
   }
   if (post.budgetBand) tags.push({ label: budgetLabels[post.budgetBand], hue: 'neutral' });
   return tags;

@@ -31,7 +31,7 @@ export function TripPickerRow({
     title: trip.title,
     subtitle: note ? `${formatSchedule(trip)} · ${note}` : formatSchedule(trip),
     numberOfLines: 2,
-leading: <TripCover trip={trip} style={styles.cover} />,
+    leading: <TripCover trip={trip} style={styles.cover} />,
     onPress,
   };
   if (mark === 'radio') return <ListRow {...rowProps} role="radio" checked={isSelected} />;

@@ -11,7 +11,6 @@ import { useStyles } from './feed-tabs.styles';
 
 export type FeedTab = FeedQuery['tab'];
 
-
 const tabOptions: TabOption<FeedTab>[] = [
   { value: 'following', label: 'Following' },
   { value: 'discover', label: 'Discover' },

@@ -3,5 +3,5 @@ import { spacing } from '@wayword/tokens';
 import { createStyles } from '@/ui/theme/create-styles';
 
 export const useStyles = createStyles(() => ({
-list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+  list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
 }));

@@ -3,5 +3,5 @@ import { spacing } from '@wayword/tokens';
 import { createStyles } from '@/ui/theme/create-styles';
 
 export const useStyles = createStyles(() => ({
-card: { gap: spacing.xxs, marginVertical: spacing.sm },
+  card: { gap: spacing.xxs, marginVertical: spacing.sm },
 }));

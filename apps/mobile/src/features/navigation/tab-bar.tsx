@@ -16,8 +16,6 @@ import { Touchable } from '@/ui/touchable';
 import { ComposeMenu } from './compose-menu';
 import { useStyles } from './tab-bar.styles';
 
-
-
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const [isComposeMenuOpen, setIsComposeMenuOpen] = useState(false);

@@ -27,7 +27,8 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps): 
         <Avatar name={actorName} url={actor?.avatarUrl} />
         <View style={styles.texts}>
           <Text align="left">
-            <Text weight={700} color="textStrong">{isolateDirection(actorName)}
+            <Text weight={700} color="textStrong">
+              {isolateDirection(actorName)}
             </Text>{' '}
             {predicate}
           </Text>

@@ -16,6 +16,11 @@ export const useStyles = createStyles(() => ({
     justifyContent: 'center',
     width: '100%',
   },
-  stat: { alignItems: 'center', justifyContent: 'center', minWidth: sizes.avatar.xl, paddingHorizontal: spacing.md },
+  stat: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: sizes.avatar.xl,
+    paddingHorizontal: spacing.md,
+  },
   action: { minHeight: sizes.touchTarget, marginTop: spacing.xs, paddingHorizontal: spacing.xxxl },
 }));

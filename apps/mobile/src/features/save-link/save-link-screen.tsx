@@ -11,7 +11,10 @@ import { SaveLinkForm } from './save-link-form';
 export function SaveLinkScreen(): ReactNode {
   const { url, text = '', title, tripId } = useVerbatimParams();
   const sharedLink = parseSharedLink({ url, text, title });
-  if (sharedLink === null && text.trim() !== '') return <Redirect href={buildPasteMessageHref(text, tripId)} />;
+  if (sharedLink === null && text.trim() !== '')
+    return <Redirect href={buildPasteMessageHref(text, tripId)} />;
   // A second share can replace the parameters while the screen is open.
-  return <SaveLinkForm key={sharedLink?.url} sharedLink={sharedLink} sharedText={text} tripId={tripId} />;
+  return (
+    <SaveLinkForm key={sharedLink?.url} sharedLink={sharedLink} sharedText={text} tripId={tripId} />
+  );
 }

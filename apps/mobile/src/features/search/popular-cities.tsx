@@ -31,13 +31,24 @@ export function PopularCities({ onSelect }: { onSelect: (place: string) => void 
     return (
       <ListPlaceholder
         list={cities}
-        skeleton={<SkeletonGroup><Skeleton width="30%" /><View style={styles.grid}>{Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (<View key={index} style={[styles.cell, { width: cellWidth }]}><Skeleton height={SKELETON_CARD_HEIGHT} /></View>))}</View></SkeletonGroup>}
+        skeleton={
+          <SkeletonGroup>
+            <Skeleton width="30%" />
+            <View style={styles.grid}>
+              {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
+                <View key={index} style={[styles.cell, { width: cellWidth }]}>
+                  <Skeleton height={SKELETON_CARD_HEIGHT} />
+                </View>
+              ))}
+            </View>
+          </SkeletonGroup>
+        }
         emptyState={
           <EmptyState
             icon={Search}
             title="Where to?"
             message="Search for a friend, or put the first city here with a tip of your own."
-action={composePostActions.tip}
+            action={composePostActions.tip}
           />
         }
       />

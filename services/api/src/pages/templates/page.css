@@ -180,9 +180,15 @@ footer a {
   font: var(--font-label);
 }
 .gallery {
-display: flex; gap: var(--space-sm); overflow: auto hidden; scroll-snap-type: x mandatory; }
+  display: flex;
+  gap: var(--space-sm);
+  overflow: auto hidden;
+  scroll-snap-type: x mandatory;
+}
 .gallery a {
-  flex: 0 0 86%; scroll-snap-align: center; outline-offset: -2px;
+  flex: 0 0 86%;
+  scroll-snap-align: center;
+  outline-offset: -2px;
 }
 .gallery a:only-child {
   flex-basis: 100%;

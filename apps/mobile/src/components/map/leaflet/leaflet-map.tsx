@@ -52,7 +52,7 @@ export function LeafletMap({
   onPressMap,
 }: MapCanvasProps): ReactNode {
   const styles = useStyles();
-const containerStyle = getContainerStyle(useTheme());
+  const containerStyle = getContainerStyle(useTheme());
   const config = useServerConfig().data;
   const tileUrl = (useIsOnline() && config?.mapTileUrl) || null;
   const [map, setMap] = useState<Map | null>(null);
