@@ -83,6 +83,8 @@ export interface Adapters {
   imageStore: ImageStore;
   /** Deletes exports, picked files and viewed images. Absent in a browser. */
   clearTemporaryFiles?(): Promise<void>;
+  /** Resolves once no tap is in progress. */
+  waitForPressEnd?: () => Promise<void>;
   onNetworkChange(listener: () => void): Unsubscribe;
   onForegroundChange(listener: (isForeground: boolean) => void): Unsubscribe;
   clock: Clock;

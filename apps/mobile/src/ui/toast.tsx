@@ -1,6 +1,7 @@
 import { durations } from '@wayword/tokens';
 import {
   createContext,
+  memo,
   startTransition,
   useCallback,
   useContext,
@@ -22,6 +23,24 @@ type Toast = { key: number; message: string; action?: ToastAction; visible: bool
 
 const ToastContext = createContext<ShowToast | null>(null);
 
+type ToastBarProps = { toast: Toast; onDismiss: (toast: Toast) => void };
+
+const ToastBar = memo(function ToastBar({ toast, onDismiss }: ToastBarProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Snackbar
+      visible={toast.visible}
+      duration={toast.action ? durations.toastWithAction : durations.toast}
+      action={toast.action && { ...toast.action, contentStyle: styles.action }}
+      onDismiss={() => onDismiss(toast)}
+      wrapperStyle={styles.wrapper}
+      style={styles.toast}
+    >
+      {toast.message}
+    </Snackbar>
+  );
+});
+
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -34,28 +53,20 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
     });
     AccessibilityInfo.announceForAccessibility(message);
   }, []);
+  // An action may show another toast, which must stay visible.
+  const dismissToast = useCallback((dismissedToast: Toast) => {
+    setToast((current) => (current === dismissedToast ? { ...current, visible: false } : current));
+  }, []);
 
   return (
     <ToastContext value={showToast}>
       {children}
       <KeyboardAvoider bottomInset={0} style={styles.layer}>
-        <View role="status" style={styles.area}>
-          {toast && (
-            <Snackbar
-              key={toast.key}
-              visible={toast.visible}
-              duration={toast.action ? durations.toastWithAction : durations.toast}
-              action={toast.action && { ...toast.action, contentStyle: styles.action }}
-              // An action may show another toast, which must stay visible.
-              onDismiss={() =>
-                setToast((current) => (current === toast ? { ...toast, visible: false } : current))
-              }
-              wrapperStyle={hasOpenOverlay && { top: insets.top }}
-              style={styles.toast}
-            >
-              {toast.message}
-            </Snackbar>
-          )}
+        <View
+          role="status"
+          style={[styles.area, hasOpenOverlay && [styles.topArea, { paddingTop: insets.top }]]}
+        >
+          {toast && <ToastBar key={toast.key} toast={toast} onDismiss={dismissToast} />}
         </View>
       </KeyboardAvoider>
     </ToastContext>

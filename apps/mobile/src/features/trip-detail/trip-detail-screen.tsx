@@ -1,5 +1,5 @@
 import type { Trip } from '@wayword/contract/trip';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 
 import { OfflineBanner } from '@/components/sync/offline-banner';
 import { TripLoader } from '@/components/trip/trip-loader';
@@ -28,7 +28,10 @@ export function TripDetailScreen(): ReactNode {
 
 function TripDetail({ trip }: { trip: Trip }): ReactNode {
   const plan = usePlan(trip);
-  const todayTarget = plan.currentDay === null ? null : { day: plan.currentDay };
+  const todayTarget = useMemo(
+    () => (plan.currentDay === null ? null : { day: plan.currentDay }),
+    [plan.currentDay],
+  );
   const [view, setView] = useState<PlanViewName>('day');
   const [scrollTarget, setScrollTarget] = useState<ScrollTarget | null>(todayTarget);
   const [openSheet, setOpenSheet] = useState<'menu' | 'add' | 'item' | null>(null);
@@ -46,10 +49,13 @@ function TripDetail({ trip }: { trip: Trip }): ReactNode {
     setOpenSheet('item');
   }, []);
 
-  function showView(name: PlanViewName, target: ScrollTarget | null = todayTarget): void {
-    setView(name);
-    setScrollTarget(target);
-  }
+  const showView = useCallback(
+    (name: PlanViewName, target: ScrollTarget | null = todayTarget) => {
+      setView(name);
+      setScrollTarget(target);
+    },
+    [todayTarget],
+  );
 
   return (
     <>

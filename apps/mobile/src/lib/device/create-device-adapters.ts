@@ -6,6 +6,7 @@ import { createImageStore } from './image-store';
 import { createLocks } from './locks';
 import { createNetworkListener } from './network';
 import { createPhotoFiles } from './photo-files';
+import { createPressTracker } from './press-tracker';
 import { createRandomId } from './random-id';
 import { createCacheStorage, createKeyValueStorage, createSecureStorage } from './storage';
 import { clearTemporaryFiles } from './temporary-files';
@@ -45,6 +46,7 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     photoFiles: createPhotoFiles(),
     imageStore: createImageStore(),
     clearTemporaryFiles,
+    waitForPressEnd: createPressTracker(),
     onNetworkChange: createNetworkListener(apiUrl),
     onForegroundChange,
     clock: systemClock,

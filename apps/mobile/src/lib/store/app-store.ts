@@ -28,6 +28,7 @@ export function createAppStore(adapters: Adapters, callApi: CallApi): PersistedS
   const config = createCacheConfig(
     { ...cacheStorage, set: (key, value) => (lastWrite = cacheStorage.set(key, value)) },
     account?.id ?? null,
+    adapters.waitForPressEnd,
   );
 
   const store = configureStore({

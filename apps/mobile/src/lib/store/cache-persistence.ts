@@ -16,6 +16,7 @@ const WRITE_THROTTLE_MS = 1000;
 export function createCacheConfig(
   storage: AsyncStorage,
   accountId: string | null,
+  waitForPressEnd?: () => Promise<void>,
 ): PersistConfig<RootState> & { deserialize: boolean } {
   return {
     key: 'cache',
@@ -29,8 +30,11 @@ export function createCacheConfig(
     deserialize: false,
     storage: {
       getItem: async (key: string) => JSON.parse((await storage.get(key)) ?? 'null') as unknown,
-      setItem: (key: string, state: Record<string, object>) =>
-        storage.set(key, serializeCache(state)),
+      async setItem(key: string, state: Record<string, object>) {
+        // A write of several megabytes would block the thread that must paint the tap's result.
+        await waitForPressEnd?.();
+        await storage.set(key, serializeCache(state));
+      },
       removeItem: (key: string) => storage.remove(key),
     },
     transforms: [createTransform(limitQueryCache, null, { whitelist: [queryApi.reducerPath] })],

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { listPins } from '@/components/trip/itinerary';
@@ -65,22 +65,24 @@ const viewOptions = [
 const viewComponents = { day: DayView, category: CategoryView, map: MapView };
 
 export type PlanViewName = keyof typeof viewComponents;
-type PlanViewsProps = PlanViewProps & {
-  view: PlanViewName;
-  onChangeView: (view: PlanViewName) => void;
-};
+type ViewTabsProps = { view: PlanViewName; onChangeView: (view: PlanViewName) => void };
 
-export function PlanViews({ view, onChangeView, ...props }: PlanViewsProps): ReactNode {
+const ViewTabs = memo(function ViewTabs({ view, onChangeView }: ViewTabsProps): ReactNode {
   const styles = useStyles();
+  return (
+    <SegmentedTabs options={viewOptions} value={view} onChange={onChangeView} style={styles.tabs} />
+  );
+});
+
+export function PlanViews({
+  view,
+  onChangeView,
+  ...props
+}: PlanViewProps & ViewTabsProps): ReactNode {
   const SelectedView = viewComponents[view];
   return (
     <>
-      <SegmentedTabs
-        options={viewOptions}
-        value={view}
-        onChange={onChangeView}
-        style={styles.tabs}
-      />
+      <ViewTabs view={view} onChangeView={onChangeView} />
       <SelectedView {...props} />
     </>
   );

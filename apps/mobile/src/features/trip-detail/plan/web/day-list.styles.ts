@@ -25,21 +25,22 @@ export function getCellStyle(
 ): CSSProperties {
   const style: CSSProperties = {
     position: 'absolute',
-    top: offset,
+    top: 0,
     left: spacing.gutter,
     right: spacing.gutter,
     height: length,
     display: 'flex',
     flexDirection: 'column',
   };
-  if (!drag) return style;
+  // A row whose transform changes is not laid out and painted again.
+  if (!drag) return { ...style, transform: `translateY(${offset}px)` };
   if (index === drag.from) {
-    const transform = `translateY(${drag.translation}px) scale(${DRAGGED_ROW_SCALE})`;
+    const transform = `translateY(${offset + drag.translation}px) scale(${DRAGGED_ROW_SCALE})`;
     return { ...style, transform, zIndex: 1 };
   }
   return {
     ...style,
-    transform: `translateY(${getRowShift(index, drag)}px)`,
+    transform: `translateY(${offset + getRowShift(index, drag)}px)`,
     transition: isMotionReduced ? undefined : `transform ${durations.fast}ms`,
   };
 }
