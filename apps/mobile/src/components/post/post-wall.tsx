@@ -14,6 +14,9 @@ const SKELETON_HEIGHTS = [
   [220, 270, 200],
 ];
 
+/** Without a limit, each card type keeps as many cards mounted as it ever showed at once. */
+const MAX_POOLED_CARDS = 6;
+
 /** Cards are recycled only among posts with the same kind of cover. */
 function getCardType(post: Post): string {
   return post.photos.length > 0 ? 'photo' : post.type;
@@ -44,6 +47,7 @@ export function PostWall({ header, emptyState, ...listProps }: PostWallProps): R
       numColumns={columnCount}
       renderItem={renderCard}
       getItemType={getCardType}
+      maxItemsInRecyclePool={MAX_POOLED_CARDS}
       contentContainerStyle={styles.content}
       header={<View style={styles.inset}>{header}</View>}
       emptyState={<View style={[styles.inset, styles.emptyState]}>{emptyState}</View>}
