@@ -41,7 +41,7 @@ export default defineConfig([
     '**/.expo/',
     '**/generated/',
     '**/expo-env.d.ts',
-    '.cache/',
+    '**/.cache/',
     '.data/',
     'test-results/',
     'playwright-report/',
