@@ -175,3 +175,13 @@ test('signing out revokes the session on the server', async () => {
 
   expect(server.state.sessions.size).toBe(sessionCount - 1);
 });
+
+test('signing out clears the temporary files', async () => {
+  const { app } = await setUpSharedTrip();
+  const clearTemporaryFiles = vi.fn(async () => undefined);
+  app.services.adapters.clearTemporaryFiles = clearTemporaryFiles;
+
+  await app.actions.signOut();
+
+  expect(clearTemporaryFiles).toHaveBeenCalledOnce();
+});
