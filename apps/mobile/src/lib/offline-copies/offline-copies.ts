@@ -1,13 +1,12 @@
 import type { Trip } from '@wayword/contract/trip';
 
 import type { Unsubscribe } from '../adapters';
-import { fetchAllPages } from '../api/fetch-all-pages';
 import { selectIsOnline } from '../connectivity/connectivity-slice';
 import type { Services } from '../runtime/services';
-import type { TaskScheduler } from '../runtime/task-scheduler';
+import { IDLE_DELAY_MS, type TaskScheduler } from '../runtime/task-scheduler';
 import { observeStore } from '../store/app-store';
-import { savedPostsFetched } from '../store/replica-slice';
 import { copiesStored } from './offline-copies-slice';
+import { createSavedPostsWriter } from './saved-posts';
 import {
   listCopyKeys,
   listImageUrls,
@@ -17,7 +16,6 @@ import {
 
 const MAX_SAVED_POSTS = 3000;
 const MAX_IMAGE_BYTES = 500 * 1024 * 1024;
-const SAVED_POSTS_MAX_AGE_MS = 60 * 60 * 1000;
 const START_DELAY_MS = 500;
 const IMAGES_LOCK = 'images';
 
@@ -26,31 +24,15 @@ const IMAGES_LOCK = 'images';
  * reached, the trips with the lowest priority keep only their items.
  */
 export function startOfflineCopies(services: Services, scheduler: TaskScheduler): Unsubscribe {
-  const { callApi, store } = services;
+  const { store } = services;
   const { clock, imageStore, locks } = services.adapters;
-  const lastFetches = new Map<string, { postIds: string; fetchedAt: number }>();
+  const storeSavedPosts = createSavedPostsWriter(services);
   /** The byte size of each image that the last pass stored, by URL. */
   let storedImages: Map<string, number> | undefined;
+  let lastSequence = store.getState().replica.sequence;
   let isStopped = false;
 
   const canContinue = (): boolean => !isStopped && selectIsOnline(store.getState());
-
-  async function storeSavedPosts(tripId: string, postIds: string[]): Promise<void> {
-    const { sequence, savedPostsByTripId } = store.getState().replica;
-    const lastFetch = savedPostsByTripId[tripId] && lastFetches.get(tripId);
-    const isCurrent =
-      lastFetch?.postIds === postIds.join() &&
-      clock.getTime() - lastFetch.fetchedAt < SAVED_POSTS_MAX_AGE_MS;
-    if (isCurrent) return;
-
-    const path = { id: tripId };
-    const posts =
-      postIds.length === 0
-        ? []
-        : await fetchAllPages((cursor) => callApi('listTripPosts', { path, query: { cursor } }));
-    store.dispatch(savedPostsFetched({ tripId, posts: { value: posts, sequence } }));
-    lastFetches.set(tripId, { postIds: postIds.join(), fetchedAt: clock.getTime() });
-  }
 
   async function storeAllTrips(): Promise<void> {
     const images = new Map<string, number>();
@@ -105,7 +87,10 @@ export function startOfflineCopies(services: Services, scheduler: TaskScheduler)
   }
 
   function schedulePass(): void {
-    scheduler.debounce('offline-copies', START_DELAY_MS, () =>
+    const { sequence } = store.getState().replica;
+    const isOwnChange = sequence !== lastSequence;
+    lastSequence = sequence;
+    scheduler.debounce('offline-copies', isOwnChange ? IDLE_DELAY_MS : START_DELAY_MS, () =>
       locks.runExclusive(IMAGES_LOCK, storeAllTrips),
     );
   }

@@ -85,19 +85,17 @@ export function acknowledgeOp(services: Services, opId: string, change: ServerCh
     // The storage is full. The server has the write, so its reply need not be stored.
     records.remove(opId);
   }
-  services.store.dispatch(changeConfirmed(confirmation));
-  services.store.dispatch(opRemoved(opId));
+  services.store.dispatch(changeConfirmed({ ...confirmation, opId }));
 }
 
 /** Writes the cache, then removes the acknowledged ops whose replies it contains. */
-export async function removeAcknowledgedOps(services: Services): Promise<void> {
+export async function writeCheckpoint(services: Services): Promise<void> {
   const records = openOpRecords(services);
   const { sequence } = services.store.getState().replica;
   const acknowledgedOps = records
     .readAll()
     .filter(isAcknowledgedOp)
     .filter(({ confirmation }) => confirmation.sequence <= sequence);
-  if (acknowledgedOps.length === 0) return;
   await services.flushCache();
   for (const op of acknowledgedOps) records.remove(op.id);
 }

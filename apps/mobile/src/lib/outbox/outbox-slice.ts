@@ -2,6 +2,7 @@ import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 
 import { accountSwitched } from '../session/session-slice';
+import { changeConfirmed } from '../store/replica-slice';
 import type { PendingOp } from './pending-op';
 
 export const opsLoaded = createAction<PendingOp[]>('outbox/opsLoaded');
@@ -17,6 +18,9 @@ export function reduceOutbox(ops: PendingOp[] = [], action: UnknownAction): Pend
   if (accountSwitched.match(action)) return [];
   if (opsLoaded.match(action)) return copyWithStructuralSharing(ops, sortOps(action.payload));
   if (opRemoved.match(action)) return ops.filter((op) => op.id !== action.payload);
+  if (changeConfirmed.match(action) && action.payload.opId) {
+    return ops.filter((op) => op.id !== action.payload.opId);
+  }
   if (opSaved.match(action)) {
     const previous = ops.find((op) => op.id === action.payload.id);
     const savedOp = copyWithStructuralSharing(previous, action.payload);

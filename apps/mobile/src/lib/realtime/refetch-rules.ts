@@ -3,14 +3,11 @@ import type { RealtimeEvent } from '@wayword/contract/event';
 import type { PendingOp } from '../outbox/pending-op';
 import { queriesInvalidated, type QueryTopic } from '../queries/staleness-slice';
 import type { Services } from '../runtime/services';
-import type { TaskScheduler } from '../runtime/task-scheduler';
+import { IDLE_DELAY_MS, type TaskScheduler } from '../runtime/task-scheduler';
 import { refreshAccount } from '../session/current-account';
 import { selectAccountId } from '../session/session-slice';
 import { refreshAllTrips, refreshTrip } from '../trips/refresh-trips';
 import { listTripIdsWithSource } from '../trips/trip-selectors';
-
-/** The user's own edit is usually on this device already, so its event waits for a pause. */
-const OWN_EVENT_DELAY_MS = 3000;
 
 /** Decides what to fetch again after an event, a reconnection or a write. */
 interface RefetchRules {
@@ -61,7 +58,8 @@ export function createRefetchRules(services: Services, scheduler: TaskScheduler)
         return invalidateQueries('notifications');
       case 'trip.item.changed':
         if (event.actorId === selectAccountId(store.getState())) {
-          return refetchTrip(event.tripId, OWN_EVENT_DELAY_MS);
+          // The user's own edit is usually on this device already.
+          return refetchTrip(event.tripId, IDLE_DELAY_MS);
         }
         refetchTrip(event.tripId);
         return invalidateQueries('notifications');

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '../adapters';
 import { startOfflineCopies } from '../offline-copies/offline-copies';
-import { removeAcknowledgedOps, loadOps } from '../outbox/op-storage';
+import { loadOps, writeCheckpoint } from '../outbox/op-storage';
 import { startOutboxSender } from '../outbox/outbox-sender';
 import { isPostSave, type PendingOp } from '../outbox/pending-op';
 import { removeLocalPhotos, removeUnusedPhotos } from '../photos/local-photos';
@@ -8,10 +8,10 @@ import { listPostPhotos } from '../posts/post-photos';
 import { startEventSocket } from '../realtime/event-socket';
 import { createRefetchRules } from '../realtime/refetch-rules';
 import { getAccountPrefix } from '../storage/record-storage';
+import { observeStore } from '../store/app-store';
+import { cachedSliceNames } from '../store/cache-persistence';
 import type { Services } from './services';
-import { createTaskScheduler } from './task-scheduler';
-
-const OP_CLEANUP_DELAY_MS = 2000;
+import { createTaskScheduler, IDLE_DELAY_MS } from './task-scheduler';
 
 /** Runs everything that keeps one signed-in account synchronized with the server. */
 export function startAccountSync(services: Services, accountId: string): Unsubscribe {
@@ -19,15 +19,12 @@ export function startAccountSync(services: Services, accountId: string): Unsubsc
   const scheduler = createTaskScheduler(services);
   const refetchRules = createRefetchRules(services, scheduler);
 
-  function scheduleOpCleanup(): void {
-    scheduler.debounce('acknowledged-ops', OP_CLEANUP_DELAY_MS, () =>
-      removeAcknowledgedOps(services),
-    );
+  function scheduleCheckpoint(): void {
+    scheduler.debounce('checkpoint', IDLE_DELAY_MS, () => writeCheckpoint(services));
   }
 
   function handleOpEnd(op: PendingOp): void {
     refetchRules.handleOpEnd(op);
-    scheduleOpCleanup();
     if (isPostSave(op) && !op.failure) {
       const photoIds = listPostPhotos(op.payload.preview).map((photo) => photo.id);
       scheduler.run(`photos/${op.id}`, () => removeLocalPhotos(services, photoIds));
@@ -35,7 +32,7 @@ export function startAccountSync(services: Services, accountId: string): Unsubsc
   }
 
   loadOps(services);
-  scheduleOpCleanup();
+  scheduleCheckpoint();
   scheduler.run('photos', () => removeUnusedPhotos(services));
   // Notifications are also stored on the server, so the app works without push.
   pushGateway?.register().catch(() => undefined);
@@ -47,6 +44,9 @@ export function startAccountSync(services: Services, accountId: string): Unsubsc
       onConnectFailure: refetchRules.handleMissedEvents,
     }),
     startOfflineCopies(services, scheduler),
+    ...cachedSliceNames.map((name) =>
+      observeStore(services.store, (state) => state[name], scheduleCheckpoint),
+    ),
     keyValueStorage.onExternalChange?.((key) => {
       if (key.startsWith(getAccountPrefix(accountId, 'ops'))) loadOps(services);
     }),

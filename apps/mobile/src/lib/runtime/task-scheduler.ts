@@ -3,6 +3,8 @@ import { getBackoffMs } from '../connectivity/backoff';
 import { selectIsOnline } from '../connectivity/connectivity-slice';
 import type { Services } from './services';
 
+/** Work that the user's own edits cause waits for a pause this long, so that it delays no tap. */
+export const IDLE_DELAY_MS = 3000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
 type Task = () => Promise<void>;

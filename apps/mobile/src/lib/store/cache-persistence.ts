@@ -10,8 +10,13 @@ import { serializeCache } from './serialize-cache';
 const CACHE_VERSION = 1;
 const migrateCache = createMigrate({});
 
-/** Batches a burst of changes into one write. redux-persist waits this long per changed slice. */
-const WRITE_THROTTLE_MS = 1000;
+export const cachedSliceNames = ['replica', 'offlineCopies', queryApi.reducerPath] as const;
+
+/**
+ * A checkpoint writes the cache once changes pause. If they do not, redux-persist writes it after
+ * this long per changed slice.
+ */
+const WRITE_THROTTLE_MS = 30_000;
 
 export function createCacheConfig(
   storage: AsyncStorage,
@@ -21,7 +26,7 @@ export function createCacheConfig(
   return {
     key: 'cache',
     version: CACHE_VERSION,
-    whitelist: ['replica', 'offlineCopies', queryApi.reducerPath],
+    whitelist: [...cachedSliceNames],
     throttle: WRITE_THROTTLE_MS,
     // With a timeout, a slow load would be overwritten by the empty initial state.
     timeout: 0,

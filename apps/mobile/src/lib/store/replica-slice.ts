@@ -24,7 +24,10 @@ export type ReplicaState = {
   sequence: number;
 };
 
-export const changeConfirmed = createAction<Confirmation>('replica/changeConfirmed');
+/** `opId` names the op that leaves the outbox in the same update. */
+export const changeConfirmed = createAction<Confirmation & { opId?: string }>(
+  'replica/changeConfirmed',
+);
 export const tripFetched = createAction<{ tripId: string; trip: Trip | null }>(
   'replica/tripFetched',
 );

@@ -10,10 +10,11 @@ import { notFoundError, useReadResult, type ReadResult } from '../queries/query-
 import { useRuntime } from '../runtime/runtime-context';
 import { useAppSelector } from '../store/use-app-selector';
 import { refreshAllTrips, refreshTrip } from './refresh-trips';
+import { areTripsEqual } from './trip-equality';
 import {
+  listSavedTripIds,
   selectIsTripReadyOffline,
   selectTrip,
-  selectTripIdsBySourceId,
   selectTrips,
 } from './trip-selectors';
 
@@ -76,7 +77,7 @@ export function useTrips(): ReadResult<Trip[]> & { items: Trip[] } {
 /** Items are sorted by position. `inviteUrl` is empty until the server has the trip. */
 export function useTrip(tripId: string | undefined): ReadResult<Trip> {
   const { services } = useRuntime();
-  const trip = useAppSelector((state) => selectTrip(state, tripId));
+  const trip = useAppSelector((state) => selectTrip(state, tripId), areTripsEqual);
   const refresh = useCallback(async () => {
     const { outbox } = services.store.getState();
     const isUnsent = outbox.some((op) => op.kind === 'createTrip' && op.payload.tripId === tripId);
@@ -87,10 +88,7 @@ export function useTrip(tripId: string | undefined): ReadResult<Trip> {
 
 /** The ids of the trips that hold the post or answer tip `sourceId`. */
 export function useSavedTripIds(sourceId: string): string[] {
-  return useAppSelector(
-    (state) => selectTripIdsBySourceId(state).get(sourceId) ?? [],
-    shallowEqual,
-  );
+  return useAppSelector((state) => listSavedTripIds(state, sourceId), shallowEqual);
 }
 
 /** True once the trip's saved posts and pictures are stored on the device. */

@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { Trip } from '@wayword/contract/trip';
 import { shallowEqual } from 'react-redux';
 
@@ -50,18 +50,17 @@ export function requireTrip(state: RootState, tripId: string): Trip {
   return trip;
 }
 
-/** For each saved post or answer tip, the ids of the trips that hold it. */
-export const selectTripIdsBySourceId = createSelector([selectTrips], (trips) => {
-  const tripIdsBySourceId = new Map<string, string[]>();
-  for (const trip of trips) {
-    for (const { sourceId } of trip.items) {
-      if (sourceId === null) continue;
-      const tripIds = tripIdsBySourceId.get(sourceId) ?? [];
-      if (!tripIds.includes(trip.id)) tripIdsBySourceId.set(sourceId, [...tripIds, trip.id]);
-    }
-  }
-  return tripIdsBySourceId;
-});
+/** Memoized per trip, so that a change to one trip does not index the others again. */
+const getSourceIds = weakMapMemoize(
+  ({ items }: Trip) => new Set(items.map((item) => item.sourceId)),
+);
+
+/** The ids of the trips that hold the post or answer tip `sourceId`. */
+export function listSavedTripIds(state: RootState, sourceId: string): string[] {
+  return selectTrips(state)
+    .filter((trip) => getSourceIds(trip).has(sourceId))
+    .map((trip) => trip.id);
+}
 
 /** The trips with an item that shows words from the post `postId` or from its answers. */
 export function listTripIdsWithSource(state: RootState, postId: string): string[] {
