@@ -1,11 +1,11 @@
 import { sizes, type ColorName } from '@wayword/tokens';
-import type { LucideIcon } from 'lucide-react-native';
-import { memo, type ReactNode } from 'react';
+import type { LucideProps } from 'lucide-react-native';
+import { memo, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from './theme/theme';
 
-export type IconComponent = LucideIcon;
+export type IconComponent = ComponentType<LucideProps>;
 
 type IconProps = {
   /** Import each icon from `lucide-react-native/icons/<name>`; the package root bundles all. */

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FormScrollView } from './form-scroll-view';
 import { IconButton } from './icon-button';
+import { memoWhileHidden } from './overlay/memo-while-hidden';
 import { Overlay } from './overlay/overlay';
 import { useDragToClose } from './overlay/use-drag-to-close';
 import { useStyles } from './sheet.styles';
@@ -29,7 +30,10 @@ type SheetProps = {
  * get new props one render late. An input must therefore read its value from inside the sheet, as
  * `FormTextField` does: a late value moves the caret on a phone.
  */
-export function Sheet({ visible, ...panelProps }: SheetProps): ReactNode {
+export const Sheet = memoWhileHidden(function Sheet({
+  visible,
+  ...panelProps
+}: SheetProps): ReactNode {
   // A link or a share can open another screen at any time, which the sheet must not cover.
   const isScreenFocused = useIsFocused();
   return (
@@ -42,7 +46,7 @@ export function Sheet({ visible, ...panelProps }: SheetProps): ReactNode {
       <SheetPanel {...panelProps} />
     </Overlay>
   );
-}
+});
 
 function SheetPanel({
   onClose,

@@ -41,10 +41,23 @@ const ToastBar = memo(function ToastBar({ toast, onDismiss }: ToastBarProps): Re
   );
 });
 
-export function ToastProvider({ children }: PropsWithChildren): ReactNode {
+/** Above the tab bar, or at the top of the window while a sheet covers the bottom. */
+function ToastPosition({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hasOpenOverlay = useHasOpenOverlay();
+  return (
+    <View
+      role="status"
+      style={[styles.area, hasOpenOverlay && [styles.topArea, { paddingTop: insets.top }]]}
+    >
+      {children}
+    </View>
+  );
+}
+
+export function ToastProvider({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
   const [toast, setToast] = useState<Toast | null>(null);
   const showToast = useCallback<ShowToast>((message, action) => {
     // The change that the toast reports is painted first.
@@ -62,12 +75,9 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
     <ToastContext value={showToast}>
       {children}
       <KeyboardAvoider bottomInset={0} style={styles.layer}>
-        <View
-          role="status"
-          style={[styles.area, hasOpenOverlay && [styles.topArea, { paddingTop: insets.top }]]}
-        >
+        <ToastPosition>
           {toast && <ToastBar key={toast.key} toast={toast} onDismiss={dismissToast} />}
-        </View>
+        </ToastPosition>
       </KeyboardAvoider>
     </ToastContext>
   );

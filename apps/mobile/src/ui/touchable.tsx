@@ -9,7 +9,8 @@ import {
 
 import { useStyles } from './touchable.styles';
 
-export type TouchableProps = Omit<PressableProps, 'style'> & {
+export type TouchableProps = Omit<PressableProps, 'style' | 'children'> & {
+  children?: ReactNode;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
 };

@@ -12,20 +12,25 @@ type TransitionOptions = {
   onExited?: () => void;
 };
 
-/** Animates to 1 while `isActive`, else to 0. With reduced motion the value changes at once. */
+/** The milliseconds that a transition to `isActive` takes: none with reduced motion. */
+export function useTransitionDuration(isActive: boolean): number {
+  if (useIsMotionReduced()) return 0;
+  return isActive ? durations.standard : durations.fast;
+}
+
+/** Animates to 1 while `isActive`, else to 0. */
 export function useTransitionProgress(
   isActive: boolean,
   { initiallyActive = isActive, onExited }: TransitionOptions = {},
 ): Animated.Value {
   const [progress] = useState(() => new Animated.Value(initiallyActive ? 1 : 0));
-  const isMotionReduced = useIsMotionReduced();
+  const duration = useTransitionDuration(isActive);
   const notifyExited = useEffectEvent(() => onExited?.());
 
   useEffect(() => {
-    const duration = isActive ? durations.standard : durations.fast;
     const animation = Animated.timing(progress, {
       toValue: isActive ? 1 : 0,
-      duration: isMotionReduced ? 0 : duration,
+      duration,
       easing: Easing.out(Easing.cubic),
       useNativeDriver: HAS_NATIVE_DRIVER,
     });
@@ -33,7 +38,7 @@ export function useTransitionProgress(
       if (finished && !isActive) notifyExited();
     });
     return () => animation.stop();
-  }, [isActive, isMotionReduced, progress]);
+  }, [duration, isActive, progress]);
 
   return progress;
 }

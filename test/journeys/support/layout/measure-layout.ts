@@ -1,7 +1,7 @@
 /** Runs in the browser. Describes each horizontal overflow and each target under 44 px. */
 export function measureLayout() {
   const MIN_TARGET_SIZE = 44;
-  const SKIPPED_SELECTOR = '[inert], #overlay-background[aria-hidden=true], svg';
+  const SKIPPED_SELECTOR = '[inert], [data-modal-region][aria-hidden=true], svg';
   const TARGET_SELECTOR = `a[href], button, input, select, textarea, summary, [role=button],
     [role=link], [role=tab], [role=checkbox], [role=radio], [role=switch], [role=menuitem]`;
   const problems: string[] = [];

@@ -1,7 +1,7 @@
 import { isPlainNote, type TripItem } from '@wayword/contract/trip-item';
 
 /** Only a `place` is numbered, and expected to have a pin and a category. */
-type ItemKind = 'place' | 'note' | 'ask' | 'guide';
+export type ItemKind = 'place' | 'note' | 'ask' | 'guide';
 
 export function getItemKind(item: TripItem): ItemKind {
   const postType = item.sourceType === 'post' ? item.source?.postType : undefined;

@@ -23,7 +23,11 @@ export function buildItinerary(
     dayEntries.push({ item, day, number: null });
   }
 
-  const entries = entriesByDay.flat().concat(unscheduledEntries);
+  // `flat` takes several times as long as `concat`.
+  const entries = Array<ItineraryEntry>().concat(
+    ...Object.values(entriesByDay),
+    unscheduledEntries,
+  );
   let placeCount = 0;
   for (const entry of entries) {
     if (isPlace(entry.item)) entry.number = ++placeCount;

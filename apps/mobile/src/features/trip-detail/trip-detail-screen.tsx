@@ -20,6 +20,8 @@ import { TripFooter } from './trip-footer';
 import { TripHeader } from './trip-header';
 import { TripMenu } from './trip-menu';
 
+type TripSheet = 'menu' | 'add' | ItemSheetRequest;
+
 export function TripDetailScreen(): ReactNode {
   return (
     <TripLoader skeleton={<PlanSkeleton />}>{(trip) => <TripDetail trip={trip} />}</TripLoader>
@@ -34,8 +36,9 @@ function TripDetail({ trip }: { trip: Trip }): ReactNode {
   );
   const [view, setView] = useState<PlanViewName>('day');
   const [scrollTarget, setScrollTarget] = useState<ScrollTarget | null>(todayTarget);
-  const [openSheet, setOpenSheet] = useState<'menu' | 'add' | 'item' | null>(null);
-  const [itemRequest, setItemRequest] = useState<ItemSheetRequest | null>(null);
+  // The last sheet stays mounted, so that it can animate out and open the sheets that it owns.
+  const [lastSheet, setLastSheet] = useState<TripSheet>();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isEmpty = trip.items.length === 0;
 
   const unreadNotification = useNotifications().items.find(
@@ -43,10 +46,10 @@ function TripDetail({ trip }: { trip: Trip }): ReactNode {
   );
   useMarkRead({ tripId: trip.id }, unreadNotification?.createdAt);
 
-  const closeSheet = useCallback(() => setOpenSheet(null), []);
-  const openItemSheet = useCallback((request: ItemSheetRequest) => {
-    setItemRequest(request);
-    setOpenSheet('item');
+  const closeSheet = useCallback(() => setIsSheetOpen(false), []);
+  const openSheet = useCallback((sheet: TripSheet) => {
+    setLastSheet(sheet);
+    setIsSheetOpen(true);
   }, []);
 
   const showView = useCallback(
@@ -67,7 +70,7 @@ function TripDetail({ trip }: { trip: Trip }): ReactNode {
             tripId={trip.id}
             title={trip.title}
             schedule={formatSchedule(trip)}
-            onOpenSheet={setOpenSheet}
+            onOpenSheet={openSheet}
           />
         }
         footer={
@@ -75,7 +78,7 @@ function TripDetail({ trip }: { trip: Trip }): ReactNode {
             tripId={trip.id}
             destination={trip.destination}
             country={trip.country}
-            onOpenSheet={setOpenSheet}
+            onOpenSheet={openSheet}
           />
         }
       >
@@ -87,28 +90,32 @@ function TripDetail({ trip }: { trip: Trip }): ReactNode {
             view={view}
             scrollTarget={scrollTarget}
             onChangeView={showView}
-            onOpenSheet={openItemSheet}
+            onOpenSheet={openSheet}
           />
         )}
       </Screen>
-      <TripMenu
-        plan={plan}
-        visible={openSheet === 'menu'}
-        onClose={closeSheet}
-        onSelectDay={(day) => showView('day', { day })}
-      />
-      <AddSheets
-        plan={plan}
-        visible={openSheet === 'add'}
-        onClose={closeSheet}
-        onAdd={(itemId) => setScrollTarget({ itemId })}
-      />
-      {itemRequest && (
+      {lastSheet === 'menu' && (
+        <TripMenu
+          plan={plan}
+          visible={isSheetOpen}
+          onClose={closeSheet}
+          onSelectDay={(day) => showView('day', { day })}
+        />
+      )}
+      {lastSheet === 'add' && (
+        <AddSheets
+          plan={plan}
+          visible={isSheetOpen}
+          onClose={closeSheet}
+          onAdd={(itemId) => setScrollTarget({ itemId })}
+        />
+      )}
+      {typeof lastSheet === 'object' && (
         <ItemSheets
           plan={plan}
-          request={itemRequest}
-          isOpen={openSheet === 'item'}
-          onOpenSheet={openItemSheet}
+          request={lastSheet}
+          isOpen={isSheetOpen}
+          onOpenSheet={openSheet}
           onClose={closeSheet}
         />
       )}

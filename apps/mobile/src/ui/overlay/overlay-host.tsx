@@ -1,7 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 
-import { OverlayBackground } from './overlay-background';
+import { ModalRegion } from './modal-region';
+import { useHasOpenOverlay } from './overlay-stack';
+
+function OverlayBackground({ children }: PropsWithChildren): ReactNode {
+  return <ModalRegion isActive={!useHasOpenOverlay()}>{children}</ModalRegion>;
+}
 
 /**
  * Draws overlays above `children` in the same native view tree. Native modals are avoided because

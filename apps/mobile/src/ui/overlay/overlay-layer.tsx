@@ -1,11 +1,11 @@
 import { spacing } from '@wayword/tokens';
 import { memo, type ReactNode } from 'react';
-import { Animated, Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { InertView } from '../inert-view';
 import { KeyboardAvoider } from '../keyboard-avoider';
-import { useTransitionProgress } from '../use-transition-progress';
+import { FadeView } from './fade-view';
+import { ModalRegion } from './modal-region';
 import { useIsTopOverlay } from './overlay-stack';
 import { useStyles } from './overlay.styles';
 import { useModalBehavior } from './use-modal-behavior';
@@ -29,48 +29,46 @@ const RetainedContent = memo(
   (_previousProps, nextProps) => !nextProps.visible,
 );
 
+type OverlayLayerProps = OverlayProps & { id: string; onExited: () => void };
+
 export function OverlayLayer({
+  id,
   visible,
   onClose,
   onExited,
   label,
   placement,
   children,
-}: OverlayProps & { onExited: () => void }): ReactNode {
+}: OverlayLayerProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isTop = useIsTopOverlay(visible);
-  const progress = useTransitionProgress(visible, { initiallyActive: false, onExited });
-  const translateY = progress.interpolate({
-    inputRange: [0, 1],
-    outputRange: [entryOffsets[placement], 0],
-  });
+  const isTop = useIsTopOverlay(id);
   useModalBehavior(isTop, onClose);
 
   return (
-    <InertView
-      inert={!isTop}
-      // A phone delivers a second tap that was hit-tested before `pointerEvents` changed.
-      onStartShouldSetResponderCapture={() => !visible}
-      style={[styles.layer, !visible && styles.exitingLayer]}
-    >
+    <ModalRegion isActive={isTop}>
+      <FadeView visible={visible} aria-hidden style={styles.scrim}>
+        <RetainedContent visible={visible}>
+          <Pressable tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+        </RetainedContent>
+      </FadeView>
       <KeyboardAvoider
         bottomInset={insets.bottom}
-        style={[styles.fill, styles[placement], { paddingTop: insets.top + spacing.xl }]}
+        style={[styles.frame, styles[placement], { paddingTop: insets.top + spacing.xl }]}
       >
-        <Animated.View aria-hidden style={[styles.scrim, { opacity: progress }]}>
-          <Pressable tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
-        </Animated.View>
-        <Animated.View
+        <FadeView
+          visible={visible}
+          offset={entryOffsets[placement]}
+          onExited={onExited}
           role="dialog"
           aria-modal
           aria-label={label}
           onAccessibilityEscape={onClose}
-          style={[styles.surface, { opacity: progress, transform: [{ translateY }] }]}
+          style={styles.surface}
         >
           <RetainedContent visible={visible}>{children}</RetainedContent>
-        </Animated.View>
+        </FadeView>
       </KeyboardAvoider>
-    </InertView>
+    </ModalRegion>
   );
 }

@@ -1,31 +1,48 @@
 import {
   createContext,
-  useCallback,
   useContext,
   useId,
   useLayoutEffect,
-  useMemo,
   useState,
+  useSyncExternalStore,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
 
 type OverlayStack = {
-  openIds: string[];
+  getTopId: () => string | undefined;
   /** Pushes `id` and returns the function that removes it. */
-  registerOverlay: (id: string) => () => void;
+  pushOverlay: (id: string) => () => void;
+  subscribe: (listener: () => void) => () => void;
 };
 
+function createOverlayStack(): OverlayStack {
+  const listeners = new Set<() => void>();
+  let openIds: string[] = [];
+
+  function setOpenIds(ids: string[]): void {
+    openIds = ids;
+    for (const listener of listeners) listener();
+  }
+
+  return {
+    getTopId: () => openIds[openIds.length - 1],
+    pushOverlay(id) {
+      setOpenIds([...openIds, id]);
+      return () => setOpenIds(openIds.filter((openId) => openId !== id));
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+/** The value is constant, because React searches the whole app for a changed context's readers. */
 const OverlayStackContext = createContext<OverlayStack | null>(null);
 
 export function OverlayStackProvider({ children }: PropsWithChildren): ReactNode {
-  const [openIds, setOpenIds] = useState<string[]>([]);
-  const registerOverlay = useCallback((id: string) => {
-    setOpenIds((ids) => [...ids, id]);
-    return () => setOpenIds((ids) => ids.filter((openId) => openId !== id));
-  }, []);
-  const stack = useMemo(() => ({ openIds, registerOverlay }), [openIds, registerOverlay]);
-
+  const [stack] = useState(createOverlayStack);
   return <OverlayStackContext value={stack}>{children}</OverlayStackContext>;
 }
 
@@ -35,17 +52,20 @@ function useOverlayStack(): OverlayStack {
   return stack;
 }
 
-export function useHasOpenOverlay(): boolean {
-  return useOverlayStack().openIds.length > 0;
+/** Keeps the calling overlay on the stack while `isOpen`, and returns its id. */
+export function useOverlayRegistration(isOpen: boolean): string {
+  const id = useId();
+  const { pushOverlay } = useOverlayStack();
+  useLayoutEffect(() => (isOpen ? pushOverlay(id) : undefined), [id, isOpen, pushOverlay]);
+  return id;
 }
 
-/** Keeps the calling overlay on the stack while `isOpen`, and returns whether it is the top one. */
-export function useIsTopOverlay(isOpen: boolean): boolean {
-  const id = useId();
-  const { openIds, registerOverlay } = useOverlayStack();
+export function useHasOpenOverlay(): boolean {
+  const { subscribe, getTopId } = useOverlayStack();
+  return useSyncExternalStore(subscribe, () => getTopId() !== undefined);
+}
 
-  useLayoutEffect(() => (isOpen ? registerOverlay(id) : undefined), [id, isOpen, registerOverlay]);
-
-  // An overlay counts as the top one before it is registered, so that `autoFocus` works on mount.
-  return isOpen && (!openIds.includes(id) || openIds[openIds.length - 1] === id);
+export function useIsTopOverlay(id: string): boolean {
+  const { subscribe, getTopId } = useOverlayStack();
+  return useSyncExternalStore(subscribe, () => getTopId() === id);
 }

@@ -3,9 +3,9 @@ import { sizes } from '@wayword/tokens';
 import { createStyles } from '@/ui/theme/create-styles';
 
 export const useStyles = createStyles(({ colors }) => ({
-  fill: { flex: 1 },
-  layer: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  exitingLayer: { pointerEvents: 'none' },
+  frame: { flex: 1, pointerEvents: 'box-none' },
+  region: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  inactiveRegion: { pointerEvents: 'none' },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   bottom: { justifyContent: 'flex-end' },
   center: { justifyContent: 'center' },

@@ -3,10 +3,12 @@ import { Keyboard } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { OverlayLayer, type OverlayProps } from './overlay-layer';
+import { useOverlayRegistration } from './overlay-stack';
 
 /** A modal surface over a scrim. `children` are mounted only while it is open or closing. */
 export function Overlay(props: OverlayProps): ReactNode {
   const { visible } = props;
+  const id = useOverlayRegistration(visible);
   const [isMounted, setIsMounted] = useState(visible);
   if (visible && !isMounted) setIsMounted(true);
 
@@ -17,7 +19,7 @@ export function Overlay(props: OverlayProps): ReactNode {
   if (!isMounted) return null;
   return (
     <Portal>
-      <OverlayLayer {...props} onExited={() => setIsMounted(false)} />
+      <OverlayLayer {...props} id={id} onExited={() => setIsMounted(false)} />
     </Portal>
   );
 }

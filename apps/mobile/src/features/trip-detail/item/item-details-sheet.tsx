@@ -9,6 +9,7 @@ import { isPlace } from '@/components/trip/item-kind';
 import { useRunAction } from '@/components/use-run-action';
 import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
+import { memoWhileHidden } from '@/ui/overlay/memo-while-hidden';
 import { Sheet } from '@/ui/sheet';
 
 import type { Plan } from '../plan/use-plan';
@@ -24,7 +25,7 @@ type ItemDetailsSheetProps = {
   onClose: () => void;
 };
 
-export function ItemDetailsSheet({
+export const ItemDetailsSheet = memoWhileHidden(function ItemDetailsSheet({
   plan,
   item,
   visible,
@@ -76,4 +77,4 @@ export function ItemDetailsSheet({
       <ItemActionList plan={plan} item={item} onOpenSheet={onOpenSheet} onClose={onClose} />
     </Sheet>
   );
-}
+});

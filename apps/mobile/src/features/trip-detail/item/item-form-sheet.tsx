@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 
 import { submitForm } from '@/components/form/submit-form';
 import { FormError } from '@/ui/form-error';
+import { memoWhileHidden } from '@/ui/overlay/memo-while-hidden';
 import { Sheet } from '@/ui/sheet';
 import { SubmitButton } from '@/ui/submit-button';
 import { useGuardedClose } from '@/ui/use-discard-guard';
@@ -21,7 +22,7 @@ type ItemFormSheetProps = Omit<ItemFieldsProps, 'control'> & {
   onClose: () => void;
 };
 
-export function ItemFormSheet({
+export const ItemFormSheet = memoWhileHidden(function ItemFormSheet({
   visible,
   title,
   submitLabel,
@@ -61,4 +62,4 @@ export function ItemFormSheet({
       <ItemFields {...fieldsProps} control={control} />
     </Sheet>
   );
-}
+});

@@ -6,3 +6,6 @@ export type ItemSheetKind = 'details' | 'edit' | 'move' | 'category' | 'pin';
 export type ItemSheetRequest = { kind: ItemSheetKind; item: TripItem };
 
 export type OpenItemSheet = (request: ItemSheetRequest) => void;
+
+/** Opens a sheet for the item of one row. */
+export type OpenRowSheet = (kind: ItemSheetKind) => void;

@@ -6,6 +6,7 @@ import type { ItineraryEntry } from '@/components/trip/itinerary';
 import { formatDay, type Day } from '@/components/trip/trip-days';
 import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
+import { memoWhileHidden } from '@/ui/overlay/memo-while-hidden';
 import { useToast } from '@/ui/toast';
 
 import { DayPickerSheet } from '../plan/day-picker-sheet';
@@ -16,7 +17,12 @@ import type { Plan } from '../plan/use-plan';
 type MoveSheetProps = { plan: Plan; entry: ItineraryEntry; visible: boolean; onClose: () => void };
 
 /** Every move that dragging can make: to another day, and up or down within a day. */
-export function MoveSheet({ plan, entry, visible, onClose }: MoveSheetProps): ReactNode {
+export const MoveSheet = memoWhileHidden(function MoveSheet({
+  plan,
+  entry,
+  visible,
+  onClose,
+}: MoveSheetProps): ReactNode {
   const moveItem = useMoveItem(plan);
   const showToast = useToast();
   const targetAbove = findAdjacentTarget(plan.itinerary, entry, -1);
@@ -67,4 +73,4 @@ export function MoveSheet({ plan, entry, visible, onClose }: MoveSheetProps): Re
       }
     />
   );
-}
+});

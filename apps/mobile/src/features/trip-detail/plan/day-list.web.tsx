@@ -6,7 +6,7 @@ import { useMe } from '@/lib/session/session-hooks';
 import { useIsMotionReduced } from '@/ui/theme/reduced-motion';
 
 import { findDropTarget } from './item-moves';
-import { PlanCell, PlanCellContext } from './plan-cell';
+import { PlanRow } from './plan-cell';
 import { getRowKey } from './plan-rows';
 import { getTotalLength, layOutRows } from './row-layout';
 import { useMoveItem } from './use-move-item';
@@ -40,33 +40,31 @@ export function DayList({ scrollTarget, ...content }: PlanListProps): ReactNode 
   });
   const layouts = useMemo(() => layOutRows(rows, fontScale), [rows, fontScale]);
   const drag = gesture && resolveDrag(layouts, gesture);
-  const { isInWindow, updateWindow } = useRenderWindow({
+  const { mountedLayouts, updateWindow } = useRenderWindow({
     scrollerRef,
     rows,
     layouts,
     scrollTarget,
+    draggedIndex: drag?.from,
   });
 
-  const cells = layouts
-    .filter((layout) => isInWindow(layout) || layout.index === drag?.from)
-    .map((layout) => {
-      const row = rows[layout.index];
-      return (
-        row && (
-          <div key={getRowKey(row)} style={getCellStyle(layout, drag, isMotionReduced)}>
-            <PlanCell index={layout.index} />
-          </div>
-        )
-      );
-    });
+  const cellContent = { ...content, viewerId: me.id, Handle: PointerDragHandle };
+  const cells = mountedLayouts.map((layout) => {
+    const row = rows[layout.index];
+    return (
+      row && (
+        <div key={getRowKey(row)} style={getCellStyle(layout, drag, isMotionReduced)}>
+          <PlanRow row={row} content={cellContent} />
+        </div>
+      )
+    );
+  });
 
   return (
     <StartDragContext value={startDrag}>
-      <PlanCellContext value={{ ...content, rows, viewerId: me.id, Handle: PointerDragHandle }}>
-        <div ref={scrollerRef} onScroll={updateWindow} style={scrollerStyle}>
-          <div style={{ height: getTotalLength(layouts) + spacing.xl }}>{cells}</div>
-        </div>
-      </PlanCellContext>
+      <div ref={scrollerRef} onScroll={updateWindow} style={scrollerStyle}>
+        <div style={{ height: getTotalLength(layouts) + spacing.xl }}>{cells}</div>
+      </div>
     </StartDragContext>
   );
 }

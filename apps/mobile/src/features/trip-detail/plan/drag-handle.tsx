@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import type { HandleProps } from './item-row';
@@ -10,7 +10,14 @@ import { MoveButton } from './move-button';
  */
 const DRAG_DELAY_MS = 10;
 
-export function DragHandle(props: HandleProps): ReactNode {
+export const DragHandle = memo(function DragHandle({ title, onOpenSheet }: HandleProps): ReactNode {
   const startDrag = useReorderableDrag();
-  return <MoveButton {...props} delayLongPress={DRAG_DELAY_MS} onLongPress={startDrag} />;
-}
+  return (
+    <MoveButton
+      title={title}
+      onOpenSheet={onOpenSheet}
+      delayLongPress={DRAG_DELAY_MS}
+      onLongPress={startDrag}
+    />
+  );
+});

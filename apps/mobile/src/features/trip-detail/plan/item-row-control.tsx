@@ -11,14 +11,14 @@ import { Button } from '@/ui/button';
 import { playLightHaptic } from '@/ui/haptics';
 import { IconButton } from '@/ui/icon-button';
 
-import type { OpenItemSheet } from '../item/item-sheet-request';
+import type { OpenRowSheet } from '../item/item-sheet-request';
 import { useStyles } from './item-row.styles';
 import type { MissingField } from './plan-rows';
 
 type ItemRowControlProps = {
   item: TripItem;
   missingField?: MissingField;
-  onOpenSheet: OpenItemSheet;
+  onOpenSheet: OpenRowSheet;
   iconStyle?: StyleProp<ViewStyle>;
 };
 
@@ -45,7 +45,7 @@ export function ItemRowControl({
         accessibilityLabel={`Add ${missingField}: ${item.title}`}
         variant="text"
         size="small"
-        onPress={() => onOpenSheet({ kind: missingField, item })}
+        onPress={() => onOpenSheet(missingField)}
         style={styles.addButton}
       />
     );
@@ -56,7 +56,7 @@ export function ItemRowControl({
         label={`Options: ${item.title}`}
         icon={Ellipsis}
         color="textMuted"
-        onPress={() => onOpenSheet({ kind: 'details', item })}
+        onPress={() => onOpenSheet('details')}
         style={iconStyle}
       />
     );

@@ -5,7 +5,7 @@ import { createStyles } from '@/ui/theme/create-styles';
 import { ROW_GAP } from './row-layout';
 
 export const useStyles = createStyles(() => ({
-  card: { flex: 1, flexDirection: 'row', marginVertical: ROW_GAP / 2 },
+  card: { flex: 1, flexDirection: 'row', marginVertical: ROW_GAP / 2, overflow: 'visible' },
   body: {
     flex: 1,
     flexDirection: 'row',

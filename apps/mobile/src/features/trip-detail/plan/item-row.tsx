@@ -1,37 +1,38 @@
 import type { TripItem } from '@wayword/contract/trip-item';
-import { router } from 'expo-router';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Mail from 'lucide-react-native/icons/mail';
-import { memo, type ComponentType, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, useCallback, type ComponentType, type ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
 
-import { SyncMark } from '@/components/sync/sync-mark';
 import { getItemKind } from '@/components/trip/item-kind';
 import { Card } from '@/ui/card';
-import { IconTile } from '@/ui/icon-tile';
-import { Text } from '@/ui/text';
-import { Touchable } from '@/ui/touchable';
 
-import type { OpenItemSheet } from '../item/item-sheet-request';
+import type { OpenItemSheet, OpenRowSheet } from '../item/item-sheet-request';
+import { ItemRowBody } from './item-row-body';
 import { ItemRowControl } from './item-row-control';
 import { useStyles } from './item-row.styles';
 import { summarizeItem } from './item-text';
-import { PlaceNumber } from './place-number';
 import type { MissingField } from './plan-rows';
+import { useLatest } from './use-latest';
 
-export type HandleProps = { item: TripItem; onOpenSheet: OpenItemSheet };
+export type HandleProps = { itemId: string; title: string; onOpenSheet: OpenRowSheet };
 
-type ItemRowProps = HandleProps & {
-  /** Shows the number that `PlaceNumberContext` provides. */
-  isNumbered: boolean;
+type ItemRowProps = {
+  item: TripItem;
   contributorName: string | null;
   missingField?: MissingField;
   Handle?: ComponentType<HandleProps>;
+  onOpenSheet: OpenItemSheet;
 };
+
+/** A confirmed edit replaces its item with an equal one. */
+function arePropsEqual(
+  { item: previousItem, ...previousProps }: ItemRowProps,
+  { item: nextItem, ...nextProps }: ItemRowProps,
+): boolean {
+  return shallowEqual(previousProps, nextProps) && shallowEqual(previousItem, nextItem);
+}
 
 export const ItemRow = memo(function ItemRow({
   item,
-  isNumbered,
   contributorName,
   missingField,
   Handle,
@@ -39,12 +40,11 @@ export const ItemRow = memo(function ItemRow({
 }: ItemRowProps): ReactNode {
   const styles = useStyles();
   const kind = getItemKind(item);
-  const opensPost = kind === 'ask' || kind === 'guide';
-
-  function openItem(): void {
-    if (opensPost) router.navigate(`/posts/${item.sourceId}`);
-    else onOpenSheet({ kind: 'details', item });
-  }
+  const itemRef = useLatest(item);
+  const openSheet = useCallback<OpenRowSheet>(
+    (sheetKind) => onOpenSheet({ kind: sheetKind, item: itemRef.current }),
+    [itemRef, onOpenSheet],
+  );
 
   return (
     <Card
@@ -54,28 +54,22 @@ export const ItemRow = memo(function ItemRow({
       padded={false}
       style={styles.card}
     >
-      <Touchable onPress={openItem} style={styles.body}>
-        {opensPost && <IconTile icon={kind === 'ask' ? Mail : BookOpen} size="sm" />}
-        {isNumbered && <PlaceNumber category={item.category} />}
-        <View style={styles.texts}>
-          <Text variant="subheading" align="left" numberOfLines={1}>
-            {item.title}
-          </Text>
-          <View style={styles.summaryLine}>
-            <Text variant="caption" numberOfLines={1} style={styles.summary}>
-              {summarizeItem(item, contributorName)}
-            </Text>
-            <SyncMark subjectId={item.id} />
-          </View>
-        </View>
-      </Touchable>
+      <ItemRowBody
+        id={item.id}
+        title={item.title}
+        category={item.category}
+        sourceId={item.sourceId}
+        kind={kind}
+        summary={summarizeItem(item, contributorName)}
+        onOpenSheet={openSheet}
+      />
       <ItemRowControl
         item={item}
         missingField={missingField}
-        onOpenSheet={onOpenSheet}
+        onOpenSheet={openSheet}
         iconStyle={Handle && styles.iconBesideHandle}
       />
-      {Handle && <Handle item={item} onOpenSheet={onOpenSheet} />}
+      {Handle && <Handle itemId={item.id} title={item.title} onOpenSheet={openSheet} />}
     </Card>
   );
-});
+}, arePropsEqual);

@@ -17,13 +17,9 @@ export type PlanCellContent = {
   onShowAllDays?: () => void;
 };
 
-/** Cells read their rows from here, so that an edit renders its own row and not the whole list. */
-export const PlanCellContext = createContext<PlanCellContent | null>(null);
+type PlanRowProps = { row: PlanRowData; content: PlanCellContent };
 
-export function PlanCell({ index }: { index: number }): ReactNode {
-  const content = useContext(PlanCellContext);
-  const row = content?.rows[index];
-  if (!content || !row) return null;
+export function PlanRow({ row, content }: PlanRowProps): ReactNode {
   const {
     plan: { trip, currentDay },
     viewerId,
@@ -46,7 +42,6 @@ export function PlanCell({ index }: { index: number }): ReactNode {
     <PlaceNumberContext value={row.number}>
       <ItemRow
         item={row.item}
-        isNumbered={row.number !== null}
         missingField={row.missingField}
         contributorName={getContributorName(row.item, trip.members, viewerId)}
         Handle={Handle}
@@ -54,4 +49,13 @@ export function PlanCell({ index }: { index: number }): ReactNode {
       />
     </PlaceNumberContext>
   );
+}
+
+/** A `FlatList`'s cells read their rows from here, so that an edit does not render the list. */
+export const PlanCellContext = createContext<PlanCellContent | null>(null);
+
+export function PlanCell({ index }: { index: number }): ReactNode {
+  const content = useContext(PlanCellContext);
+  const row = content?.rows[index];
+  return content && row && <PlanRow row={row} content={content} />;
 }

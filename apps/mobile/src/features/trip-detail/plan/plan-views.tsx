@@ -74,7 +74,7 @@ const ViewTabs = memo(function ViewTabs({ view, onChangeView }: ViewTabsProps): 
   );
 });
 
-export function PlanViews({
+export const PlanViews = memo(function PlanViews({
   view,
   onChangeView,
   ...props
@@ -86,4 +86,4 @@ export function PlanViews({
       <SelectedView {...props} />
     </>
   );
-}
+});

@@ -22,9 +22,11 @@ export function getRowHeight(kind: PlanRowData['kind'], fontScale: number): numb
 }
 
 export function layOutRows(rows: readonly PlanRowData[], fontScale: number): RowLayout[] {
+  const itemHeight = getRowHeight('item', fontScale);
   let nextOffset = 0;
-  return rows.map((row, index) => {
-    const layout = { index, offset: nextOffset, length: getRowHeight(row.kind, fontScale) };
+  return rows.map(({ kind }, index) => {
+    const length = kind === 'item' ? itemHeight : getRowHeight(kind, fontScale);
+    const layout = { index, offset: nextOffset, length };
     nextOffset += layout.length;
     return layout;
   });

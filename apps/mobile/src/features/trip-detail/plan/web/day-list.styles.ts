@@ -29,6 +29,7 @@ export function getCellStyle(
     left: spacing.gutter,
     right: spacing.gutter,
     height: length,
+    contain: 'size layout',
     display: 'flex',
     flexDirection: 'column',
   };

@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, memo, useContext, type ReactNode } from 'react';
 import type { PointerEvent } from 'react-native';
 
 import type { HandleProps } from '../item-row';
@@ -10,13 +10,16 @@ const PRIMARY_BUTTON = 0;
 
 export const StartDragContext = createContext<StartDrag | null>(null);
 
-export function PointerDragHandle(props: HandleProps): ReactNode {
+export const PointerDragHandle = memo(function PointerDragHandle({
+  itemId,
+  ...props
+}: HandleProps): ReactNode {
   const styles = useStyles();
   const startDrag = useContext(StartDragContext);
 
   function handlePointerDown({ nativeEvent: { button, pointerId, clientY } }: PointerEvent): void {
-    if (button === PRIMARY_BUTTON) startDrag?.(props.item.id, { pointerId, clientY });
+    if (button === PRIMARY_BUTTON) startDrag?.(itemId, { pointerId, clientY });
   }
 
   return <MoveButton {...props} onPointerDown={handlePointerDown} style={styles.handle} />;
-}
+});

@@ -1,7 +1,7 @@
-import { useEffectEvent, useLayoutEffect, useState, type RefObject } from 'react';
+import { useDeferredValue, useEffectEvent, useLayoutEffect, useState, type RefObject } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { findRowIndex, type PlanRowData, type ScrollTarget } from '../plan-rows';
+import { findRowIndex, getRowKey, type PlanRowData, type ScrollTarget } from '../plan-rows';
 import type { RowLayout } from '../row-layout';
 
 /** How far beyond each edge of the viewport rows stay mounted, in pixels. */
@@ -14,10 +14,12 @@ type RenderWindowOptions = {
   rows: readonly PlanRowData[];
   layouts: readonly RowLayout[];
   scrollTarget: ScrollTarget | null;
+  /** This row stays mounted wherever the list is scrolled to. */
+  draggedIndex: number | undefined;
 };
 
 type RenderWindow = {
-  isInWindow: (layout: RowLayout) => boolean;
+  mountedLayouts: RowLayout[];
   /** The scroller's `onScroll` handler. */
   updateWindow: () => void;
 };
@@ -28,6 +30,7 @@ export function useRenderWindow({
   rows,
   layouts,
   scrollTarget,
+  draggedIndex,
 }: RenderWindowOptions): RenderWindow {
   function findLayout(target: ScrollTarget | null): RowLayout | undefined {
     const index = findRowIndex(rows, target);
@@ -42,9 +45,23 @@ export function useRenderWindow({
     setWindowOffset(Math.floor(scrollTop / WINDOW_STEP) * WINDOW_STEP);
   }
 
-  function isInWindow({ offset }: RowLayout): boolean {
-    return offset >= windowOffset - OVERSCAN && offset <= windowOffset + viewportHeight + OVERSCAN;
+  function isWithinMargin({ index, offset, length }: RowLayout, margin: number): boolean {
+    const isBelowTop = offset + length >= windowOffset - margin;
+    const isAboveBottom = offset <= windowOffset + viewportHeight + margin;
+    return (isBelowTop && isAboveBottom) || index === draggedIndex;
   }
+
+  function getKey({ index }: RowLayout): string | undefined {
+    return rows[index] && getRowKey(rows[index]);
+  }
+
+  const windowLayouts = layouts.filter((layout) => isWithinMargin(layout, OVERSCAN));
+  // A row that enters the window out of sight mounts after the paint. As text, the keys compare by
+  // value, so an unchanged window schedules no second render.
+  const deferredKeys = useDeferredValue(windowLayouts.map(getKey).join(), '').split(',');
+  const mountedLayouts = windowLayouts.filter(
+    (layout) => isWithinMargin(layout, 0) || deferredKeys.some((key) => key === getKey(layout)),
+  );
 
   const scrollToTarget = useEffectEvent((target: ScrollTarget) => {
     const scroller = scrollerRef.current;
@@ -59,5 +76,5 @@ export function useRenderWindow({
     if (scrollTarget) scrollToTarget(scrollTarget);
   }, [scrollTarget]);
 
-  return { isInWindow, updateWindow };
+  return { mountedLayouts, updateWindow };
 }

@@ -1,0 +1,58 @@
+import { useLayoutEffect, useRef, type CSSProperties, type ReactNode } from 'react';
+
+import type { ModalRegionProps } from './modal-region';
+
+const regionStyle: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  zIndex: 0,
+  contain: 'strict',
+  display: 'flex',
+  flexDirection: 'column',
+};
+
+function removeFocus(element: HTMLElement): void {
+  const { activeElement } = document;
+  if (activeElement instanceof HTMLElement && element.contains(activeElement)) activeElement.blur();
+}
+
+/**
+ * Keeps `element` out of the tab order until the returned function is called. Toggling `inert`
+ * restyles and repaints every descendant, so it is set only when Tab is about to move the focus.
+ */
+function blockTabbing(element: HTMLElement): () => void {
+  function handleKeyDown(event: KeyboardEvent): void {
+    if (event.key === 'Tab') element.inert = true;
+  }
+
+  // Text inputs stop the propagation of key events, so listen in the capture phase.
+  window.addEventListener('keydown', handleKeyDown, true);
+  return () => {
+    window.removeEventListener('keydown', handleKeyDown, true);
+    element.inert = false;
+  };
+}
+
+/** Fills the window. Unless `isActive`, it takes no input and is hidden from screen readers. */
+export function ModalRegion({ isActive, children }: ModalRegionProps): ReactNode {
+  const elementRef = useRef<HTMLDivElement>(null);
+
+  useLayoutEffect(() => {
+    if (isActive || !elementRef.current) return;
+    removeFocus(elementRef.current);
+    return blockTabbing(elementRef.current);
+  }, [isActive]);
+
+  return (
+    <div
+      ref={elementRef}
+      data-modal-region
+      aria-hidden={!isActive}
+      onClickCapture={isActive ? undefined : (event) => event.stopPropagation()}
+      onFocusCapture={isActive ? undefined : (event) => removeFocus(event.currentTarget)}
+      style={regionStyle}
+    >
+      {children}
+    </div>
+  );
+}
