@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
+import { addFontPreloads } from './add-font-preloads';
 import { writeServiceWorker } from './write-service-worker';
 import { writeWebManifest } from './write-web-manifest';
 
@@ -29,6 +30,7 @@ async function compressFile(path: string): Promise<void> {
 }
 
 exportWebApp();
+await addFontPreloads(OUTPUT_DIRECTORY);
 await writeWebManifest(OUTPUT_DIRECTORY);
 await writeServiceWorker(OUTPUT_DIRECTORY);
 
