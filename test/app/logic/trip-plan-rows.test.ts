@@ -34,12 +34,12 @@ function buildRows(items: TripItem[], options: Partial<Parameters<typeof buildDa
 }
 
 describe('itinerary', () => {
-  test('numbers places by day and position, and skips plain notes', () => {
+  test('numbers places by day, and skips plain notes', () => {
     const itinerary = buildUndatedItinerary([
       buildItemModel('unscheduled'),
       buildItemModel('second day', { day: 2 }),
-      buildItemModel('keys', { day: 1, position: 2, sourceType: 'note' }),
-      buildItemModel('first day', { day: 1, position: 1 }),
+      buildItemModel('first day', { day: 1 }),
+      buildItemModel('keys', { day: 1, sourceType: 'note' }),
     ]);
     expect(itinerary.map(({ item, number }) => `${number} ${item.title}`)).toEqual([
       '1 first day',

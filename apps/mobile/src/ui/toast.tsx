@@ -5,6 +5,7 @@ import {
   startTransition,
   useCallback,
   useContext,
+  useDeferredValue,
   useState,
   type PropsWithChildren,
   type ReactNode,
@@ -45,7 +46,7 @@ const ToastBar = memo(function ToastBar({ toast, onDismiss }: ToastBarProps): Re
 function ToastPosition({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const hasOpenOverlay = useHasOpenOverlay();
+  const hasOpenOverlay = useDeferredValue(useHasOpenOverlay());
   return (
     <View
       role="status"

@@ -1,6 +1,6 @@
 import type { Trip } from '@wayword/contract/trip';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTrips } from '@/lib/trips/trip-hooks';
@@ -29,14 +29,19 @@ type SaveTargetListProps = { request: SaveRequest; onDone: () => void };
 
 export function SaveTargetList({ request, onDone }: SaveTargetListProps): ReactNode {
   const { items, isLoading, error, refetch } = useTrips();
-  // A save changes the trips as it closes the sheet. The screen below is painted first.
-  const trips = useDeferredValue(isLoading ? null : items);
-  if (!trips) return <SkeletonRows count={2} />;
+  // A save changes the trips as it closes the sheet, whose rows need not render again.
+  const [result, setResult] = useState<{ request: SaveRequest; trips: Trip[] }>();
+  const trips = result?.request === request ? result.trips : items;
+  const handleDone = useCallback(() => {
+    setResult({ request, trips });
+    onDone();
+  }, [onDone, request, trips]);
+  if (isLoading) return <SkeletonRows count={2} />;
 
   return (
     <View>
       <TripsErrorNotice error={error} refetch={refetch} />
-      <SaveTargetRows trips={trips} request={request} onDone={onDone} />
+      <SaveTargetRows trips={trips} request={request} onDone={handleDone} />
     </View>
   );
 }

@@ -1,5 +1,4 @@
 import { getCoordinates } from '@wayword/contract/coordinates';
-import { compareItemPositions } from '@wayword/contract/item-position';
 import { countTripDays, type Trip } from '@wayword/contract/trip';
 import type { TripItem } from '@wayword/contract/trip-item';
 
@@ -8,19 +7,22 @@ import { isPlace } from './item-kind';
 import type { Day } from './trip-days';
 
 /** `number` is the same in every view and on the map. Only a place has one. */
-export type ItineraryEntry = { item: TripItem; day: Day; number: number | null };
+export type ItineraryEntry = { kind: 'item'; item: TripItem; day: Day; number: number | null };
 
-/** Orders the items by day and position, unscheduled ones last, and numbers the places. */
+/**
+ * Groups the items by day, unscheduled ones last, and numbers the places. `trip.items` must be
+ * sorted by position, as the store's are.
+ */
 export function buildItinerary(
   trip: Pick<Trip, 'startDate' | 'endDate' | 'items'>,
 ): ItineraryEntry[] {
   const lastDay = countTripDays(trip) ?? Infinity;
   const entriesByDay: ItineraryEntry[][] = [];
   const unscheduledEntries: ItineraryEntry[] = [];
-  for (const item of [...trip.items].sort(compareItemPositions)) {
+  for (const item of trip.items) {
     const day = item.day !== null && item.day <= lastDay ? item.day : null;
     const dayEntries = day === null ? unscheduledEntries : (entriesByDay[day] ??= []);
-    dayEntries.push({ item, day, number: null });
+    dayEntries.push({ kind: 'item', item, day, number: isPlace(item) ? 0 : null });
   }
 
   // `flat` takes several times as long as `concat`.
@@ -30,7 +32,7 @@ export function buildItinerary(
   );
   let placeCount = 0;
   for (const entry of entries) {
-    if (isPlace(entry.item)) entry.number = ++placeCount;
+    if (entry.number !== null) entry.number = ++placeCount;
   }
   return entries;
 }

@@ -1,4 +1,4 @@
-import { getLastPosition, POSITION_STEP } from '@wayword/contract/item-position';
+import { POSITION_STEP } from '@wayword/contract/item-position';
 import { countLimits } from '@wayword/contract/limits';
 import { formatCount } from '@wayword/contract/text';
 import {
@@ -32,7 +32,7 @@ export function addItems(services: Services, tripId: string, items: ItemInput[])
   }
 
   const updatedAt = services.serverClock.createTimestamp();
-  const lastPosition = getLastPosition(trip.items) ?? 0;
+  const lastPosition = trip.items[trip.items.length - 1]?.position ?? 0;
   const inputs: NewItem[] = [];
   const previews: TripItem[] = [];
   for (const [index, { imageUrl, source, ...fields }] of items.entries()) {

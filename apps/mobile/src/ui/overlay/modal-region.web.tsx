@@ -1,4 +1,10 @@
-import { useLayoutEffect, useRef, type CSSProperties, type ReactNode } from 'react';
+import {
+  useLayoutEffect,
+  useRef,
+  type CSSProperties,
+  type DOMAttributes,
+  type ReactNode,
+} from 'react';
 
 import type { ModalRegionProps } from './modal-region';
 
@@ -15,6 +21,12 @@ function removeFocus(element: HTMLElement): void {
   const { activeElement } = document;
   if (activeElement instanceof HTMLElement && element.contains(activeElement)) activeElement.blur();
 }
+
+const inputBlockers: DOMAttributes<HTMLElement> = {
+  onClickCapture: (event) => event.stopPropagation(),
+  onKeyDownCapture: (event) => event.stopPropagation(),
+  onFocusCapture: (event) => removeFocus(event.currentTarget),
+};
 
 /**
  * Keeps `element` out of the tab order until the returned function is called. Toggling `inert`
@@ -38,9 +50,15 @@ export function ModalRegion({ isActive, children }: ModalRegionProps): ReactNode
   const elementRef = useRef<HTMLDivElement>(null);
 
   useLayoutEffect(() => {
-    if (isActive || !elementRef.current) return;
-    removeFocus(elementRef.current);
-    return blockTabbing(elementRef.current);
+    const element = elementRef.current;
+    if (isActive || !element) return;
+    // Blurring forces a style recalculation, so it waits until the change is painted.
+    const timer = setTimeout(() => removeFocus(element));
+    const unblockTabbing = blockTabbing(element);
+    return () => {
+      clearTimeout(timer);
+      unblockTabbing();
+    };
   }, [isActive]);
 
   return (
@@ -48,8 +66,7 @@ export function ModalRegion({ isActive, children }: ModalRegionProps): ReactNode
       ref={elementRef}
       data-modal-region
       aria-hidden={!isActive}
-      onClickCapture={isActive ? undefined : (event) => event.stopPropagation()}
-      onFocusCapture={isActive ? undefined : (event) => removeFocus(event.currentTarget)}
+      {...(!isActive && inputBlockers)}
       style={regionStyle}
     >
       {children}

@@ -1,8 +1,3 @@
-import { PlusJakartaSans_400Regular } from '@expo-google-fonts/plus-jakarta-sans/400Regular';
-import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
-import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
-import { fontNames } from '@wayword/tokens';
-import { useFonts } from 'expo-font';
 import { ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactNode } from 'react';
@@ -14,21 +9,15 @@ import { createPaperTheme } from './paper-theme';
 import { ReducedMotionProvider } from './reduced-motion';
 import { applySystemTheme } from './system-theme';
 import { ThemeContext, themes, type AppearanceSetting } from './theme';
-
-const fontSources = {
-  [fontNames[400]]: PlusJakartaSans_400Regular,
-  [fontNames[600]]: PlusJakartaSans_600SemiBold,
-  [fontNames[700]]: PlusJakartaSans_700Bold,
-};
+import { useAreFontsReady } from './use-are-fonts-ready';
 
 /** No icon font is bundled, so Paper's named icons render nothing instead of a placeholder. */
 const paperSettings = { icon: () => null };
 
 type ThemeProviderProps = { appearance: AppearanceSetting; children: ReactNode };
 
-/** Renders `children` once the fonts have loaded or failed to load. */
 export function ThemeProvider({ appearance, children }: ThemeProviderProps): ReactNode {
-  const [areFontsLoaded, fontError] = useFonts(fontSources);
+  const areFontsReady = useAreFontsReady();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = themes[appearance === 'system' ? systemScheme : appearance];
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
@@ -36,7 +25,7 @@ export function ThemeProvider({ appearance, children }: ThemeProviderProps): Rea
 
   useEffect(() => applySystemTheme(theme, appearance), [theme, appearance]);
 
-  if (!areFontsLoaded && !fontError) return null;
+  if (!areFontsReady) return null;
   return (
     <ThemeContext value={theme}>
       <NavigationThemeProvider value={navigationTheme}>

@@ -47,7 +47,7 @@ export function ItemSheets({
   const actions = useActions();
   const runAction = useRunAction();
   const showToast = useToast();
-  const entry = plan.itinerary.find(({ item }) => item.id === request.item.id);
+  const entry = isOpen ? plan.itinerary.find(({ item }) => item.id === request.item.id) : undefined;
   const item = entry?.item ?? request.item;
   const mustClose = isOpen && entry === undefined && request.kind !== 'edit';
 
@@ -83,7 +83,7 @@ export function ItemSheets({
         replacedText={item}
         onSubmit={saveChanges}
       />
-      {entry && <MoveSheet {...getSheetProps('move')} plan={plan} entry={entry} />}
+      <MoveSheet {...getSheetProps('move')} plan={plan} item={item} day={entry?.day ?? null} />
       <Sheet {...getSheetProps('category')} title={item.title}>
         <CategoryChips
           role="radio"

@@ -1,8 +1,8 @@
+import type { TripItem } from '@wayword/contract/trip-item';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
 
-import type { ItineraryEntry } from '@/components/trip/itinerary';
 import { formatDay, type Day } from '@/components/trip/trip-days';
 import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
@@ -14,63 +14,71 @@ import { findAdjacentTarget, type MoveTarget } from '../plan/item-moves';
 import { useMoveItem } from '../plan/use-move-item';
 import type { Plan } from '../plan/use-plan';
 
-type MoveSheetProps = { plan: Plan; entry: ItineraryEntry; visible: boolean; onClose: () => void };
+type MoveProps = { plan: Plan; item: TripItem; day: Day; onClose: () => void };
 
-/** Every move that dragging can make: to another day, and up or down within a day. */
-export const MoveSheet = memoWhileHidden(function MoveSheet({
-  plan,
-  entry,
-  visible,
-  onClose,
-}: MoveSheetProps): ReactNode {
+function StepButtons({ plan, item, day, onClose }: MoveProps): ReactNode {
   const moveItem = useMoveItem(plan);
-  const showToast = useToast();
-  const targetAbove = findAdjacentTarget(plan.itinerary, entry, -1);
-  const targetBelow = findAdjacentTarget(plan.itinerary, entry, 1);
+  const targetAbove = findAdjacentTarget(plan.itinerary, { item, day }, -1);
+  const targetBelow = findAdjacentTarget(plan.itinerary, { item, day }, 1);
 
   function moveWithinDay(target: MoveTarget | null): void {
     onClose();
-    if (target) moveItem(entry.item, target);
+    if (target) moveItem(item, target);
   }
 
-  function moveToDay(day: Day): void {
-    if (day === entry.day) return;
-    moveItem(entry.item, { day, index: Infinity });
+  return (
+    <ButtonRow>
+      <Button
+        label="Move up"
+        icon={ArrowUp}
+        variant="tonal"
+        disabled={!targetAbove}
+        onPress={() => moveWithinDay(targetAbove)}
+        fill
+      />
+      <Button
+        label="Move down"
+        icon={ArrowDown}
+        variant="tonal"
+        disabled={!targetBelow}
+        onPress={() => moveWithinDay(targetBelow)}
+        fill
+      />
+    </ButtonRow>
+  );
+}
+
+/** Every move that dragging can make: to another day, and up or down within a day. */
+export const MoveSheet = memoWhileHidden(function MoveSheet({
+  visible,
+  ...moveProps
+}: MoveProps & { visible: boolean }): ReactNode {
+  const { plan, item, day, onClose } = moveProps;
+  const moveItem = useMoveItem(plan);
+  const showToast = useToast();
+  const hasSiblings = plan.itinerary.some(
+    (entry) => entry.day === day && entry.item.id !== item.id,
+  );
+
+  function moveToDay(targetDay: Day): void {
+    if (targetDay === day) return;
+    moveItem(item, { day: targetDay, index: Infinity });
     showToast(
-      day === null ? 'Taken off its day' : `Moved to ${formatDay(day, plan.trip.startDate)}`,
+      targetDay === null
+        ? 'Taken off its day'
+        : `Moved to ${formatDay(targetDay, plan.trip.startDate)}`,
     );
   }
 
   return (
     <DayPickerSheet
       visible={visible}
-      title={`Move ${entry.item.title}`}
+      title={`Move ${item.title}`}
       plan={plan}
-      selectedDay={entry.day}
+      selectedDay={day}
       onSelect={moveToDay}
       onClose={onClose}
-      footer={
-        (targetAbove || targetBelow) && (
-          <ButtonRow>
-            <Button
-              label="Move up"
-              icon={ArrowUp}
-              variant="tonal"
-              disabled={!targetAbove}
-              onPress={() => moveWithinDay(targetAbove)}
-              fill
-            />
-            <Button
-              label="Move down"
-              icon={ArrowDown}
-              variant="tonal"
-              disabled={!targetBelow}
-              onPress={() => moveWithinDay(targetBelow)}
-              fill
-            />
-          </ButtonRow>
-        )
-      }
+      footer={hasSiblings && <StepButtons {...moveProps} />}
     />
   );
 });

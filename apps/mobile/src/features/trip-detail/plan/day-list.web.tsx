@@ -14,8 +14,9 @@ import type { PlanListProps } from './use-plan-list';
 import { getCellStyle, scrollerStyle } from './web/day-list.styles';
 import { resolveDrag } from './web/drag-geometry';
 import { PointerDragHandle, StartDragContext } from './web/pointer-drag-handle';
+import { useMountedCells } from './web/use-mounted-cells';
 import { usePointerDrag } from './web/use-pointer-drag';
-import { useRenderWindow } from './web/use-render-window';
+import { useViewport } from './web/use-viewport';
 
 /**
  * A virtualised list with dragging by pointer events, so that a browser need not download the
@@ -40,29 +41,26 @@ export function DayList({ scrollTarget, ...content }: PlanListProps): ReactNode 
   });
   const layouts = useMemo(() => layOutRows(rows, fontScale), [rows, fontScale]);
   const drag = gesture && resolveDrag(layouts, gesture);
-  const { mountedLayouts, updateWindow } = useRenderWindow({
-    scrollerRef,
-    rows,
-    layouts,
-    scrollTarget,
-    draggedIndex: drag?.from,
-  });
+  const viewport = useViewport({ scrollerRef, rows, layouts, scrollTarget });
 
   const cellContent = { ...content, viewerId: me.id, Handle: PointerDragHandle };
-  const cells = mountedLayouts.map((layout) => {
-    const row = rows[layout.index];
-    return (
-      row && (
-        <div key={getRowKey(row)} style={getCellStyle(layout, drag, isMotionReduced)}>
-          <PlanRow row={row} content={cellContent} />
+  const cells = useMountedCells({
+    layouts,
+    viewport,
+    draggedIndex: drag?.from,
+    renderCell(layout) {
+      const row = rows[layout.index];
+      return (
+        <div key={row && getRowKey(row)} style={getCellStyle(layout, drag, isMotionReduced)}>
+          {row && <PlanRow row={row} content={cellContent} />}
         </div>
-      )
-    );
+      );
+    },
   });
 
   return (
     <StartDragContext value={startDrag}>
-      <div ref={scrollerRef} onScroll={updateWindow} style={scrollerStyle}>
+      <div ref={scrollerRef} style={scrollerStyle}>
         <div style={{ height: getTotalLength(layouts) + spacing.xl }}>{cells}</div>
       </div>
     </StartDragContext>

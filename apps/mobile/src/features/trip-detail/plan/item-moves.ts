@@ -58,7 +58,7 @@ export function findDropTarget(rows: readonly PlanRowData[], from: number, to: n
 /** The target `offset` items up (-1) or down (1) within the day, or null at the day's edge. */
 export function findAdjacentTarget(
   itinerary: readonly ItineraryEntry[],
-  { item, day }: ItineraryEntry,
+  { item, day }: Pick<ItineraryEntry, 'item' | 'day'>,
   offset: -1 | 1,
 ): MoveTarget | null {
   const dayEntries = itinerary.filter((entry) => entry.day === day);

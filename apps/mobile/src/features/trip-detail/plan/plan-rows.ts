@@ -9,7 +9,7 @@ import type { Day } from '@/components/trip/trip-days';
 /** A field that the row offers to fill in. */
 export type MissingField = 'category' | 'pin';
 
-export type ItemRowData = ItineraryEntry & { kind: 'item'; missingField?: MissingField };
+export type ItemRowData = ItineraryEntry & { missingField?: MissingField };
 /** `emptyDays` stands for the empty days from `day` to `lastDay`. */
 export type HeadingRowData =
   | { kind: 'day'; day: Day; isEmpty: boolean }
@@ -22,22 +22,15 @@ const MAX_LISTED_EMPTY_DAYS = 7;
 
 type DayRowOptions = { dayCount: number; currentDay: Day; showsAllDays: boolean };
 
-function createItemRow(
-  { item, day, number }: ItineraryEntry,
-  missingField?: MissingField,
-): ItemRowData {
-  return { kind: 'item', item, day, number, missingField };
-}
-
 export function buildDayRows(
   itinerary: readonly ItineraryEntry[],
   { dayCount, currentDay, showsAllDays }: DayRowOptions,
 ): PlanRowData[] {
   const itemRowsByDay = new Map<Day, ItemRowData[]>();
   for (const entry of itinerary) {
-    const itemRows = itemRowsByDay.get(entry.day) ?? [];
-    itemRows.push(createItemRow(entry));
-    itemRowsByDay.set(entry.day, itemRows);
+    const itemRows = itemRowsByDay.get(entry.day);
+    if (itemRows) itemRows.push(entry);
+    else itemRowsByDay.set(entry.day, [entry]);
   }
 
   const rows: PlanRowData[] = [];
@@ -88,7 +81,7 @@ function buildSectionRows(
     if (entries.length === 0) return [];
     return [
       { kind: 'section', label: `${section.label} · ${formatCount(entries.length)}` },
-      ...entries.map((entry) => createItemRow(entry, section.missingField)),
+      ...entries.map((entry) => ({ ...entry, missingField: section.missingField })),
     ];
   });
 }
