@@ -1,7 +1,7 @@
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-/** The fonts that the app waits for before its first screen. */
+/** The fonts of the app's first screen. */
 const STARTUP_FONT = /PlusJakartaSans_\w+\.\w+\.ttf$/;
 
 /** Lets a browser download the fonts beside the script, instead of after running it. */
