@@ -63,8 +63,7 @@ export function countTripDays({ startDate, endDate }: TripDates): number | null 
 
 /** A day past the trip's last one becomes null: not on a day yet. */
 export function clampItemDay(day: number | null, trip: TripDates): number | null {
-  const dayCount = countTripDays(trip);
-  return day !== null && dayCount !== null && day > dayCount ? null : day;
+  return day !== null && day > (countTripDays(trip) ?? Infinity) ? null : day;
 }
 
 function checkTripDates(trip: TripDates, context: z.RefinementCtx): void {

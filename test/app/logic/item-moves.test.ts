@@ -1,3 +1,4 @@
+import { compareItemPositions } from '@wayword/contract/item-position';
 import type { TripItem } from '@wayword/contract/trip-item';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -17,7 +18,7 @@ const second = buildItemModel('second', { day: 1, position: 20 });
 const unscheduled = buildItemModel('unscheduled', { position: 30 });
 
 function buildPlan(items: TripItem[] = [first, second, unscheduled]) {
-  const itinerary = buildItinerary(buildTripModel({ items }));
+  const itinerary = buildItinerary(buildTripModel({ items: items.toSorted(compareItemPositions) }));
   return {
     itinerary,
     rows: buildDayRows(itinerary, { dayCount: 3, currentDay: null, showsAllDays: false }),

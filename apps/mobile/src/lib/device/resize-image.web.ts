@@ -3,10 +3,9 @@ import type { PickedImage } from './pick-images';
 
 /** Uses the browser's scaler, because expo-image-manipulator resamples in JavaScript here. */
 export async function resizeImage(image: PickedImage): Promise<ImageFile> {
-  const element = new Image();
-  element.src = image.uri;
-  await element.decode();
-  const { width, height } = limitImageSize(element);
+  // Decodes on another thread, whereas drawing an image element decodes on this one.
+  const bitmap = await createImageBitmap(await (await fetch(image.uri)).blob());
+  const { width, height } = limitImageSize(bitmap);
 
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d');
@@ -14,7 +13,8 @@ export async function resizeImage(image: PickedImage): Promise<ImageFile> {
   context.fillStyle = 'white';
   context.fillRect(0, 0, width, height);
   context.imageSmoothingQuality = 'high';
-  context.drawImage(element, 0, 0, width, height);
+  context.drawImage(bitmap, 0, 0, width, height);
+  bitmap.close();
 
   const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: UPLOAD_QUALITY });
   return { uri: URL.createObjectURL(jpeg), width, height };

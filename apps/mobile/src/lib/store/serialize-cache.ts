@@ -11,12 +11,20 @@ function serializeEntry(entry: object): string {
   return text;
 }
 
-/** Equals `JSON.stringify(value)` for immutable state, but serializes only the changed entries. */
-export function serializeCache(value: unknown, depth = 0): string {
-  if (typeof value !== 'object' || value === null) return JSON.stringify(value);
-  if (depth === ENTRY_DEPTH || !isPlainObject(value)) return serializeEntry(value);
-  const members = Object.entries(value)
+/** The JSON text of `value` in parts, so that its megabytes are joined only once. */
+function listJsonParts(value: unknown, depth: number): string[] {
+  if (typeof value !== 'object' || value === null) return [JSON.stringify(value)];
+  if (depth === ENTRY_DEPTH || !isPlainObject(value)) return [serializeEntry(value)];
+  const memberParts = Object.entries(value)
     .filter(([, member]) => member !== undefined)
-    .map(([name, member]) => `${JSON.stringify(name)}:${serializeCache(member, depth + 1)}`);
-  return `{${members.join(',')}}`;
+    .flatMap(([name, member], index) => [
+      `${index === 0 ? '' : ','}${JSON.stringify(name)}:`,
+      ...listJsonParts(member, depth + 1),
+    ]);
+  return ['{', ...memberParts, '}'];
+}
+
+/** Equals `JSON.stringify(state)` for immutable state, but serializes only the changed entries. */
+export function serializeCache(state: unknown): string {
+  return listJsonParts(state, 0).join('');
 }
