@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import { createImage } from '../support/photos';
+import { createImage, uploadPhoto } from '../support/photos';
 import { createTip } from '../support/posts';
 import { expect, test } from './support/fixtures';
 import { choosePhotos } from './support/photo-picker';
@@ -139,4 +139,26 @@ test('an edited tip shows its new text', async ({ server, openApp }) => {
 
   await expect(page.getByRole('button', { name: 'Save to a trip' })).toBeVisible();
   await expect(page.getByText('Closed on Mondays now.')).toBeVisible();
+});
+
+test('a photo that failed to load is loaded on reconnecting', async ({
+  server,
+  context,
+  openApp,
+}) => {
+  const author = await server.createUser();
+  const tip = await createTip(author, { photoIds: [(await uploadPhoto(author)).id] });
+  await context.route('**/media/**', (route) => route.abort());
+  const failedRequest = context.waitForEvent('requestfailed', (request) =>
+    request.url().includes('/media/'),
+  );
+  const page = await openApp(author, `/posts/${tip.id}`);
+  await failedRequest;
+  await context.setOffline(true);
+  await expect(page.getByText('You’re offline.')).toBeVisible();
+
+  await context.unrouteAll();
+  await context.setOffline(false);
+
+  await expect(page.locator('img[src*="/media/"]').last()).toHaveJSProperty('naturalWidth', 64);
 });

@@ -28,6 +28,13 @@ test('scripts are compressed and cached as immutable', async ({ request }) => {
   });
 });
 
+test('the page preloads the three fonts of its first screen', async ({ request }) => {
+  const html = await (await request.get('/app/')).text();
+  const paths = [...html.matchAll(/as="font" href="([^"]+)"/g)].map(([, path]) => path);
+  const responses = await Promise.all(paths.map((path) => request.get(path)));
+  expect(responses.map((response) => response.status())).toEqual([200, 200, 200]);
+});
+
 test('a missing script gets 404 instead of the page', async ({ request }) => {
   expect((await request.get('/app/_expo/static/js/web/removed.js')).status()).toBe(404);
 });

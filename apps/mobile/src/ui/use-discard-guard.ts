@@ -3,6 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 
 import { useConfirm } from './confirm';
+import { useUnloadWarning } from './use-unload-warning';
 
 const discardConfirmation = {
   title: 'Discard your changes?',
@@ -21,6 +22,7 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
   const requestConfirmation = useConfirm();
   const isDisabledRef = useRef(false);
 
+  useUnloadWarning(hasChanges);
   usePreventRemove(hasChanges, async ({ data }) => {
     const canLeave = isDisabledRef.current || (await requestConfirmation(discardConfirmation));
     if (canLeave) navigation.dispatch(data.action);

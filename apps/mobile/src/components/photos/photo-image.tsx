@@ -3,6 +3,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useIsOnline } from '@/lib/connectivity/use-is-online';
 import { usePhotoUri } from '@/lib/photos/use-photo-uri';
 import { Icon } from '@/ui/icon';
 
@@ -25,10 +26,19 @@ export function PhotoImage({
 }: PhotoImageProps): ReactNode {
   const styles = useStyles();
   const uri = usePhotoUri(url);
+  const isOnline = useIsOnline();
+  const [wasOnline, setWasOnline] = useState(isOnline);
   const [failedUrl, setFailedUrl] = useState<string>();
+  const [retryCount, setRetryCount] = useState(0);
+  if (isOnline !== wasOnline) {
+    setWasOnline(isOnline);
+    if (isOnline && failedUrl === url) setRetryCount(retryCount + 1);
+  }
+
   return (
     <View style={[styles.frame, style]}>
       <Image
+        key={retryCount}
         {...imageProps}
         source={uri}
         recyclingKey={url}

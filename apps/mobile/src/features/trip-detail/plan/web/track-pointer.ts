@@ -50,7 +50,10 @@ export function trackPointer(
   function handleMove(event: PointerEvent): void {
     if (event.pointerId !== pointerId) return;
     pointerY = event.clientY;
-    if (Math.abs(pointerY - startY) > MAX_TAP_DISTANCE) isTap = false;
+    if (!isTap || Math.abs(pointerY - startY) <= MAX_TAP_DISTANCE) return;
+    isTap = false;
+    // React would force a layout to restore the handle's focus after the drop.
+    if (document.activeElement instanceof HTMLElement) document.activeElement.blur();
   }
 
   function handleEnd(event: PointerEvent): void {
