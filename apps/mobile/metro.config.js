@@ -5,7 +5,7 @@ const transform = {
   // Evaluates a module when it is first used, so that the app's start skips a third of them.
   inlineRequires: true,
   nonInlinedRequires: [
-    // Metro's defaults.
+    // Used by nearly every render.
     ...['react', 'react/jsx-dev-runtime', 'react/jsx-runtime', 'react-native'],
     // Inlining these bundles their CommonJS builds beside their ES module builds.
     ...['@reduxjs/toolkit', 'immer', 'redux', 'redux-thunk', 'reselect'],

@@ -58,7 +58,7 @@ test('nothing of an op stays stored once the cache holds its result', async () =
   const keysBeforeEdit = [...app.device.disk.values.keys()];
 
   app.actions.addItem(trip.id, note);
-  await clock.advance(10_000);
+  await clock.advance(30_000);
 
   expect([...app.device.disk.values.keys()]).toEqual(keysBeforeEdit);
 });

@@ -15,6 +15,31 @@ test('a removed member’s device drops the trip', async () => {
   expect(tomsApp.getTrips()).toEqual([]);
 });
 
+test('a series of edits on this device refetches the trip once', async () => {
+  const { app, clock, trip, item } = await setUpSharedTrip();
+  const initialCallCount = app.faults.countCalls('getTrip');
+
+  for (const note of ['Book', 'Book ahead', 'Booked']) {
+    app.actions.editItem(trip.id, item.id, { note });
+    await clock.advance(5000);
+  }
+  await clock.advance(30_000);
+
+  expect(app.faults.countCalls('getTrip')).toBe(initialCallCount + 1);
+});
+
+test('the other device’s edit arrives also for an item that this device just edited', async () => {
+  const { app, clock, environment, mia, trip, item } = await setUpSharedTrip();
+  const otherApp = await launchSignedInApp(environment, mia);
+  app.actions.editItem(trip.id, item.id, { visited: true });
+  await clock.advance(1000);
+
+  otherApp.actions.editItem(trip.id, item.id, { note: 'Booked' });
+  await clock.advance(30_000);
+
+  expect(app.getItems(trip)).toMatchObject([{ visited: true, note: 'Booked' }]);
+});
+
 test('an edit from the user’s other device arrives', async () => {
   const { app, clock, mia, trip } = await setUpSharedTrip();
 

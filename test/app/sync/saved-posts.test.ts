@@ -56,3 +56,17 @@ test('after an hour, a change to the trip fetches all of its posts again', async
 
   expect(app.getPost(savedTip.id)).toMatchObject({ body: 'Closed on Mondays.' });
 });
+
+test('the user’s edit of a saved post outlasts the removal of another', async () => {
+  const { app, clock, mia, tom, savePost, savedItem } = await setUpSavedTip();
+  const ownTip = await createTip(mia);
+  await savePost(ownTip);
+  await clock.advance(1000);
+  await app.actions.editPost(ownTip.id, { body: 'Closed on Mondays.' });
+  await clock.advance(30_000);
+
+  await removeItem(tom, savedItem);
+  await clock.advance(5000);
+
+  expect(app.getPost(ownTip.id)).toMatchObject({ body: 'Closed on Mondays.' });
+});

@@ -1,5 +1,4 @@
-import './touchable.css';
-
+import { opacity } from '@wayword/tokens';
 import type { KeyboardEvent, MouseEvent, ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 
@@ -7,6 +6,9 @@ import type { TouchableProps } from './touchable';
 import { useStyles } from './touchable.styles';
 
 const dataSet = { touchable: '' };
+const pressedStyle = document.createElement('style');
+pressedStyle.textContent = `[data-touchable]:active:not([aria-disabled]) { opacity: ${opacity.pressed} }`;
+document.head.append(pressedStyle);
 
 /** Only `role="button"` renders an element that the browser itself presses by keyboard. */
 function pressByKeyboard(event: KeyboardEvent<HTMLElement>): void {
@@ -17,7 +19,10 @@ function pressByKeyboard(event: KeyboardEvent<HTMLElement>): void {
   if (!repeat) currentTarget.click();
 }
 
-/** Gives press feedback with CSS. In a browser, `Pressable` renders on each hover, focus and press. */
+/**
+ * Gives press feedback with CSS, because a browser's `Pressable` renders on each hover, focus and
+ * press. Of the press callbacks, it supports only `onPress`.
+ */
 export function Touchable({ style, disabled, onPress, ...viewProps }: TouchableProps): ReactNode {
   const styles = useStyles();
 

@@ -22,17 +22,16 @@ export function buildItinerary(
   for (const item of trip.items) {
     const day = item.day !== null && item.day <= lastDay ? item.day : null;
     const dayEntries = day === null ? unscheduledEntries : (entriesByDay[day] ??= []);
-    dayEntries.push({ kind: 'item', item, day, number: isPlace(item) ? 0 : null });
+    dayEntries.push({ kind: 'item', item, day, number: null });
   }
 
-  // `flat` takes several times as long as `concat`.
-  const entries = Array<ItineraryEntry>().concat(
-    ...Object.values(entriesByDay),
-    unscheduledEntries,
-  );
+  const entries: ItineraryEntry[] = [];
+  for (const dayEntries of [...Object.values(entriesByDay), unscheduledEntries]) {
+    entries.push(...dayEntries);
+  }
   let placeCount = 0;
   for (const entry of entries) {
-    if (entry.number !== null) entry.number = ++placeCount;
+    if (isPlace(entry.item)) entry.number = ++placeCount;
   }
   return entries;
 }

@@ -8,6 +8,7 @@ import { observeStore } from '../store/app-store';
 import { copiesStored } from './offline-copies-slice';
 import { createSavedPostsWriter } from './saved-posts';
 import {
+  countTripsAndItems,
   listCopyKeys,
   listImageUrls,
   listSavedPostIds,
@@ -17,6 +18,8 @@ import {
 const MAX_SAVED_POSTS = 3000;
 const MAX_IMAGE_BYTES = 500 * 1024 * 1024;
 const START_DELAY_MS = 500;
+/** Lets one pass serve a series of saves. */
+const OWN_CHANGE_DELAY_MS = 3000;
 const IMAGES_LOCK = 'images';
 
 /**
@@ -29,7 +32,7 @@ export function startOfflineCopies(services: Services, scheduler: TaskScheduler)
   const storeSavedPosts = createSavedPostsWriter(services);
   /** The byte size of each image that the last pass stored, by URL. */
   let storedImages: Map<string, number> | undefined;
-  let lastSequence = store.getState().replica.sequence;
+  let lastReplica = store.getState().replica;
   let isStopped = false;
 
   const canContinue = (): boolean => !isStopped && selectIsOnline(store.getState());
@@ -87,18 +90,21 @@ export function startOfflineCopies(services: Services, scheduler: TaskScheduler)
   }
 
   function schedulePass(): void {
-    const { sequence } = store.getState().replica;
-    const isOwnChange = sequence !== lastSequence;
-    lastSequence = sequence;
-    scheduler.debounce('offline-copies', isOwnChange ? IDLE_DELAY_MS : START_DELAY_MS, () =>
-      locks.runExclusive(IMAGES_LOCK, storeAllTrips),
-    );
+    const runPass = (): Promise<void> => locks.runExclusive(IMAGES_LOCK, storeAllTrips);
+    const { replica } = store.getState();
+    const isOwnChange = replica.sequence !== lastReplica.sequence;
+    const isEdit = countTripsAndItems(replica.trips) === countTripsAndItems(lastReplica.trips);
+    if (!isOwnChange) scheduler.debounce('offline-copies', START_DELAY_MS, runPass);
+    else if (isEdit) scheduler.debounce('idle-offline-copies', IDLE_DELAY_MS, runPass);
+    else scheduler.debounce('offline-copies', OWN_CHANGE_DELAY_MS, runPass);
   }
 
   const subscriptions = [
     observeStore(store, (state) => state.replica.trips, schedulePass),
     observeStore(store, (state) => state.replica.hasLoadedTrips, schedulePass),
     observeStore(store, selectIsOnline, schedulePass),
+    // Last, so that `schedulePass` compares the replica with the one before this update.
+    store.subscribe(() => (lastReplica = store.getState().replica)),
   ];
   schedulePass();
 

@@ -10,6 +10,8 @@ const MAX_AGE_MS = 60 * 60 * 1000;
 /** With more posts missing, reading all of the trip's pages is faster than a request for each. */
 const MAX_SINGLE_FETCHES = 20;
 
+const emptySnapshot: Snapshot<PostDetail[]> = { value: [], sequence: 0 };
+
 type StoreSavedPosts = (tripId: string, postIds: string[]) => Promise<void>;
 
 /** Returns a function that makes `postIds` the stored posts of a trip. */
@@ -23,7 +25,7 @@ export function createSavedPostsWriter({ adapters, callApi, store }: Services): 
   }
 
   /** A snapshot has one sequence, so posts from before and after a change cannot share it. */
-  function canUpdateSnapshot({ sequence }: Snapshot<unknown>): boolean {
+  function canExtendSnapshot({ sequence }: Snapshot<unknown>): boolean {
     return listChangesSince(store.getState().replica.socialConfirmations, sequence).length === 0;
   }
 
@@ -34,27 +36,29 @@ export function createSavedPostsWriter({ adapters, callApi, store }: Services): 
     return posts.filter((post) => post !== null);
   }
 
-  async function fetchTripPosts(id: string): Promise<PostDetail[]> {
+  async function fetchTripPosts(id: string): Promise<Snapshot<PostDetail[]>> {
+    const { sequence } = store.getState().replica;
     const posts = await fetchAllPages((cursor) =>
       callApi('listTripPosts', { path: { id }, query: { cursor } }),
     );
     fetchTimes.set(id, adapters.clock.getTime());
-    return posts;
+    return { value: posts, sequence };
+  }
+
+  async function fetchSnapshot(tripId: string, postIds: string[]): Promise<Snapshot<PostDetail[]>> {
+    const snapshot = findFreshSnapshot(tripId);
+    if (!snapshot) return fetchTripPosts(tripId);
+
+    const missingIds = new Set(postIds);
+    const retainedPosts = snapshot.value.filter(({ id }) => missingIds.has(id));
+    for (const { id } of retainedPosts) missingIds.delete(id);
+    const maxSingleFetches = canExtendSnapshot(snapshot) ? MAX_SINGLE_FETCHES : 0;
+    if (missingIds.size > maxSingleFetches) return fetchTripPosts(tripId);
+    return { ...snapshot, value: [...retainedPosts, ...(await fetchPosts([...missingIds]))] };
   }
 
   return async function storeSavedPosts(tripId, postIds) {
-    const { sequence } = store.getState().replica;
-    const snapshot = findFreshSnapshot(tripId);
-    const missingIds = new Set(postIds);
-    const retainedPosts = snapshot?.value.filter(({ id }) => missingIds.has(id)) ?? [];
-    for (const { id } of retainedPosts) missingIds.delete(id);
-    if (missingIds.size === 0 && retainedPosts.length === snapshot?.value.length) return;
-
-    const maxSingleFetches = snapshot && canUpdateSnapshot(snapshot) ? MAX_SINGLE_FETCHES : 0;
-    const posts =
-      missingIds.size > maxSingleFetches
-        ? await fetchTripPosts(tripId)
-        : [...retainedPosts, ...(await fetchPosts([...missingIds]))];
-    store.dispatch(savedPostsFetched({ tripId, posts: { value: posts, sequence } }));
+    const posts = postIds.length === 0 ? emptySnapshot : await fetchSnapshot(tripId, postIds);
+    store.dispatch(savedPostsFetched({ tripId, posts }));
   };
 }

@@ -44,3 +44,7 @@ export function sortByOfflinePriority(trips: Trip[], now: number): Trip[] {
 export function listCopyKeys(trip: Trip): string[] {
   return [trip.id, ...listSavedPostIds(trip), ...trip.items.flatMap((item) => item.imageUrl ?? [])];
 }
+
+export function countTripsAndItems(tripsById: Record<string, Trip>): number {
+  return Object.values(tripsById).reduce((count, trip) => count + 1 + trip.items.length, 0);
+}

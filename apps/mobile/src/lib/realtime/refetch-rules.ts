@@ -1,6 +1,6 @@
 import type { RealtimeEvent } from '@wayword/contract/event';
 
-import type { PendingOp } from '../outbox/pending-op';
+import { getSubjectIds, type PendingOp } from '../outbox/pending-op';
 import { queriesInvalidated, type QueryTopic } from '../queries/staleness-slice';
 import type { Services } from '../runtime/services';
 import { IDLE_DELAY_MS, type TaskScheduler } from '../runtime/task-scheduler';
@@ -8,6 +8,9 @@ import { refreshAccount } from '../session/current-account';
 import { selectAccountId } from '../session/session-slice';
 import { refreshAllTrips, refreshTrip } from '../trips/refresh-trips';
 import { listTripIdsWithSource } from '../trips/trip-selectors';
+
+/** The user's edits on another device arrive in bursts, so their events wait for a pause. */
+const OWN_EVENT_DELAY_MS = 3000;
 
 /** Decides what to fetch again after an event, a reconnection or a write. */
 interface RefetchRules {
@@ -18,6 +21,8 @@ interface RefetchRules {
 
 export function createRefetchRules(services: Services, scheduler: TaskScheduler): RefetchRules {
   const { store } = services;
+  /** The items that this device has just written, whose events may still be on their way. */
+  const writtenItemIds = new Set<string>();
 
   function invalidateQueries(...topics: QueryTopic[]): void {
     store.dispatch(queriesInvalidated(topics));
@@ -31,6 +36,22 @@ export function createRefetchRules(services: Services, scheduler: TaskScheduler)
 
   function refetchTripsWithSource(postId: string): void {
     for (const tripId of listTripIdsWithSource(store.getState(), postId)) refetchTrip(tripId);
+  }
+
+  function recordWrittenItems(op: PendingOp): void {
+    for (const id of getSubjectIds(op)) writtenItemIds.add(id);
+    scheduler.debounce('written-items', OWN_EVENT_DELAY_MS, async () => writtenItemIds.clear());
+  }
+
+  function isWrittenHere(itemId: string): boolean {
+    const { outbox } = store.getState();
+    return writtenItemIds.has(itemId) || outbox.some((op) => getSubjectIds(op).includes(itemId));
+  }
+
+  /** The reply to this device's write holds the change, unless another device wrote it too. */
+  function handleOwnItemChange(tripId: string, itemId: string | null): void {
+    if (itemId === null || !isWrittenHere(itemId)) return refetchTrip(tripId, OWN_EVENT_DELAY_MS);
+    scheduler.debounce(`idle-trips/${tripId}`, IDLE_DELAY_MS, () => refreshTrip(services, tripId));
   }
 
   function refetchCounts(): void {
@@ -58,8 +79,7 @@ export function createRefetchRules(services: Services, scheduler: TaskScheduler)
         return invalidateQueries('notifications');
       case 'trip.item.changed':
         if (event.actorId === selectAccountId(store.getState())) {
-          // The user's own edit is usually on this device already.
-          return refetchTrip(event.tripId, IDLE_DELAY_MS);
+          return handleOwnItemChange(event.tripId, event.itemId);
         }
         refetchTrip(event.tripId);
         return invalidateQueries('notifications');
@@ -74,6 +94,7 @@ export function createRefetchRules(services: Services, scheduler: TaskScheduler)
     if ('tripId' in op.payload) {
       // A refusal suggests that the stored trip is out of date.
       if (op.failure) refetchTrip(op.payload.tripId);
+      else recordWrittenItems(op);
     } else if (op.kind !== 'uploadPhoto') {
       refetchCounts();
       invalidateQueries(op.kind === 'setFollowing' ? 'followingFeed' : 'posts');

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '../adapters';
 import { startOfflineCopies } from '../offline-copies/offline-copies';
-import { loadOps, writeCheckpoint } from '../outbox/op-storage';
+import { loadOps } from '../outbox/op-storage';
 import { startOutboxSender } from '../outbox/outbox-sender';
 import { isPostSave, type PendingOp } from '../outbox/pending-op';
 import { removeLocalPhotos, removeUnusedPhotos } from '../photos/local-photos';
@@ -8,20 +8,15 @@ import { listPostPhotos } from '../posts/post-photos';
 import { startEventSocket } from '../realtime/event-socket';
 import { createRefetchRules } from '../realtime/refetch-rules';
 import { getAccountPrefix } from '../storage/record-storage';
-import { observeStore } from '../store/app-store';
-import { cachedSliceNames } from '../store/cache-persistence';
+import { startCheckpoints } from './checkpoints';
 import type { Services } from './services';
-import { createTaskScheduler, IDLE_DELAY_MS } from './task-scheduler';
+import { createTaskScheduler } from './task-scheduler';
 
 /** Runs everything that keeps one signed-in account synchronized with the server. */
 export function startAccountSync(services: Services, accountId: string): Unsubscribe {
   const { keyValueStorage, pushGateway } = services.adapters;
   const scheduler = createTaskScheduler(services);
   const refetchRules = createRefetchRules(services, scheduler);
-
-  function scheduleCheckpoint(): void {
-    scheduler.debounce('checkpoint', IDLE_DELAY_MS, () => writeCheckpoint(services));
-  }
 
   function handleOpEnd(op: PendingOp): void {
     refetchRules.handleOpEnd(op);
@@ -32,7 +27,6 @@ export function startAccountSync(services: Services, accountId: string): Unsubsc
   }
 
   loadOps(services);
-  scheduleCheckpoint();
   scheduler.run('photos', () => removeUnusedPhotos(services));
   // Notifications are also stored on the server, so the app works without push.
   pushGateway?.register().catch(() => undefined);
@@ -44,9 +38,7 @@ export function startAccountSync(services: Services, accountId: string): Unsubsc
       onConnectFailure: refetchRules.handleMissedEvents,
     }),
     startOfflineCopies(services, scheduler),
-    ...cachedSliceNames.map((name) =>
-      observeStore(services.store, (state) => state[name], scheduleCheckpoint),
-    ),
+    startCheckpoints(services, scheduler),
     keyValueStorage.onExternalChange?.((key) => {
       if (key.startsWith(getAccountPrefix(accountId, 'ops'))) loadOps(services);
     }),

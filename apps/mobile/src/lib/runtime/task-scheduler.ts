@@ -3,8 +3,8 @@ import { getBackoffMs } from '../connectivity/backoff';
 import { selectIsOnline } from '../connectivity/connectivity-slice';
 import type { Services } from './services';
 
-/** Work that the user's own edits cause waits for a pause this long, so that it delays no tap. */
-export const IDLE_DELAY_MS = 3000;
+/** Work that nothing depends on waits for a pause this long in the user's edits. */
+export const IDLE_DELAY_MS = 20_000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
 type Task = () => Promise<void>;
@@ -15,6 +15,8 @@ export interface TaskScheduler {
   run(key: string, task: Task): void;
   /** Runs `task` when `key` has not been scheduled again for `delayMs`. */
   debounce(key: string, delayMs: number, task: Task): void;
+  /** Runs `task` after `delayMs`, unless `key` is already scheduled. */
+  throttle(key: string, delayMs: number, task: Task): void;
   stop(): void;
 }
 
@@ -63,6 +65,9 @@ export function createTaskScheduler({ adapters, store }: Services): TaskSchedule
   return {
     run: (key, task) => void runTask(key, task),
     debounce: (key, delayMs, task) => startTimer(key, delayMs, task),
+    throttle(key, delayMs, task) {
+      if (!timers.has(key)) startTimer(key, delayMs, task);
+    },
     stop() {
       isStopped = true;
       for (const cancel of timers.values()) cancel();

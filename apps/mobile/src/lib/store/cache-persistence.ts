@@ -12,11 +12,8 @@ const migrateCache = createMigrate({});
 
 export const cachedSliceNames = ['replica', 'offlineCopies', queryApi.reducerPath] as const;
 
-/**
- * A checkpoint writes the cache once changes pause. If they do not, redux-persist writes it after
- * this long per changed slice.
- */
-const WRITE_THROTTLE_MS = 30_000;
+/** Long, because `startCheckpoints` decides when to write. redux-persist's timer is a fallback. */
+const WRITE_THROTTLE_MS = 120_000;
 
 export function createCacheConfig(
   storage: AsyncStorage,

@@ -22,6 +22,7 @@ function removeFocus(element: HTMLElement): void {
   if (activeElement instanceof HTMLElement && element.contains(activeElement)) activeElement.blur();
 }
 
+/** A closing overlay swallows a double click's second click, which must not reach the screen. */
 const inputBlockers: DOMAttributes<HTMLElement> = {
   onClickCapture: (event) => event.stopPropagation(),
   onKeyDownCapture: (event) => event.stopPropagation(),

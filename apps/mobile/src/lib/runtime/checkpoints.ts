@@ -1,0 +1,25 @@
+import type { Unsubscribe } from '../adapters';
+import { writeCheckpoint } from '../outbox/op-storage';
+import { cachedSliceNames } from '../store/cache-persistence';
+import type { Services } from './services';
+import { IDLE_DELAY_MS, type TaskScheduler } from './task-scheduler';
+
+const WRITE_DELAY_MS = 2000;
+
+/** Decides when to write the cache, which can take several megabytes and would delay a tap. */
+export function startCheckpoints(services: Services, scheduler: TaskScheduler): Unsubscribe {
+  const { store } = services;
+  const task = (): Promise<void> => writeCheckpoint(services);
+  let state = store.getState();
+
+  scheduler.debounce('idle-checkpoint', IDLE_DELAY_MS, task);
+  return store.subscribe(() => {
+    const previousState = state;
+    state = store.getState();
+    if (cachedSliceNames.every((name) => state[name] === previousState[name])) return;
+    // The reply to an op is already stored in the op's record.
+    const isOpReply = state.outbox !== previousState.outbox;
+    if (isOpReply) scheduler.debounce('idle-checkpoint', IDLE_DELAY_MS, task);
+    else scheduler.throttle('checkpoint', WRITE_DELAY_MS, task);
+  });
+}
