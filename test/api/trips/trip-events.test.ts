@@ -44,6 +44,24 @@ describe('events', () => {
     expect(await socket.waitForEvent('trip.item.changed')).toMatchObject({ itemId: null });
   });
 
+  test.each([
+    ['adding', () => addItem(owner, trip, { position: 1 })],
+    ['moving', (item) => editItem(owner, item, { position: 1 })],
+  ])(
+    're-spacing after %s an item sends an event without an item id',
+    async (_action, changeItem) => {
+      await addItem(owner, trip, { position: 1 });
+      const item = await addItem(owner, trip);
+      const socket = await server.openEvents(owner);
+
+      await changeItem(item);
+
+      await expect
+        .poll(() => socket.waitForEvent('trip.item.changed'))
+        .toMatchObject({ itemId: null });
+    },
+  );
+
   test('deleting a trip notifies its members', async () => {
     const socket = await server.openEvents(editor);
     await owner.call('deleteTrip', { params: trip });

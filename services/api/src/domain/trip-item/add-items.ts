@@ -36,12 +36,13 @@ async function excludeReplays(
   return [...inputsById.values()];
 }
 
+/** Returns how many items it inserted or re-spaced. */
 async function storeItems(
   transaction: Queryable,
   userId: string,
   trip: LockedTrip,
   inputs: NewItem[],
-): Promise<void> {
+): Promise<number> {
   const placements = await listItemPlacements(transaction, trip.id);
   if (placements.length + inputs.length > countLimits.tripItems) {
     throw createFieldError('items', TRIP_FULL_MESSAGE, 'limit_reached');
@@ -49,7 +50,8 @@ async function storeItems(
   const lastPosition = getLastPosition(placements);
   const items = await buildNewItems(transaction, { userId, trip, lastPosition }, inputs);
   await insertItems(transaction, trip.id, items);
-  await updateItemPositions(transaction, respaceItems([...placements, ...items]));
+  const respacedItems = respaceItems([...placements, ...items]);
+  await updateItemPositions(transaction, respacedItems);
 
   for (const item of items) {
     if (item.needsPreview) await requestItemPreview(transaction, item.id);
@@ -59,6 +61,7 @@ async function storeItems(
     postIds: listSourceIds(savedItems, 'post'),
     answerTipIds: listSourceIds(savedItems, 'answerTip'),
   });
+  return items.length + respacedItems.length;
 }
 
 /**
@@ -77,8 +80,8 @@ export async function addItems(
     const newInputs = await excludeReplays(transaction, tripId, inputs);
     const [firstInput] = newInputs;
     if (!firstInput) return;
-    await storeItems(transaction, userId, trip, newInputs);
-    const itemId = newInputs.length === 1 ? firstInput.id : null;
+    const changeCount = await storeItems(transaction, userId, trip, newInputs);
+    const itemId = changeCount === 1 ? firstInput.id : null;
     await notifyItemChange(context, transaction, trip, { actorId: userId, itemId });
   });
   const itemIds = inputs.map((input) => input.id);

@@ -19,6 +19,7 @@ import { listItemPlacements, updateItemPositions } from '../../postgres/trips/tr
 import type { Context } from '../context';
 import { lockTripAsMember } from '../trip/trip-access';
 import { createItemNotFoundError, createItemRemovedError } from './item-errors';
+import { notifyItemChange } from './notify-item-change';
 
 /** Returns undefined, with nothing stored, if the item changed between the read and the write. */
 async function tryEdit(
@@ -59,6 +60,12 @@ function editUnderLock(
 
     const respacedItems = respaceItems(await listItemPlacements(transaction, trip.id));
     await updateItemPositions(transaction, respacedItems);
+    if (respacedItems.length > 0) {
+      await notifyItemChange(context, transaction, trip, {
+        actorId: target.editorId,
+        itemId: null,
+      });
+    }
     const respacedItem = respacedItems.find((item) => item.id === target.itemId);
     return { ...result, item: { ...result.item, ...respacedItem } };
   });
