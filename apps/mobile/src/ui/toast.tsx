@@ -1,7 +1,5 @@
-import { durations } from '@wayword/tokens';
 import {
   createContext,
-  memo,
   startTransition,
   useCallback,
   useContext,
@@ -11,36 +9,16 @@ import {
   type ReactNode,
 } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardAvoider } from './keyboard-avoider';
 import { useHasOpenOverlay } from './overlay/overlay-stack';
+import { ToastBar, type Toast, type ToastAction } from './toast-bar';
 import { useStyles } from './toast.styles';
 
-type ToastAction = { label: string; onPress: () => void };
 type ShowToast = (message: string, action?: ToastAction) => void;
-type Toast = { key: number; message: string; action?: ToastAction; visible: boolean };
 
 const ToastContext = createContext<ShowToast | null>(null);
-
-type ToastBarProps = { toast: Toast; onDismiss: (toast: Toast) => void };
-
-const ToastBar = memo(function ToastBar({ toast, onDismiss }: ToastBarProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <Snackbar
-      visible={toast.visible}
-      duration={toast.action ? durations.toastWithAction : durations.toast}
-      action={toast.action && { ...toast.action, contentStyle: styles.action }}
-      onDismiss={() => onDismiss(toast)}
-      wrapperStyle={styles.wrapper}
-      style={styles.toast}
-    >
-      {toast.message}
-    </Snackbar>
-  );
-});
 
 /** Above the tab bar, or at the top of the window while a sheet covers the bottom. */
 function ToastPosition({ children }: PropsWithChildren): ReactNode {

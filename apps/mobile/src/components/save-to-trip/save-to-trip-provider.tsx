@@ -14,13 +14,16 @@ import { SaveToTripContext } from './use-save-to-trip';
 
 /** Hosts the app's one save sheet, so that the cards of a long list carry none of their own. */
 export function SaveToTripProvider({ children }: PropsWithChildren): ReactNode {
-  const [request, setRequest] = useState<SaveRequest | null>(null);
+  // Undefined until the first save, so that the app starts without loading the sheets.
+  const [request, setRequest] = useState<SaveRequest | null>();
   const isSignedIn = useSessionStatus() === 'signedIn';
   if (request && !isSignedIn) setRequest(null);
   return (
     <SaveToTripContext value={setRequest}>
       {children}
-      {isSignedIn && <SaveSheets request={request} onClose={() => setRequest(null)} />}
+      {isSignedIn && request !== undefined && (
+        <SaveSheets request={request} onClose={() => setRequest(null)} />
+      )}
     </SaveToTripContext>
   );
 }
