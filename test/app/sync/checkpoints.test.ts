@@ -45,3 +45,14 @@ test('fetched changes are written although they never pause', async () => {
 
   expect(app.getItems(trip).map(({ title }) => title)).toContain('First');
 });
+
+test('going to the background removes the records of synced ops', async () => {
+  const setup = await setUpSharedTrip();
+  const { app, clock } = setup;
+  await editRepeatedly(setup, 1);
+
+  app.device.setForeground(false);
+  await clock.advance();
+
+  expect([...app.device.disk.values.keys()].filter((key) => key.includes('/ops/'))).toEqual([]);
+});

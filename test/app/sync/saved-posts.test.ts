@@ -70,3 +70,15 @@ test('the user’s edit of a saved post outlasts the removal of another', async 
 
   expect(app.getPost(ownTip.id)).toMatchObject({ body: 'Closed on Mondays.' });
 });
+
+test('a post that was just saved is stored when the app goes to the background', async () => {
+  const { app, clock, tom, trip } = await setUpSavedTip();
+  const tip = await createTip(tom);
+  app.actions.addItem(trip.id, { sourceType: 'post', sourceId: tip.id });
+  await clock.advance();
+
+  app.device.setForeground(false);
+  await clock.advance();
+
+  expect(app.getPost(tip.id)).toMatchObject({ body: tip.body });
+});

@@ -89,8 +89,9 @@ export function startOfflineCopies(services: Services, scheduler: TaskScheduler)
     if (errors.length > 0) throw errors[0];
   }
 
+  const runPass = (): Promise<void> => locks.runExclusive(IMAGES_LOCK, storeAllTrips);
+
   function schedulePass(): void {
-    const runPass = (): Promise<void> => locks.runExclusive(IMAGES_LOCK, storeAllTrips);
     const { replica } = store.getState();
     const isOwnChange = replica.sequence !== lastReplica.sequence;
     const isEdit = countTripsAndItems(replica.trips) === countTripsAndItems(lastReplica.trips);
@@ -103,6 +104,10 @@ export function startOfflineCopies(services: Services, scheduler: TaskScheduler)
     observeStore(store, (state) => state.replica.trips, schedulePass),
     observeStore(store, (state) => state.replica.hasLoadedTrips, schedulePass),
     observeStore(store, selectIsOnline, schedulePass),
+    // A phone suspends the timer of a scheduled pass in the background.
+    services.adapters.onForegroundChange((isForeground) => {
+      if (!isForeground) scheduler.run('offline-copies', runPass);
+    }),
     // Last, so that `schedulePass` compares the replica with the one before this update.
     store.subscribe(() => (lastReplica = store.getState().replica)),
   ];

@@ -2,7 +2,7 @@ import { createLocalError } from '../api/api-error';
 import type { Services } from '../runtime/services';
 import { requireAccount } from '../session/session-slice';
 import { getAccountPrefix, openRecords, type RecordStorage } from '../storage/record-storage';
-import { createConfirmation } from '../store/confirm-change';
+import { confirmChange, createConfirmation } from '../store/confirm-change';
 import { changeConfirmed } from '../store/replica-slice';
 import type { Confirmation, ServerChange } from '../store/server-change';
 import { opRemoved, opSaved, opsLoaded } from './outbox-slice';
@@ -82,8 +82,9 @@ export function acknowledgeOp(services: Services, opId: string, change: ServerCh
   try {
     records.write(opId, { id: opId, confirmation });
   } catch {
-    // The storage is full. The server has the write, so its reply need not be stored.
-    records.remove(opId);
+    // The storage is full, so only the cache will hold the reply.
+    confirmChange(services, change);
+    return removeOp(services, opId);
   }
   services.store.dispatch(changeConfirmed({ ...confirmation, opId }));
 }

@@ -45,7 +45,10 @@ export function createRefetchRules(services: Services, scheduler: TaskScheduler)
 
   function isWrittenHere(itemId: string): boolean {
     const { outbox } = store.getState();
-    return writtenItemIds.has(itemId) || outbox.some((op) => getSubjectIds(op).includes(itemId));
+    return (
+      writtenItemIds.has(itemId) ||
+      outbox.some((op) => !op.failure && getSubjectIds(op).includes(itemId))
+    );
   }
 
   /** The reply to this device's write holds the change, unless another device wrote it too. */

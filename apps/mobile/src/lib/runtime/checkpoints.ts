@@ -8,12 +8,12 @@ const WRITE_DELAY_MS = 2000;
 
 /** Decides when to write the cache, which can take several megabytes and would delay a tap. */
 export function startCheckpoints(services: Services, scheduler: TaskScheduler): Unsubscribe {
-  const { store } = services;
-  const task = (): Promise<void> => writeCheckpoint(services);
+  const { adapters, store } = services;
+  // After a failure the op records stay, and the next change writes the cache again.
+  const task = (): Promise<void> => writeCheckpoint(services).catch(() => undefined);
   let state = store.getState();
 
-  scheduler.debounce('idle-checkpoint', IDLE_DELAY_MS, task);
-  return store.subscribe(() => {
+  function scheduleCheckpoint(): void {
     const previousState = state;
     state = store.getState();
     if (cachedSliceNames.every((name) => state[name] === previousState[name])) return;
@@ -21,5 +21,18 @@ export function startCheckpoints(services: Services, scheduler: TaskScheduler): 
     const isOpReply = state.outbox !== previousState.outbox;
     if (isOpReply) scheduler.debounce('idle-checkpoint', IDLE_DELAY_MS, task);
     else scheduler.throttle('checkpoint', WRITE_DELAY_MS, task);
-  });
+  }
+
+  const subscriptions = [
+    store.subscribe(scheduleCheckpoint),
+    // The system may end an app in the background before a scheduled write.
+    adapters.onForegroundChange((isForeground) => {
+      if (!isForeground) void task();
+    }),
+  ];
+  scheduler.debounce('idle-checkpoint', IDLE_DELAY_MS, task);
+
+  return () => {
+    for (const unsubscribe of subscriptions) unsubscribe();
+  };
 }

@@ -46,8 +46,7 @@ function startBackgroundWork(services: Services): Unsubscribe {
     observeStore(store, selectAccountId, handleAccountSwitch),
     adapters.onNetworkChange(() => void healthCheck.run()),
     adapters.onForegroundChange((isForeground) => {
-      // The system may end an app in the background before the next throttled write.
-      void Promise.allSettled([isForeground ? healthCheck.run() : services.flushCache()]);
+      if (isForeground) void healthCheck.run();
     }),
     adapters.keyValueStorage.onExternalChange?.((key) => {
       if (key === ACCOUNT_KEY) loadAccount(services);
