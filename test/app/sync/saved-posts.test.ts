@@ -82,3 +82,13 @@ test('a post that was just saved is stored when the app goes to the background',
 
   expect(app.getPost(tip.id)).toMatchObject({ body: tip.body });
 });
+
+test('going to the background fetches nothing when no trip has changed', async () => {
+  const { app, clock } = await setUpSavedTip();
+  await clock.advance(60 * 60 * 1000);
+
+  app.device.setForeground(false);
+  await clock.advance();
+
+  expect(app.faults.countCalls('listTripPosts')).toBe(1);
+});

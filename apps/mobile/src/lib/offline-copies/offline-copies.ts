@@ -106,7 +106,9 @@ export function startOfflineCopies(services: Services, scheduler: TaskScheduler)
     observeStore(store, selectIsOnline, schedulePass),
     // A phone suspends the timer of a scheduled pass in the background.
     services.adapters.onForegroundChange((isForeground) => {
-      if (!isForeground) scheduler.run('offline-copies', runPass);
+      if (!isForeground && scheduler.isScheduled('offline-copies')) {
+        scheduler.run('offline-copies', runPass);
+      }
     }),
     // Last, so that `schedulePass` compares the replica with the one before this update.
     store.subscribe(() => (lastReplica = store.getState().replica)),

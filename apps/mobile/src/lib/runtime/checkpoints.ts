@@ -19,8 +19,11 @@ export function startCheckpoints(services: Services, scheduler: TaskScheduler): 
     if (cachedSliceNames.every((name) => state[name] === previousState[name])) return;
     // The reply to an op is already stored in the op's record.
     const isOpReply = state.outbox !== previousState.outbox;
-    if (isOpReply) scheduler.debounce('idle-checkpoint', IDLE_DELAY_MS, task);
-    else scheduler.throttle('checkpoint', WRITE_DELAY_MS, task);
+    if (isOpReply) {
+      scheduler.debounce('idle-checkpoint', IDLE_DELAY_MS, task);
+    } else if (!scheduler.isScheduled('checkpoint')) {
+      scheduler.debounce('checkpoint', WRITE_DELAY_MS, task);
+    }
   }
 
   const subscriptions = [

@@ -15,8 +15,8 @@ export interface TaskScheduler {
   run(key: string, task: Task): void;
   /** Runs `task` when `key` has not been scheduled again for `delayMs`. */
   debounce(key: string, delayMs: number, task: Task): void;
-  /** Runs `task` after `delayMs`, unless `key` is already scheduled. */
-  throttle(key: string, delayMs: number, task: Task): void;
+  /** Whether a debounced run or a retry of `key` is waiting for its timer. */
+  isScheduled(key: string): boolean;
   stop(): void;
 }
 
@@ -65,9 +65,7 @@ export function createTaskScheduler({ adapters, store }: Services): TaskSchedule
   return {
     run: (key, task) => void runTask(key, task),
     debounce: (key, delayMs, task) => startTimer(key, delayMs, task),
-    throttle(key, delayMs, task) {
-      if (!timers.has(key)) startTimer(key, delayMs, task);
-    },
+    isScheduled: (key) => timers.has(key),
     stop() {
       isStopped = true;
       for (const cancel of timers.values()) cancel();
