@@ -14,10 +14,24 @@ import { findAdjacentTarget, type MoveTarget } from '../plan/item-moves';
 import { useMoveItem } from '../plan/use-move-item';
 import type { Plan } from '../plan/use-plan';
 
-type MoveProps = { plan: Plan; item: TripItem; day: Day; onClose: () => void };
+type MoveSheetProps = {
+  plan: Plan;
+  item: TripItem;
+  day: Day;
+  visible: boolean;
+  onClose: () => void;
+};
 
-function StepButtons({ plan, item, day, onClose }: MoveProps): ReactNode {
+/** Every move that dragging can make: to another day, and up or down within a day. */
+export const MoveSheet = memoWhileHidden(function MoveSheet({
+  plan,
+  item,
+  day,
+  visible,
+  onClose,
+}: MoveSheetProps): ReactNode {
   const moveItem = useMoveItem(plan);
+  const showToast = useToast();
   const targetAbove = findAdjacentTarget(plan.itinerary, { item, day }, -1);
   const targetBelow = findAdjacentTarget(plan.itinerary, { item, day }, 1);
 
@@ -25,40 +39,6 @@ function StepButtons({ plan, item, day, onClose }: MoveProps): ReactNode {
     onClose();
     if (target) moveItem(item, target);
   }
-
-  return (
-    <ButtonRow>
-      <Button
-        label="Move up"
-        icon={ArrowUp}
-        variant="tonal"
-        disabled={!targetAbove}
-        onPress={() => moveWithinDay(targetAbove)}
-        fill
-      />
-      <Button
-        label="Move down"
-        icon={ArrowDown}
-        variant="tonal"
-        disabled={!targetBelow}
-        onPress={() => moveWithinDay(targetBelow)}
-        fill
-      />
-    </ButtonRow>
-  );
-}
-
-/** Every move that dragging can make: to another day, and up or down within a day. */
-export const MoveSheet = memoWhileHidden(function MoveSheet({
-  visible,
-  ...moveProps
-}: MoveProps & { visible: boolean }): ReactNode {
-  const { plan, item, day, onClose } = moveProps;
-  const moveItem = useMoveItem(plan);
-  const showToast = useToast();
-  const hasSiblings = plan.itinerary.some(
-    (entry) => entry.day === day && entry.item.id !== item.id,
-  );
 
   function moveToDay(targetDay: Day): void {
     if (targetDay === day) return;
@@ -78,7 +58,28 @@ export const MoveSheet = memoWhileHidden(function MoveSheet({
       selectedDay={day}
       onSelect={moveToDay}
       onClose={onClose}
-      footer={hasSiblings && <StepButtons {...moveProps} />}
+      footer={
+        (targetAbove || targetBelow) && (
+          <ButtonRow>
+            <Button
+              label="Move up"
+              icon={ArrowUp}
+              variant="tonal"
+              disabled={!targetAbove}
+              onPress={() => moveWithinDay(targetAbove)}
+              fill
+            />
+            <Button
+              label="Move down"
+              icon={ArrowDown}
+              variant="tonal"
+              disabled={!targetBelow}
+              onPress={() => moveWithinDay(targetBelow)}
+              fill
+            />
+          </ButtonRow>
+        )
+      }
     />
   );
 });
