@@ -14,7 +14,6 @@ import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { useToast } from '@/ui/toast';
 import { useGuardedClose } from '@/ui/use-discard-guard';
-import { useUnloadWarning } from '@/ui/use-unload-warning';
 
 import { submitForm } from './form/submit-form';
 
@@ -56,7 +55,6 @@ export function ReportSheet({ subject, onClose }: ReportSheetProps): ReactNode {
     onClose();
   }
 
-  useUnloadWarning(Boolean(formState.dirtyFields.details));
   const requestClose = useGuardedClose(Boolean(formState.dirtyFields.details), closeSheet);
 
   async function sendReport(values: Pick<NewReport, 'reason' | 'details'>): Promise<void> {

@@ -13,18 +13,24 @@ const discardConfirmation = {
   destructive: true,
 };
 
+/** Returns a function that resolves to whether the user agrees to discard what they typed. */
+export function useDiscardConfirmation(): () => Promise<boolean> {
+  const requestConfirmation = useConfirm();
+  return () => requestConfirmation(discardConfirmation);
+}
+
 /**
  * While `hasChanges`, asks before the screen is closed by its header, a swipe or Android's back
  * button. Call the returned function after a save, before navigating away.
  */
 export function useDiscardGuard(hasChanges: boolean): () => void {
   const navigation = useNavigation();
-  const requestConfirmation = useConfirm();
+  const confirmDiscard = useDiscardConfirmation();
   const isDisabledRef = useRef(false);
 
   useUnloadWarning(hasChanges);
   usePreventRemove(hasChanges, async ({ data }) => {
-    const canLeave = isDisabledRef.current || (await requestConfirmation(discardConfirmation));
+    const canLeave = isDisabledRef.current || (await confirmDiscard());
     if (canLeave) navigation.dispatch(data.action);
   });
 
@@ -35,8 +41,9 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
 
 /** For a sheet with a form: returns a function that asks before `onClose` while `hasChanges`. */
 export function useGuardedClose(hasChanges: boolean, onClose: () => void): () => Promise<void> {
-  const requestConfirmation = useConfirm();
+  const confirmDiscard = useDiscardConfirmation();
+  useUnloadWarning(hasChanges);
   return async function requestClose() {
-    if (!hasChanges || (await requestConfirmation(discardConfirmation))) onClose();
+    if (!hasChanges || (await confirmDiscard())) onClose();
   };
 }

@@ -6,7 +6,6 @@ import { FormError } from '@/ui/form-error';
 import { Sheet } from '@/ui/sheet';
 import { SubmitButton } from '@/ui/submit-button';
 import { useGuardedClose } from '@/ui/use-discard-guard';
-import { useUnloadWarning } from '@/ui/use-unload-warning';
 
 import { submitForm } from '../form/submit-form';
 import type { Place } from '../place/place-text';
@@ -28,8 +27,7 @@ export function NewTripSheet({ visible, onClose, place, onCreate }: NewTripSheet
   const actions = useActions();
   const form = useTripForm(createTripFormValues(place));
   const { control, formState, reset } = form;
-  useUnloadWarning(visible && formState.isDirty);
-  const requestClose = useGuardedClose(formState.isDirty, onClose);
+  const requestClose = useGuardedClose(visible && formState.isDirty, onClose);
   const { city = '', country = null } = place ?? {};
 
   useEffect(() => {

@@ -9,7 +9,6 @@ import { memoWhileHidden } from '@/ui/overlay/memo-while-hidden';
 import { Sheet } from '@/ui/sheet';
 import { SubmitButton } from '@/ui/submit-button';
 import { useGuardedClose } from '@/ui/use-discard-guard';
-import { useUnloadWarning } from '@/ui/use-unload-warning';
 
 import { ItemFields, type ItemFieldsProps } from './item-fields';
 
@@ -37,8 +36,7 @@ export const ItemFormSheet = memoWhileHidden(function ItemFormSheet({
     resolver: zodResolver(itemChangesSchema),
   });
   const { control, formState, reset } = form;
-  useUnloadWarning(visible && formState.isDirty);
-  const requestClose = useGuardedClose(formState.isDirty, onClose);
+  const requestClose = useGuardedClose(visible && formState.isDirty, onClose);
 
   const resetForm = useEffectEvent(() => reset(initialValues));
   useLayoutEffect(() => {
