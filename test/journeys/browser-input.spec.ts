@@ -15,6 +15,15 @@ for (const key of ['Space', 'Enter']) {
   });
 }
 
+test('Enter opens a focused link row', async ({ server, context, openApp }) => {
+  const page = await openApp(await server.createUser(), '/settings');
+  const termsPage = context.waitForEvent('page');
+
+  await page.getByRole('link', { name: 'Terms' }).press('Enter');
+
+  await expect(await termsPage).toHaveURL('/terms');
+});
+
 test('a closing sheet ignores a second click', async ({ server, openApp }) => {
   const [sam, ines] = await Promise.all([server.createUser(), server.createUser()]);
   const trip = await createTrip(sam, { title: 'Spring break' });
